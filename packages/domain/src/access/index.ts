@@ -1,0 +1,4 @@
+export type * from './error-details.ts';
+export * from './permissions.ts';
+export * from './pin.ts';
+export * from './random-code.ts';

@@ -1,0 +1,50 @@
+const CASHIER_PERMISSIONS = ['sell', 'addCustomers', 'collectPayments'] as const;
+
+const MANAGER_PERMISSIONS = [
+  ...CASHIER_PERMISSIONS,
+  'manageProducts',
+  'manageStock',
+  'manageParties',
+  'managePurchases',
+  'manageExpenses',
+  'createReturns',
+  'sendReminders',
+  'viewCosts',
+] as const;
+
+/** The permissions that the owner can give to a custom role. */
+export const ASSIGNABLE_PERMISSIONS = [
+  ...MANAGER_PERMISSIONS,
+  'overridePrices',
+  'giveLargeDiscounts',
+  'cancelRecords',
+  'viewReports',
+  'changeSettings',
+  'deleteRecords',
+] as const;
+
+export const PERMISSIONS = [
+  ...ASSIGNABLE_PERMISSIONS,
+  'exceedCreditLimit',
+  /** Staff and roles, negative stock, filed months, restore and the cloud account. */
+  'administerShop',
+] as const;
+export type Permission = (typeof PERMISSIONS)[number];
+
+export const ROLES = ['owner', 'manager', 'cashier', 'custom'] as const;
+export type Role = (typeof ROLES)[number];
+
+const ROLE_PERMISSIONS = { owner: PERMISSIONS, manager: MANAGER_PERMISSIONS, cashier: CASHIER_PERMISSIONS };
+
+interface RoleAssignment {
+  role: Role;
+  customPermissions: readonly Permission[];
+}
+
+export function getPermissions({ role, customPermissions }: RoleAssignment): readonly Permission[] {
+  return role === 'custom' ? customPermissions : ROLE_PERMISSIONS[role];
+}
+
+export function hasPermission(staff: RoleAssignment & { isActive: boolean }, permission: Permission): boolean {
+  return staff.isActive && getPermissions(staff).includes(permission);
+}

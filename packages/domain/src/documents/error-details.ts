@@ -1,0 +1,7 @@
+export type DocumentErrorDetails =
+  | { code: 'documentEmpty' }
+  | { code: 'documentTooLarge'; maxLineCount: number; maxTotalPaise: number }
+  | { code: 'totalChanged'; totalPaise: number }
+  | { code: 'paymentExceedsDues'; maxPaise: number }
+  | { code: 'customerRequired' }
+  | { code: 'dueDateBeforeDate' };

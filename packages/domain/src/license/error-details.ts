@@ -1,0 +1,1 @@
+export type LicenseErrorDetails = { code: 'licenseExpired' };

@@ -1,0 +1,2 @@
+export type PartyErrorDetails =
+  { code: 'duplicatePhone'; partyName: string } | { code: 'partyTypeMismatch'; partyName: string };

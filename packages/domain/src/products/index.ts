@@ -1,0 +1,5 @@
+export * from './barcode.ts';
+export * from './default-fields.ts';
+export type * from './error-details.ts';
+export * from './pricing.ts';
+export * from './stock.ts';

@@ -1,0 +1,49 @@
+import { z } from 'zod';
+import { billDiscountSchema, draftLineSchema, type DraftLine } from '../records/index.ts';
+import { idSchema, positiveQuantitySchema } from '../validation/index.ts';
+
+export const cartSchema = z.object({
+  /** Becomes the invoice's id, so that a repeated checkout saves one sale. */
+  id: idSchema,
+  customerId: idSchema.nullable(),
+  lines: z.array(draftLineSchema.extend({ quantityMilli: positiveQuantitySchema })),
+  billDiscount: billDiscountSchema.nullable(),
+});
+
+export type Cart = z.infer<typeof cartSchema>;
+
+export function createEmptyCart(id: string): Cart {
+  return { id, customerId: null, lines: [], billDiscount: null };
+}
+
+function canMergeLines(existingLine: DraftLine, addedLine: DraftLine): boolean {
+  const isSameItem =
+    addedLine.productId !== null &&
+    existingLine.productId === addedLine.productId &&
+    existingLine.unit === addedLine.unit;
+  const areSoldByQuantity = existingLine.amountPaise === null && addedLine.amountPaise === null;
+  const hasCompatiblePrice =
+    addedLine.unitPricePaise === addedLine.listPricePaise || addedLine.unitPricePaise === existingLine.unitPricePaise;
+  return isSameItem && areSoldByQuantity && hasCompatiblePrice;
+}
+
+/** Appends `addedLine`, or adds its quantity to a line of the same product, which keeps its price and discount. */
+export function addLine(lines: readonly DraftLine[], addedLine: DraftLine): DraftLine[] {
+  const existingLine = lines.find((line) => canMergeLines(line, addedLine));
+  if (!existingLine) return [...lines, addedLine];
+  return replaceLine(lines, setLineQuantity(existingLine, existingLine.quantityMilli + addedLine.quantityMilli));
+}
+
+export function setLineQuantity(line: DraftLine, quantityMilli: number): DraftLine {
+  return { ...line, quantityMilli, amountPaise: null };
+}
+
+/** Replaces the line that has the id of `updatedLine`, or removes it when its quantity is not positive. */
+export function replaceLine(lines: readonly DraftLine[], updatedLine: DraftLine): DraftLine[] {
+  if (updatedLine.quantityMilli <= 0) return removeLine(lines, updatedLine.id);
+  return lines.map((line) => (line.id === updatedLine.id ? updatedLine : line));
+}
+
+export function removeLine(lines: readonly DraftLine[], lineId: string): DraftLine[] {
+  return lines.filter((line) => line.id !== lineId);
+}

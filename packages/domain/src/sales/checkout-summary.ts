@@ -1,0 +1,28 @@
+import { sumBy } from '../numbers/index.ts';
+import { PAYMENT_MODES, type BusinessDocument, type PaymentMode } from '../records/index.ts';
+
+export interface CheckoutSummary {
+  /** The money kept, by mode, including what went to old dues. */
+  payments: { mode: PaymentMode; amountPaise: number }[];
+  oldDuesPaidPaise: number;
+  /** The part of the total that was not paid with the document. */
+  creditPaise: number;
+  changePaise: number;
+}
+
+/** Describes the payments that were taken with `document`. Later payments do not change it. */
+export function summarizeCheckout(document: BusinessDocument): CheckoutSummary {
+  const entries = document.payments.filter((entry) => entry.kind === 'payment');
+  const sumMode = (mode: PaymentMode) => sumBy(entries, (entry) => (entry.mode === mode ? entry.amountPaise : 0));
+  const billPaidPaise = sumBy(entries, (entry) =>
+    entry.settlementId === document.settlementId ? entry.amountPaise : 0,
+  );
+  return {
+    payments: PAYMENT_MODES.map((mode) => ({ mode, amountPaise: sumMode(mode) })).filter(
+      ({ amountPaise }) => amountPaise > 0,
+    ),
+    oldDuesPaidPaise: sumBy(entries, (entry) => entry.amountPaise) - billPaidPaise,
+    creditPaise: document.totals.totalPaise - billPaidPaise,
+    changePaise: document.cashTenderedPaise === null ? 0 : document.cashTenderedPaise - sumMode('cash'),
+  };
+}
