@@ -1,0 +1,2 @@
+export { findActiveCart, listSuspendedCarts, type SuspendedCart } from './queries.ts';
+export { deleteSuspendedCart, resumeCart, saveActiveCart, suspendCart } from './write-carts.ts';

@@ -1,0 +1,2 @@
+export * from './create-category.ts';
+export * from './queries.ts';

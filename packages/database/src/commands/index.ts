@@ -1,0 +1,3 @@
+export type * from './command-context.ts';
+export * from './record-writer.ts';
+export * from './run-command.ts';

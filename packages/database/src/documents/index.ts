@@ -1,0 +1,2 @@
+export * from './list-documents.ts';
+export * from './next-number.ts';

@@ -1,0 +1,45 @@
+import { sql } from 'kysely';
+import { createValueList, insertRows, type Executor } from '../sql/index.ts';
+import { settleParties } from './settle-parties.ts';
+import type { LedgerEntryRow } from './tables.ts';
+
+type EntryKey = Pick<LedgerEntryRow, 'settlementId' | 'partyId'>;
+
+/** Recreates the debits that `changedEntries` belong to, and settles their parties again. */
+async function refreshDebits(executor: Executor, changedEntries: readonly EntryKey[]): Promise<void> {
+  if (changedEntries.length === 0) return;
+  const settlementIds = createValueList([...new Set(changedEntries.map((entry) => entry.settlementId))]);
+  await sql`DELETE FROM debits WHERE settlementId IN ${settlementIds}`.execute(executor);
+
+  // A walk-in has no other credits, so the whole sum is outstanding. settleParties sets it for a party.
+  const { rows: newDebits } = await sql<EntryKey>`
+    INSERT INTO debits (settlementId, partyId, partyType, date, dueDate, documentId, amountPaise, outstandingPaise)
+    SELECT settlementId, max(partyId), max(partyType),
+      coalesce(max(date) FILTER (WHERE kind IN ('invoice', 'purchase')), min(date)),
+      max(dueDate),
+      max(documentId) FILTER (WHERE kind IN ('invoice', 'purchase')),
+      sum(amountPaise),
+      iif(max(partyId) IS NULL, sum(amountPaise), 0)
+    FROM ledgerEntries WHERE settlementId IN ${settlementIds}
+    GROUP BY settlementId HAVING sum(amountPaise) > 0
+    RETURNING settlementId, partyId`.execute(executor);
+
+  const partyIds = [...new Set(changedEntries.flatMap((entry) => entry.partyId ?? []))];
+  if (partyIds.length > 0) await settleParties(executor, partyIds, newDebits);
+}
+
+/** All entries of one `settlementId` must have the same `partyId`. */
+export async function insertLedgerEntries(executor: Executor, entries: readonly LedgerEntryRow[]): Promise<void> {
+  await insertRows(executor, 'ledgerEntries', entries);
+  await refreshDebits(executor, entries);
+}
+
+/** Ignores the `ids` that have no entry. */
+export async function deleteLedgerEntries(executor: Executor, ids: readonly string[]): Promise<void> {
+  const deletedEntries = await executor
+    .deleteFrom('ledgerEntries')
+    .where('id', 'in', createValueList(ids))
+    .returning(['settlementId', 'partyId'])
+    .execute();
+  await refreshDebits(executor, deletedEntries);
+}

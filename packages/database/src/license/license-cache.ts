@@ -1,0 +1,39 @@
+import {
+  businessDateSchema,
+  getBusinessDate,
+  getLicenseState,
+  updateClockHistory,
+  type BusinessDate,
+  type LicenseState,
+  type Shop,
+} from '@pos/domain';
+import { z } from 'zod';
+import type { Database } from '../database.ts';
+import { defineSetting, readSetting, writeSetting } from '../settings/index.ts';
+
+const licenseCacheSchema = z.object({
+  paidUntil: businessDateSchema.nullable(),
+  clockHistory: z.object({ lastObservedDate: businessDateSchema, latestTrustedDate: businessDateSchema }).nullable(),
+});
+type LicenseCache = z.infer<typeof licenseCacheSchema>;
+
+export const LICENSE_SETTING = defineSetting('license', licenseCacheSchema, { paidUntil: null, clockHistory: null });
+
+export function getShopLicenseState(shop: Shop, cache: LicenseCache, today: BusinessDate): LicenseState {
+  return getLicenseState({
+    shopCreationDate: getBusinessDate(shop.createdAt),
+    paidUntil: cache.paidUntil,
+    latestTrustedDate: cache.clockHistory?.latestTrustedDate ?? null,
+    today,
+  });
+}
+
+/** Call at launch and whenever the date changes, so that setting the clock back gains no license days. */
+export function recordClockDate(database: Database, today: BusinessDate): Promise<void> {
+  return database.runTransaction(async (transaction) => {
+    const cache = await readSetting(transaction.executor, LICENSE_SETTING);
+    const clockHistory = updateClockHistory(cache.clockHistory, today);
+    if (clockHistory !== cache.clockHistory)
+      await writeSetting(transaction, LICENSE_SETTING, { ...cache, clockHistory });
+  });
+}

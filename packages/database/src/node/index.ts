@@ -1,0 +1,2 @@
+export * from './node-cryptography.ts';
+export * from './node-sql-driver.ts';

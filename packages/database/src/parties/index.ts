@@ -1,0 +1,3 @@
+export * from './get-parties.ts';
+export * from './list-parties.ts';
+export * from './save-party.ts';

@@ -1,0 +1,61 @@
+import { DomainError, getBarcodeKey, type StockedProduct } from '@pos/domain';
+import { sql } from 'kysely';
+import { parseRecord } from '../records/read-records.ts';
+import type { Executor } from '../sql/index.ts';
+
+interface StockedProductRow {
+  data: string;
+  stockMilli: number | null;
+  latestCostPaise: number | null;
+}
+
+/** Returns products, archived ones included, in the order of `ids`. Omits the ids that do not exist. */
+export async function findProducts(executor: Executor, ids: readonly string[]): Promise<StockedProduct[]> {
+  const { rows } = await sql<StockedProductRow>`
+    SELECT product.data,
+      (SELECT stockMilli FROM productStock WHERE productId = product.id AND stockEntryCount > 0) AS stockMilli,
+      (SELECT CAST(round(costPaise * 1000.0 / stockQuantityMilli) AS INTEGER) FROM documentLines
+        WHERE productId = product.id AND documentType = 'purchase'
+        ORDER BY date DESC, createdAt DESC, documentId DESC, lineIndex DESC LIMIT 1) AS latestCostPaise
+    FROM json_each(${JSON.stringify(ids)}) AS requested
+    JOIN productRecords AS product ON product.id = requested.value
+    ORDER BY requested.rowid`.execute(executor);
+
+  return rows.map(({ data, stockMilli, latestCostPaise }) => {
+    const product = parseRecord<'product'>(data);
+    return {
+      ...product,
+      stockMilli: product.isService ? null : stockMilli,
+      unitCostPaise: latestCostPaise ?? product.purchasePricePaise,
+    };
+  });
+}
+
+export async function getProductsById(
+  executor: Executor,
+  ids: readonly string[],
+): Promise<Map<string, StockedProduct>> {
+  const products = await findProducts(executor, ids);
+  return new Map(products.map((product) => [product.id, product]));
+}
+
+/** Throws `recordNotFound`. */
+export async function getProduct(executor: Executor, id: string): Promise<StockedProduct> {
+  const [product] = await findProducts(executor, [id]);
+  if (!product) throw new DomainError({ code: 'recordNotFound', recordType: 'product', id });
+  return product;
+}
+
+/** Matches a whole barcode or SKU. Two phones can each give the same code to a product, so several may match. */
+export async function findProductsByCode(executor: Executor, code: string): Promise<StockedProduct[]> {
+  const key = getBarcodeKey(code);
+  const rows = await executor
+    .selectFrom('products')
+    .select('id')
+    .where((expression) => expression.or({ barcodeKey: key, skuKey: key }))
+    .execute();
+  return findProducts(
+    executor,
+    rows.map((row) => row.id),
+  );
+}

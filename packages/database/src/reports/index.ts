@@ -1,0 +1,2 @@
+export * from './daily-sales.ts';
+export * from './home-figures.ts';

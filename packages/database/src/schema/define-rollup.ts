@@ -1,0 +1,67 @@
+import type { TableDefinition } from './table-definition.ts';
+
+/** In the SQL expressions of a source, `row` is the inserted or deleted row of `table`. */
+interface RollupSource<Column extends string> {
+  table: string;
+  values: Record<Column, string>;
+  /** Limits the rows that count. */
+  condition?: string;
+  /** The columns, among those read, that an UPDATE of `table` can change. */
+  updatedColumns?: string[];
+}
+
+interface Rollup<Key extends string, Sum extends string> {
+  name: string;
+  /** Key values must not be null. */
+  keys: Record<Key, 'TEXT' | 'INTEGER'>;
+  sums: Sum[];
+  sources: RollupSource<NoInfer<Key | Sum>>[];
+}
+
+/**
+ * Defines a table of sums that triggers keep equal to a GROUP BY over its sources, at no extra driver call.
+ * `rowCount` counts the source rows; a group is deleted with its last one.
+ */
+export function defineRollup<Key extends string, Sum extends string>(rollup: Rollup<Key, Sum>): TableDefinition {
+  const { name, sums } = rollup;
+  const keys = Object.keys(rollup.keys) as Key[];
+  const columns = [...keys, ...sums];
+
+  function createTriggers({ table, values, condition = 'true', updatedColumns }: RollupSource<Key | Sum>) {
+    const keyMatch = [...keys.map((key) => `${key} = (${values[key]})`), `(${condition})`].join(' AND ');
+    const addNewRow = `
+      INSERT INTO ${name} (${columns.join()}, rowCount)
+      SELECT ${columns.map((column) => values[column]).join()}, 1 WHERE ${condition}
+      ON CONFLICT DO UPDATE SET ${[...sums, 'rowCount'].map((sum) => `${sum} = ${sum} + excluded.${sum}`).join()};
+    `.replaceAll('row.', 'NEW.');
+    const subtractOldRow = `
+      UPDATE ${name} SET ${[...sums.map((sum) => `${sum} = ${sum} - (${values[sum]})`), 'rowCount = rowCount - 1'].join()}
+      WHERE ${keyMatch};
+      DELETE FROM ${name} WHERE ${keyMatch} AND rowCount = 0;
+    `.replaceAll('row.', 'OLD.');
+
+    const prefix = `CREATE TRIGGER ${name}_${table}`;
+    const triggers = [
+      `${prefix}_insert AFTER INSERT ON ${table} BEGIN ${addNewRow} END`,
+      `${prefix}_delete AFTER DELETE ON ${table} BEGIN ${subtractOldRow} END`,
+    ];
+    if (updatedColumns) {
+      triggers.push(
+        `${prefix}_update AFTER UPDATE OF ${updatedColumns.join()} ON ${table} BEGIN ${subtractOldRow} ${addNewRow} END`,
+      );
+    }
+    return triggers;
+  }
+
+  const columnDefinitions = [
+    ...keys.map((key) => `${key} ${rollup.keys[key]} NOT NULL`),
+    ...[...sums, 'rowCount'].map((sum) => `${sum} INTEGER NOT NULL`),
+  ];
+  return {
+    name,
+    statements: [
+      `CREATE TABLE ${name} (${columnDefinitions.join()}, PRIMARY KEY (${keys.join()})) STRICT, WITHOUT ROWID`,
+      ...rollup.sources.flatMap(createTriggers),
+    ],
+  };
+}

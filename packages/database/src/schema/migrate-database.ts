@@ -1,0 +1,33 @@
+import { sql } from 'kysely';
+import type { Executor } from '../sql/index.ts';
+import { createTables } from './create-tables.ts';
+import { DEVICE_TABLES, PROJECTION_TABLES } from './tables.ts';
+
+/** The migration at index N takes `PRAGMA user_version` from N to N + 1. */
+const MIGRATIONS = [(executor: Executor) => createTables(executor, [...DEVICE_TABLES, ...PROJECTION_TABLES])];
+
+export const SCHEMA_VERSION = MIGRATIONS.length;
+
+export class NewerDatabaseError extends Error {
+  override readonly name = 'NewerDatabaseError';
+
+  constructor(version: number) {
+    super(`user_version ${version} is above the supported version ${SCHEMA_VERSION}`);
+  }
+}
+
+/** Returns `user_version`, or throws `NewerDatabaseError`. It does not write to the file. */
+export async function getSupportedSchemaVersion(executor: Executor): Promise<number> {
+  const { rows } = await sql<{ user_version: number }>`PRAGMA user_version`.execute(executor);
+  const version = rows[0]?.user_version ?? 0;
+  if (version > SCHEMA_VERSION) throw new NewerDatabaseError(version);
+  return version;
+}
+
+export async function migrateDatabase(executor: Executor, currentVersion: number): Promise<void> {
+  if (currentVersion === SCHEMA_VERSION) return;
+  await executor.transaction().execute(async (transaction) => {
+    for (const migrate of MIGRATIONS.slice(currentVersion)) await migrate(transaction);
+    await sql`PRAGMA user_version = ${sql.lit(SCHEMA_VERSION)}`.execute(transaction);
+  });
+}

@@ -1,0 +1,2 @@
+export * from './device-settings.ts';
+export * from './setting.ts';

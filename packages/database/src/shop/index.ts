@@ -1,0 +1,4 @@
+export * from './queries.ts';
+export * from './set-negative-stock-allowed.ts';
+export * from './set-up-shop.ts';
+export * from './update-shop-profile.ts';

@@ -1,0 +1,9 @@
+import type { Shop } from '@pos/domain';
+import { listAllRecords } from '../records/read-records.ts';
+import type { Executor } from '../sql/index.ts';
+
+/** Returns null before the first run is complete. */
+export async function findShop(executor: Executor): Promise<Shop | null> {
+  const [shop] = await listAllRecords(executor, 'shop');
+  return shop ?? null;
+}

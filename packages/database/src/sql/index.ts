@@ -1,0 +1,7 @@
+export * from './bulk-statements.ts';
+export * from './create-caching-driver.ts';
+export * from './create-executor.ts';
+export * from './name-list.ts';
+export * from './page.ts';
+export type * from './sql-driver.ts';
+export * from './sum-column.ts';

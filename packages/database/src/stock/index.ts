@@ -1,0 +1,2 @@
+export { adjustStock } from './adjust-stock.ts';
+export * from './queries.ts';

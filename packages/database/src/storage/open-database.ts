@@ -1,0 +1,44 @@
+import { RECORD_TYPES } from '@pos/domain';
+import { sql } from 'kysely';
+import { Subject } from 'rxjs';
+import { TOPICS_BY_RECORD_TYPE, type ChangeTopic } from '../changes.ts';
+import type { Cryptography } from '../cryptography.ts';
+import type { Database } from '../database.ts';
+import { getSupportedSchemaVersion, migrateDatabase } from '../schema/migrate-database.ts';
+import { createExecutor, type SqlDriver } from '../sql/index.ts';
+import { openRecordCollections } from './record-collections.ts';
+import { createTransactionRunner } from './run-transaction.ts';
+
+/** Takes ownership of `driver`, and closes it on failure. A failure never erases or recreates the file. */
+export async function openDatabase(driver: SqlDriver, cryptography: Cryptography): Promise<Database> {
+  const executor = createExecutor(driver);
+  try {
+    const schemaVersion = await getSupportedSchemaVersion(executor);
+    await sql`PRAGMA journal_mode = WAL`.execute(executor);
+    await sql`PRAGMA synchronous = FULL`.execute(executor);
+    await migrateDatabase(executor, schemaVersion);
+
+    const rxDatabase = await openRecordCollections(executor, cryptography);
+    const changes = new Subject<readonly ChangeTopic[]>();
+    for (const recordType of RECORD_TYPES) {
+      rxDatabase.collections[recordType].eventBulks$.subscribe(() => changes.next(TOPICS_BY_RECORD_TYPE[recordType]));
+    }
+
+    return {
+      executor,
+      collections: rxDatabase.collections,
+      runTransaction: createTransactionRunner(executor, rxDatabase, (topics) => changes.next(topics)),
+      subscribeToChanges(listener) {
+        const subscription = changes.subscribe(listener);
+        return () => subscription.unsubscribe();
+      },
+      async close() {
+        await rxDatabase.close();
+        await executor.destroy();
+      },
+    };
+  } catch (error) {
+    await executor.destroy();
+    throw error;
+  }
+}

@@ -1,0 +1,45 @@
+import { sql } from 'kysely';
+import type { Executor, SqlDriver } from '../src/index.ts';
+import { PROJECTION_TABLES } from '../src/schema/tables.ts';
+
+async function dumpTables(executor: Executor, tableNames: string[]) {
+  const dump: Record<string, string[]> = {};
+  for (const name of tableNames) {
+    const { rows } = await sql`SELECT * FROM ${sql.id(name)}`.execute(executor);
+    dump[name] = rows.map((row) => JSON.stringify(row)).sort();
+  }
+  return dump;
+}
+
+/** Returns the sorted rows of every derived table. */
+export function dumpProjections(executor: Executor) {
+  return dumpTables(
+    executor,
+    PROJECTION_TABLES.map((table) => table.name),
+  );
+}
+
+/** Returns the sorted rows of every table. */
+export async function dumpDatabase(executor: Executor) {
+  const { rows } = await sql<{ name: string }>`SELECT name FROM sqlite_schema WHERE type = 'table'`.execute(executor);
+  return dumpTables(
+    executor,
+    rows.map((row) => row.name),
+  );
+}
+
+/** Wraps `driver` to record its statements, and to throw `error` instead of running those that `shouldFail` selects. */
+export function observeDriver(driver: SqlDriver) {
+  const observedDriver = {
+    statements: [] as { sql: string; parameters: readonly unknown[] }[],
+    shouldFail: (_statement: string) => false,
+    error: new Error('disk I/O error'),
+    async executeQuery(statement, parameters) {
+      observedDriver.statements.push({ sql: statement, parameters });
+      if (observedDriver.shouldFail(statement)) throw observedDriver.error;
+      return driver.executeQuery(statement, parameters);
+    },
+    close: () => driver.close(),
+  };
+  return observedDriver;
+}

@@ -1,0 +1,3 @@
+export * from './database-inspection.ts';
+export * from './shop-data.ts';
+export * from './test-shop.ts';
