@@ -1,0 +1,3 @@
+export * from './codes/index.ts';
+export * from './labels/index.ts';
+export * from './receipt/index.ts';

@@ -1,0 +1,69 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { sumBy } from '@pos/domain';
+import { buildDocument, buildLine, buildParty, buildShopProfile } from '@pos/domain/testing';
+import * as fc from 'fast-check';
+import { createDocumentReceipt } from './create-document-receipt.ts';
+import { COLUMN_COUNTS } from './receipt.ts';
+import { countColumns } from './wrap-text.ts';
+
+function listRows(document, paperWidth = 58) {
+  return createDocumentReceipt(document, { paperWidth, language: 'en' }).blocks.filter((block) => block.type === 'row');
+}
+
+const getText = (document) =>
+  listRows(document)
+    .map((row) => row.cells.map((cell) => cell.text).join(' '))
+    .join('\n');
+const TAXED_LINES = [buildLine({ gstRateBasisPoints: 1800, hsn: '0902' })];
+
+test('every row fills the paper and no text overflows its cell', () => {
+  const lineArbitrary = fc.record({
+    name: fc.string({ unit: 'grapheme', minLength: 1, maxLength: 120, size: 'max' }),
+    unitPricePaise: fc.nat(1_00_00_000_00),
+    quantityMilli: fc.nat(50_000),
+    gstRateBasisPoints: fc.constantFrom(0, 25, 1800),
+  });
+  const property = fc.property(
+    fc.array(lineArbitrary, { minLength: 1 }),
+    fc.constantFrom(58, 80),
+    (lines, paperWidth) =>
+      listRows(buildDocument({ lines: lines.map(buildLine) }), paperWidth).every(
+        ({ cells }) =>
+          sumBy(cells, (cell) => cell.columnCount) === COLUMN_COUNTS[paperWidth] &&
+          cells.every((cell) => countColumns(cell.text) <= cell.columnCount),
+      ),
+  );
+  return fc.assert(property, { seed: 58 });
+});
+
+test('a control character in a name becomes a space', () => {
+  assert.match(getText(buildDocument({ lines: [buildLine({ name: 'Tea\x1b@' })] })), /^Tea @$/m);
+});
+
+test('the 58 mm receipt shows the HSN', () => {
+  assert.match(getText(buildDocument({ lines: TAXED_LINES })), /HSN 0902 GST 18%/);
+});
+
+test('an inter-state receipt has an IGST column in place of CGST and SGST', () => {
+  assert.match(getText(buildDocument({ lines: TAXED_LINES, isIntraState: false })), /^GST Taxable IGST$/m);
+});
+
+test('a shop in Chandigarh prints UTGST', () => {
+  assert.match(
+    getText(buildDocument({ lines: TAXED_LINES, shop: buildShopProfile({ stateCode: '04' }) })),
+    /UTGST 9.00/,
+  );
+});
+
+test("a composition shop's receipt starts with the declaration", () => {
+  assert.match(
+    getText(buildDocument({ shop: buildShopProfile({ registration: 'composition' }) })),
+    /^Composition taxable person/,
+  );
+});
+
+test('a credit receipt shows the previous and the new balance', () => {
+  const invoice = buildDocument({ party: buildParty(), previousBalancePaise: 50_00 });
+  assert.match(getText(invoice), /Previous balance 50.00\nNew balance 150.00/);
+});

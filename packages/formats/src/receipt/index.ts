@@ -1,0 +1,3 @@
+export * from './create-document-receipt.ts';
+export * from './receipt-builder.ts';
+export * from './receipt.ts';
