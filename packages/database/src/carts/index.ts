@@ -1,2 +1,3 @@
 export { findActiveCart, listSuspendedCarts, type SuspendedCart } from './queries.ts';
+export * from './resolve-cart.ts';
 export { deleteSuspendedCart, resumeCart, saveActiveCart, suspendCart } from './write-carts.ts';

@@ -4,7 +4,7 @@ export function isValidUpiId(text: string): boolean {
   return /^[A-Za-z0-9][A-Za-z0-9._-]{1,99}@[A-Za-z][A-Za-z0-9.]{1,49}$/.test(text);
 }
 
-interface UpiPaymentRequest {
+export interface UpiPaymentRequest {
   upiId: string;
   payeeName: string;
   amountPaise: number;

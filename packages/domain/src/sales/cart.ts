@@ -1,5 +1,7 @@
 import { z } from 'zod';
+import { MILLI_PER_UNIT } from '../numbers/index.ts';
 import { billDiscountSchema, draftLineSchema, type DraftLine } from '../records/index.ts';
+import type { Unit } from '../units.ts';
 import { idSchema, positiveQuantitySchema } from '../validation/index.ts';
 
 export const cartSchema = z.object({
@@ -42,6 +44,25 @@ export function setLineQuantity(line: DraftLine, quantityMilli: number): DraftLi
 export function replaceLine(lines: readonly DraftLine[], updatedLine: DraftLine): DraftLine[] {
   if (updatedLine.quantityMilli <= 0) return removeLine(lines, updatedLine.id);
   return lines.map((line) => (line.id === updatedLine.id ? updatedLine : line));
+}
+
+const LOOSE_STEPS_MILLI: Partial<Record<Unit, number>> = {
+  kilogram: 250,
+  litre: 250,
+  metre: 250,
+  gram: 50_000,
+  millilitre: 50_000,
+};
+
+/** Returns how much one press of a stepper changes the line's quantity. */
+export function getQuantityStep(line: DraftLine): number {
+  return (line.isLoose ? LOOSE_STEPS_MILLI[line.unit] : undefined) ?? MILLI_PER_UNIT;
+}
+
+export function stepLineQuantity(lines: readonly DraftLine[], lineId: string, direction: -1 | 1): DraftLine[] {
+  const line = lines.find(({ id }) => id === lineId);
+  if (!line) return [...lines];
+  return replaceLine(lines, setLineQuantity(line, line.quantityMilli + direction * getQuantityStep(line)));
 }
 
 export function removeLine(lines: readonly DraftLine[], lineId: string): DraftLine[] {

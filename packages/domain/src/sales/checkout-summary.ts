@@ -5,7 +5,8 @@ export interface CheckoutSummary {
   /** The money kept, by mode, including what went to old dues. */
   payments: { mode: PaymentMode; amountPaise: number }[];
   oldDuesPaidPaise: number;
-  /** The part of the total that was not paid with the document. */
+  advanceUsedPaise: number;
+  /** The part of the total that neither a payment nor the party's advance covered. */
   creditPaise: number;
   changePaise: number;
 }
@@ -17,12 +18,15 @@ export function summarizeCheckout(document: BusinessDocument): CheckoutSummary {
   const billPaidPaise = sumBy(entries, (entry) =>
     entry.settlementId === document.settlementId ? entry.amountPaise : 0,
   );
+  const unpaidPaise = document.totals.totalPaise - billPaidPaise;
+  const advanceUsedPaise = Math.min(unpaidPaise, Math.max(0, -(document.previousBalancePaise ?? 0)));
   return {
     payments: PAYMENT_MODES.map((mode) => ({ mode, amountPaise: sumMode(mode) })).filter(
       ({ amountPaise }) => amountPaise > 0,
     ),
     oldDuesPaidPaise: sumBy(entries, (entry) => entry.amountPaise) - billPaidPaise,
-    creditPaise: document.totals.totalPaise - billPaidPaise,
+    advanceUsedPaise,
+    creditPaise: unpaidPaise - advanceUsedPaise,
     changePaise: document.cashTenderedPaise === null ? 0 : document.cashTenderedPaise - sumMode('cash'),
   };
 }

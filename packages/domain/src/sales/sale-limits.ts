@@ -46,3 +46,22 @@ export function assertLinesWithinMrp(lines: readonly DraftLine[], product: Stock
     if (line.productId === product.id) assertWithinMrp(product, line);
   }
 }
+
+/**
+ * Checks an edit of a cart against the limits that checkout applies. Only a quantity that rose or a price that
+ * changed is checked, so a cart that has become invalid can always be corrected.
+ */
+export function assertLineChangesAllowed(
+  previousLines: readonly DraftLine[],
+  lines: readonly DraftLine[],
+  { productsById, shop }: { productsById: ReadonlyMap<string, StockedProduct>; shop: Shop },
+): void {
+  assertWithinDocumentLimits(lines);
+  const previousPrices = new Map(previousLines.map((line) => [line.id, line.unitPricePaise]));
+  const repricedLines = lines.filter((line) => line.unitPricePaise !== previousPrices.get(line.id));
+  for (const product of productsById.values()) {
+    if (sumProductQuantity(lines, product.id) > sumProductQuantity(previousLines, product.id))
+      assertStockAvailable(lines, product, shop);
+    assertLinesWithinMrp(repricedLines, product);
+  }
+}

@@ -18,6 +18,8 @@ export const ISSUE_CODES = [
   'phoneFormat',
   'hsnFormat',
   'barcodeFormat',
+  'conversionFactor',
+  'sameUnit',
   'prefixFormat',
   'pinFormat',
   'pinMismatch',

@@ -1,7 +1,14 @@
 /** Schemas that read typed text and then apply a schema of `value-schemas.ts`, so forms and commands share rules. */
 import { z } from 'zod';
 import { normalizePhone } from '../contact/index.ts';
-import { convertToLatinDigits, PAISE_DECIMAL_COUNT, parseDecimal, QUANTITY_DECIMAL_COUNT } from '../numbers/index.ts';
+import {
+  convertToLatinDigits,
+  formatDecimal,
+  formatFixedDecimal,
+  PAISE_DECIMAL_COUNT,
+  parseDecimal,
+  QUANTITY_DECIMAL_COUNT,
+} from '../numbers/index.ts';
 import type { IssueCode } from './issue-codes.ts';
 import { gstinSchema, hsnSchema, phoneSchema, pinSchema } from './value-schemas.ts';
 
@@ -20,6 +27,16 @@ function createDecimalTextSchema(decimalCount: number, decimalsIssueCode: IssueC
 export const rupeesTextSchema = createDecimalTextSchema(PAISE_DECIMAL_COUNT, 'tooManyMoneyDecimals');
 /** "1.5" → 1500 thousandths. Pipe it into `quantitySchema` or a variant. */
 export const quantityTextSchema = createDecimalTextSchema(QUANTITY_DECIMAL_COUNT, 'tooManyQuantityDecimals');
+
+/** Returns the text that a rupee field starts with. */
+export function formatRupeesInput(amountPaise: number | null): string {
+  return amountPaise === null ? '' : formatFixedDecimal(amountPaise, PAISE_DECIMAL_COUNT).replace(/\.00$/, '');
+}
+
+/** Returns the text that a quantity field starts with. */
+export function formatQuantityInput(quantityMilli: number | null): string {
+  return quantityMilli === null ? '' : formatDecimal(quantityMilli, QUANTITY_DECIMAL_COUNT);
+}
 
 const compactTextSchema = z.string().transform((text) => convertToLatinDigits(text).replace(/\s/g, '').toUpperCase());
 

@@ -35,6 +35,7 @@ export const en = {
   onCredit: 'On credit',
   dueDate: 'Due date',
   oldDuesPaid: 'Old dues paid',
+  advanceUsed: 'From advance',
   previousBalance: 'Previous balance',
   newBalance: 'New balance',
   scanToPay: 'Scan to pay with any UPI app',

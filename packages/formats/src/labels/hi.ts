@@ -37,6 +37,7 @@ export const hi: typeof en = {
   onCredit: 'उधार',
   dueDate: 'भुगतान की तारीख',
   oldDuesPaid: 'पुराना बकाया जमा',
+  advanceUsed: 'एडवांस से',
   previousBalance: 'पिछला बकाया',
   newBalance: 'नया बकाया',
   scanToPay: 'किसी भी UPI ऐप से स्कैन करें',

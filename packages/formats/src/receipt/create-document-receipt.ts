@@ -11,10 +11,9 @@ import { ReceiptBuilder } from './receipt-builder.ts';
 import { addHeader, addItems, addPayments, addTaxSummary, addTotals, type SectionContext } from './receipt-sections.ts';
 import type { PaperWidth, Receipt } from './receipt.ts';
 
-/** Asks for what the invoice left unpaid, less any advance. */
 function addUpiRequest({ builder, document, labels }: SectionContext): void {
   const { upiId, name } = document.shop;
-  const amountPaise = summarizeCheckout(document).creditPaise + Math.min(0, document.previousBalancePaise ?? 0);
+  const amountPaise = summarizeCheckout(document).creditPaise;
   if (!upiId || amountPaise <= 0) return;
   builder.addRule();
   builder.addQrCode(createUpiLink({ upiId, payeeName: name, amountPaise, note: document.number }));

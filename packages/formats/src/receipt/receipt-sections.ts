@@ -100,17 +100,18 @@ export function addTotals({ builder, document, labels }: SectionContext): void {
 }
 
 export function addPayments({ builder, document, labels }: SectionContext): void {
-  const { payments, changePaise, creditPaise, oldDuesPaidPaise } = summarizeCheckout(document);
+  const { payments, changePaise, creditPaise, oldDuesPaidPaise, advanceUsedPaise } = summarizeCheckout(document);
   const { dueDate, previousBalancePaise } = document;
   if (oldDuesPaidPaise > 0) builder.addValue(labels.oldDuesPaid, formatAmount(oldDuesPaidPaise));
   for (const { mode, amountPaise } of payments) {
     builder.addValue(labels.paymentModes[mode], formatAmount(amountPaise + (mode === 'cash' ? changePaise : 0)));
   }
+  if (advanceUsedPaise > 0) builder.addValue(labels.advanceUsed, formatAmount(advanceUsedPaise));
   if (changePaise > 0) builder.addValue(labels.change, formatAmount(changePaise));
   if (creditPaise > 0) builder.addValue(labels.onCredit, formatAmount(creditPaise));
   if (creditPaise > 0 && dueDate) builder.addValue(labels.dueDate, formatNumericDate(dueDate));
 
-  const balanceChangePaise = creditPaise - oldDuesPaidPaise;
+  const balanceChangePaise = creditPaise + advanceUsedPaise - oldDuesPaidPaise;
   if (previousBalancePaise !== null && balanceChangePaise !== 0) {
     builder.addValue(labels.previousBalance, formatAmount(previousBalancePaise));
     builder.addValue(labels.newBalance, formatAmount(previousBalancePaise + balanceChangePaise), { emphasis: 'bold' });
