@@ -1,0 +1,16 @@
+import type { Services } from '../services';
+import { expoHaptics } from './expo-haptics';
+import { getDeviceLanguageCode } from './expo-localization';
+import { DATABASE_FILE_NAME, openExpoSqlDriver } from './expo-sqlite-driver';
+import { nativeCryptography } from './native-cryptography';
+import { systemClock } from './system-clock';
+
+export function createDeviceServices(): Services {
+  return {
+    clock: systemClock,
+    cryptography: nativeCryptography,
+    haptics: expoHaptics,
+    getDeviceLanguageCode,
+    openSqlDriver: () => openExpoSqlDriver(DATABASE_FILE_NAME),
+  };
+}

@@ -1,0 +1,3 @@
+import type { Clock } from '@pos/domain';
+
+export const systemClock: Clock = { getTimestamp: () => Date.now() };

@@ -1,0 +1,54 @@
+import { openDatabase, type DeviceContext } from '@pos/database';
+import { createIdGenerator } from '@pos/domain';
+import { QueryClient } from '@tanstack/react-query';
+import { createContext } from 'react';
+import { useRequiredContext } from '../lib/use-required-context';
+import type { Services } from '../services';
+import { createSessionStore, type SessionStore } from './session-store';
+
+/** An open database, with the state that lives exactly as long as it. */
+export interface Connection {
+  deviceContext: DeviceContext;
+  queryClient: QueryClient;
+  sessionStore: SessionStore;
+  close(): Promise<void>;
+}
+
+export async function openConnection({ openSqlDriver, clock, cryptography }: Services): Promise<Connection> {
+  const database = await openDatabase(await openSqlDriver(), cryptography);
+  const queryClient = new QueryClient({
+    defaultOptions: {
+      // With gcTime 0, a screen never opens on a result from before the last change.
+      queries: { networkMode: 'always', retry: false, staleTime: Infinity, gcTime: 0 },
+      mutations: { networkMode: 'always', gcTime: 0 },
+    },
+  });
+
+  async function refetchTopic(topic: string) {
+    // Invalidation alone would let a first fetch finish with the rows that it read before the commit.
+    await queryClient.cancelQueries({ queryKey: [topic] });
+    await queryClient.invalidateQueries({ queryKey: [topic] });
+  }
+  const unsubscribe = database.subscribeToChanges((topics) => topics.forEach((topic) => void refetchTopic(topic)));
+
+  return {
+    deviceContext: { database, clock, cryptography, generateId: createIdGenerator(clock, cryptography.getRandomBytes) },
+    queryClient,
+    sessionStore: createSessionStore(),
+    async close() {
+      unsubscribe();
+      queryClient.clear();
+      await database.close();
+    },
+  };
+}
+
+export const ConnectionContext = createContext<Connection | null>(null);
+
+export function useConnection(): Connection {
+  return useRequiredContext(ConnectionContext, 'ConnectionContext');
+}
+
+export function useDeviceContext(): DeviceContext {
+  return useConnection().deviceContext;
+}

@@ -1,0 +1,42 @@
+import type { Language } from '@pos/domain';
+import { DOCUMENT_LABELS } from '@pos/formats';
+import * as documents from '../features/documents/translations';
+import * as license from '../features/license/translations';
+import * as lineItems from '../features/line-items/translations';
+import * as lock from '../features/lock/translations';
+import * as more from '../features/more/translations';
+import * as parties from '../features/parties/translations';
+import * as pos from '../features/pos/translations';
+import * as products from '../features/products/translations';
+import * as receipt from '../features/receipt/translations';
+import * as setup from '../features/setup/translations';
+import * as shop from '../features/shop/translations';
+import * as today from '../features/today/translations';
+import * as common from './translations/common';
+import * as errors from './translations/errors';
+import * as validation from './translations/validation';
+
+const NAMESPACES = {
+  common,
+  errors,
+  validation,
+  labels: DOCUMENT_LABELS,
+  documents,
+  license,
+  lineItems,
+  lock,
+  more,
+  parties,
+  pos,
+  products,
+  receipt,
+  setup,
+  shop,
+  today,
+};
+
+export type Resources = { [Name in keyof typeof NAMESPACES]: (typeof NAMESPACES)[Name]['en'] };
+
+export function getResources(language: Language) {
+  return Object.fromEntries(Object.entries(NAMESPACES).map(([name, translations]) => [name, translations[language]]));
+}

@@ -1,0 +1,5 @@
+export type HapticEffect = 'selection' | 'lightImpact' | 'success' | 'warning' | 'error';
+
+export interface Haptics {
+  playEffect(effect: HapticEffect): void;
+}

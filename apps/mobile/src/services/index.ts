@@ -1,0 +1,2 @@
+export type * from './haptics';
+export * from './services';

@@ -1,0 +1,22 @@
+import type { Cryptography, SqlDriver } from '@pos/database';
+import type { Clock } from '@pos/domain';
+import { createContext } from 'react';
+import { useRequiredContext } from '../lib/use-required-context';
+import type { Haptics } from './haptics';
+
+/** Everything that the app needs from the device and the network. An entry point supplies it. */
+export interface Services {
+  clock: Clock;
+  cryptography: Cryptography;
+  haptics: Haptics;
+  /** Returns the ISO 639 code of the phone's language. */
+  getDeviceLanguageCode: () => string | null;
+  /** Opens a new connection to the shop's database file, and creates the file when it is absent. */
+  openSqlDriver: () => Promise<SqlDriver>;
+}
+
+export const ServicesContext = createContext<Services | null>(null);
+
+export function useServices(): Services {
+  return useRequiredContext(ServicesContext, 'ServicesContext');
+}

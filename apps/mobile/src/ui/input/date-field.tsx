@@ -1,0 +1,45 @@
+import { formatDate, type BusinessDate } from '@pos/domain';
+import CalendarIcon from 'lucide-react-native/icons/calendar';
+import { useLanguage } from '../../i18n/use-language';
+import { useDisclosure } from '../../lib/use-disclosure';
+import { BottomSheet } from '../sheets/bottom-sheet';
+import { Calendar } from './calendar';
+import type { FieldProps } from './field-frame';
+import { PickerField } from './picker-field';
+
+export interface DateFieldProps extends FieldProps {
+  value: BusinessDate;
+  onChange: (date: BusinessDate) => void;
+  minDate?: BusinessDate;
+  maxDate?: BusinessDate;
+}
+
+export function DateField({ value, onChange, minDate, maxDate, ...fieldProps }: DateFieldProps) {
+  const sheet = useDisclosure();
+
+  function handleSelect(date: BusinessDate) {
+    onChange(date);
+    sheet.close();
+  }
+
+  return (
+    <>
+      <PickerField
+        valueText={formatDate(value, useLanguage())}
+        icon={CalendarIcon}
+        onPress={sheet.open}
+        {...fieldProps}
+      />
+      {sheet.isOpen && (
+        <BottomSheet title={fieldProps.label} onClose={sheet.close}>
+          <Calendar
+            selection={{ startDate: value, endDate: value }}
+            minDate={minDate}
+            maxDate={maxDate}
+            onSelect={handleSelect}
+          />
+        </BottomSheet>
+      )}
+    </>
+  );
+}

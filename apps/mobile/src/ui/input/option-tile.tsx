@@ -1,0 +1,57 @@
+import { Icon, type IconComponent } from '../primitives/icon';
+import { Text } from '../primitives/text';
+import { Touchable } from '../primitives/touchable';
+import { createStyles } from '../theme/theme';
+import { MIN_TOUCH_SIZE, RADII, SPACING } from '../theme/tokens';
+
+interface OptionTileProps {
+  label: string;
+  onPress: () => void;
+  icon?: IconComponent;
+  /** Leave undefined for a tile that starts an action and is not a choice. */
+  isSelected?: boolean;
+  isDisabled?: boolean;
+  /** `stacked` puts the icon above the label; `segment` has no outline until it is selected. */
+  layout?: 'inline' | 'stacked' | 'segment';
+}
+
+/** Tiles share the width of their row. */
+export function OptionTile({ label, onPress, icon, isSelected, isDisabled, layout = 'inline' }: OptionTileProps) {
+  const styles = useStyles();
+  const isAction = isSelected === undefined;
+  const unselectedColor = layout === 'segment' ? 'onSurfaceVariant' : 'onSurface';
+  const color = isSelected ? 'onPrimaryContainer' : unselectedColor;
+  return (
+    <Touchable
+      role={isAction ? 'button' : 'radio'}
+      aria-label={label}
+      aria-checked={isSelected}
+      disabled={isDisabled}
+      onPress={onPress}
+      style={[styles.tile, styles[layout], isSelected && styles.selected]}
+    >
+      {icon && <Icon icon={icon} size={layout === 'stacked' ? 22 : 18} color={isAction ? 'primary' : color} />}
+      <Text variant={layout === 'stacked' ? 'bodySmall' : 'label'} weight="600" color={color} align="center">
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  tile: {
+    flex: 1,
+    minHeight: MIN_TOUCH_SIZE,
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.control,
+    borderWidth: 1,
+    borderColor: colors.outlineVariant,
+    backgroundColor: colors.surface,
+  },
+  inline: { flexDirection: 'row', gap: 6 },
+  stacked: { minHeight: 64, gap: SPACING.xs },
+  segment: { flexDirection: 'row', gap: 6, borderColor: 'transparent', backgroundColor: 'transparent' },
+  selected: { borderWidth: 2, borderColor: colors.primary, backgroundColor: colors.primaryContainer },
+}));

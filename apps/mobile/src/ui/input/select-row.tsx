@@ -1,0 +1,31 @@
+import { useDisclosure } from '../../lib/use-disclosure';
+import { ListRow } from '../display/list-row';
+import type { IconComponent } from '../primitives/icon';
+import { OptionSheet, type Option } from '../sheets/option-sheet';
+
+interface SelectRowProps<Value> {
+  icon: IconComponent;
+  title: string;
+  options: readonly Option<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+/** A settings row whose value is chosen in a sheet. */
+export function SelectRow<Value>({ icon, title, options, value, onChange }: SelectRowProps<Value>) {
+  const sheet = useDisclosure();
+  return (
+    <>
+      <ListRow
+        icon={icon}
+        title={title}
+        valueText={options.find((option) => option.value === value)?.label}
+        hasChevron
+        onPress={sheet.open}
+      />
+      {sheet.isOpen && (
+        <OptionSheet title={title} options={options} value={value} onSelect={onChange} onClose={sheet.close} />
+      )}
+    </>
+  );
+}
