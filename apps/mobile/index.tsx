@@ -1,0 +1,7 @@
+import { registerRootComponent } from 'expo';
+import { createDeviceServices } from './src/adapters';
+import { App } from './src/app-root';
+
+const services = createDeviceServices();
+
+registerRootComponent(() => <App services={services} />);

@@ -1,0 +1,1 @@
+export { GstRatesScreen as default } from '../../../features/products';

@@ -1,0 +1,3 @@
+export * from './license-prompt';
+export * from './license-row';
+export * from './use-license-guard';

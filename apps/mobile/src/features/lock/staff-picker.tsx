@@ -1,0 +1,72 @@
+import type { StaffMember } from '@pos/database';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+import { Avatar, createStyles, RADII, SPACING, Text, Touchable } from '../../ui';
+
+export function getFirstName(name: string): string {
+  return name.replace(/\s.*/, '');
+}
+
+interface StaffPickerProps {
+  staffList: StaffMember[];
+  selectedId: string;
+  onSelect: (staffId: string) => void;
+}
+
+export function StaffPicker({ staffList, selectedId, onSelect }: StaffPickerProps) {
+  const { t } = useTranslation('lock');
+  const styles = useStyles();
+  return (
+    <ScrollView
+      horizontal
+      role="radiogroup"
+      showsHorizontalScrollIndicator={false}
+      style={styles.scrollView}
+      contentContainerStyle={styles.row}
+    >
+      {staffList.map(({ id, name, role }) => {
+        const isSelected = id === selectedId;
+        return (
+          <Touchable
+            key={id}
+            role="radio"
+            aria-label={name}
+            aria-checked={isSelected}
+            onPress={() => onSelect(id)}
+            style={[styles.card, isSelected && styles.selectedCard]}
+          >
+            <Avatar name={name} size={56} tone={isSelected ? 'filled' : 'neutral'} />
+            <Text
+              variant="bodyStrong"
+              color={isSelected ? 'onPrimaryContainer' : 'onSurface'}
+              numberOfLines={1}
+              style={styles.name}
+            >
+              {getFirstName(name)}
+            </Text>
+            <Text variant="caption" color="onSurfaceVariant">
+              {t(`roles.${role}`)}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </ScrollView>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  scrollView: { flexGrow: 0, flexShrink: 0 },
+  row: { flexGrow: 1, justifyContent: 'center', gap: SPACING.sm },
+  card: {
+    width: 104,
+    height: 124,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.xs,
+    borderRadius: RADII.control,
+    borderWidth: 1,
+    borderColor: colors.outlineVariant,
+  },
+  selectedCard: { borderWidth: 2, borderColor: colors.primary, backgroundColor: colors.primaryContainer },
+  name: { marginTop: SPACING.sm, maxWidth: '100%', flexShrink: 0 },
+}));

@@ -1,0 +1,2 @@
+export * from './parties-screen';
+export * from './party-picker-sheet';

@@ -1,0 +1,5 @@
+export * from './cart/cart-prompts';
+export { CartProvider } from './cart/cart-provider';
+export * from './cart/cart-screen';
+export * from './cart/new-cart-product-screen';
+export * from './catalogue/pos-screen';

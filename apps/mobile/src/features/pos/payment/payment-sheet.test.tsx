@@ -1,0 +1,111 @@
+import { getRecord } from '@pos/database';
+import { addParty, addProduct, addStaff, OWNER_PIN, STAFF_PIN } from '@pos/database/testing';
+import { act, screen } from '@testing-library/react-native';
+import { expectLabel, expectText, fillFields, openShop, press, pressKeys } from '../../../../test';
+
+async function openPaymentSheet(options?) {
+  const phone = await openShop(async (shop) => {
+    await addProduct(shop, { salePricePaise: 787_00 });
+    await addParty(shop, { name: 'Imran Qureshi', openingBalancePaise: 2950_00, creditLimitPaise: 3500_00 });
+    await addStaff(shop, 'cashier');
+  }, options);
+  await press('Assam Tea, ₹787');
+  await press('Pay ₹787');
+  return phone;
+}
+
+function listInvoices(phone) {
+  return phone.inspectDatabase(async (executor) => {
+    const rows = await executor.selectFrom('documents').select('id').execute();
+    return Promise.all(rows.map((row) => getRecord(executor, 'document', row.id)));
+  });
+}
+
+test('an exact cash sale takes two taps after the last item', async () => {
+  await openPaymentSheet();
+  await press('Complete sale');
+  await expectText('₹787 paid in cash');
+});
+
+test('a double tap saves one sale', async () => {
+  const phone = await openPaymentSheet();
+  const { onClick } = screen.getByRole('button', { name: 'Complete sale' }).props;
+  await act(() => {
+    onClick({});
+    onClick({});
+  });
+  await expectText('Sale saved');
+  expect(await listInvoices(phone)).toHaveLength(1);
+});
+
+test('the receipt shows the change', async () => {
+  await openPaymentSheet();
+  await pressKeys('1000');
+  await press('Complete sale');
+  await expectLabel('Change 213.00');
+});
+
+test('a card payment is saved as card', async () => {
+  await openPaymentSheet();
+  await press('Card', 'radio');
+  await press('Complete sale');
+  await expectText('₹787 paid by card');
+});
+
+test('UPI is hidden without a UPI ID', async () => {
+  await openPaymentSheet({ profile: { upiId: null } });
+  await expectText('Cash received');
+  expect(screen.queryByRole('radio', { name: 'UPI' })).toBeNull();
+});
+
+test('backing out of the QR code consumes no number', async () => {
+  await openPaymentSheet();
+  await press('UPI', 'radio');
+  await press('Pay another way');
+  await press('Complete sale');
+  await expectText('INV-0001');
+});
+
+test("a split saves the UPI share with the QR code's note", async () => {
+  const phone = await openPaymentSheet();
+  await press('Split', 'radio');
+  await pressKeys('300');
+  await press('UPI');
+  await press('Show QR for ₹487');
+  await press('Mark ₹487 received');
+
+  const [invoice] = await listInvoices(phone);
+  expect(invoice.payments).toMatchObject([
+    { mode: 'cash', amountPaise: 300_00 },
+    { mode: 'upi', amountPaise: 487_00, reference: 'INV-0001' },
+  ]);
+});
+
+test('credit goes to a customer who is added inline', async () => {
+  await openPaymentSheet();
+  await press('Credit', 'radio');
+  await press('New customer');
+  await fillFields({ Name: 'Meena Joshi' });
+  await press('Save');
+  await press('Save with ₹787 on credit');
+  await expectLabel('New balance 787.00');
+});
+
+test("a payment can include the customer's old dues", async () => {
+  await openPaymentSheet();
+  await press('Credit', 'radio');
+  await press(/Imran Qureshi/);
+  await press('Cash', 'radio');
+  await press('Also collect old dues of ₹2,950', 'switch');
+  await press('Complete sale');
+  await expectLabel('New balance 0.00');
+});
+
+test("a cashier goes over a credit limit with the owner's PIN", async () => {
+  await openPaymentSheet({ staffName: 'Arjun Yadav', pin: STAFF_PIN });
+  await press('Credit', 'radio');
+  await press(/Imran Qureshi/);
+  await press('Allow with owner PIN');
+  await pressKeys(OWNER_PIN);
+  await expectText('Sale saved');
+});

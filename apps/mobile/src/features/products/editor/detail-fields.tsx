@@ -1,0 +1,47 @@
+import { getUnitLabel, PACK_SIZE_UNITS } from '@pos/domain';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useShop } from '../../../data';
+import { useLanguage } from '../../../i18n/use-language';
+import { FormHeading, FormSelectField, FormTextField, Row } from '../../../ui';
+import { CategoryField } from './category-field';
+import type { ProductForm } from './product-form';
+
+export function DetailFields({ form }: { form: ProductForm }) {
+  const { t } = useTranslation('products');
+  const language = useLanguage();
+  const { control } = form;
+  const isLoose = useWatch({ control, name: 'isLoose' });
+  const packUnitOptions = PACK_SIZE_UNITS.map((value) => ({ value, label: getUnitLabel(value, language, 0) }));
+  return (
+    <>
+      <FormHeading title={t('editor.detailsSection')} />
+      <CategoryField form={form} />
+      {!isLoose && (
+        <Row gap="sm" align="flex-start">
+          <FormTextField
+            flex={1}
+            control={control}
+            name="packQuantityMilli"
+            label={t('editor.packSize')}
+            kind="decimal"
+          />
+          <FormSelectField
+            flex={1}
+            control={control}
+            name="packUnit"
+            label={t('editor.packUnit')}
+            options={packUnitOptions}
+          />
+        </Row>
+      )}
+      <FormTextField control={control} name="barcode" label={t('editor.barcode')} kind="code" />
+      <Row gap="sm" align="flex-start">
+        <FormTextField flex={1} control={control} name="sku" label={t('editor.sku')} kind="code" />
+        {useShop().registration !== 'unregistered' && (
+          <FormTextField flex={1} control={control} name="hsn" label={t('editor.hsn')} kind="digits" />
+        )}
+      </Row>
+    </>
+  );
+}

@@ -1,0 +1,83 @@
+import { calculateUnitPriceAmounts, getSaleGstRate } from '@pos/domain';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { usePermission, useShop } from '../../../data';
+import { FormTextField, Row, SectionTitle, Text, useFormField } from '../../../ui';
+import { GstRateControl } from '../gst-rate-control';
+import { TaxInclusiveSwitch } from '../tax-inclusive-switch';
+import { optionalPriceTextSchema, type ProductForm } from './product-form';
+
+function parsePrice(text: string): number | null {
+  return optionalPriceTextSchema.safeParse(text).data ?? null;
+}
+
+function ProfitText({ amountPaise }: { amountPaise: number }) {
+  const { t } = useTranslation('products');
+  const isLoss = amountPaise < 0;
+  return (
+    <Text variant="bodySmall" weight="600" color={isLoss ? 'error' : 'success'}>
+      {t(isLoss ? 'editor.loss' : 'editor.profit', { amountPaise: Math.abs(amountPaise) })}
+    </Text>
+  );
+}
+
+export function PriceFields({ form: { control } }: { form: ProductForm }) {
+  const { t } = useTranslation('products');
+  const { registration } = useShop();
+  const canViewCosts = usePermission('viewCosts');
+  const [salePriceText, purchasePriceText, mrpText] = useWatch({
+    control,
+    name: ['salePricePaise', 'purchasePricePaise', 'mrpPaise'],
+  });
+  const gstRate = useFormField({ control, name: 'gstRateBasisPoints' });
+  const taxInclusive = useFormField({ control, name: 'taxInclusive' });
+  const salePricePaise = parsePrice(salePriceText);
+  const purchasePricePaise = canViewCosts ? parsePrice(purchasePriceText) : null;
+  const price = {
+    unitPricePaise: salePricePaise ?? 0,
+    gstRateBasisPoints: getSaleGstRate({ gstRateBasisPoints: gstRate.value }, registration),
+    taxInclusive: taxInclusive.value,
+  };
+
+  function handleMrpChange() {
+    // An MRP includes GST, so a product that has one is normally priced the same way.
+    if (mrpText === '') taxInclusive.onChange(true);
+  }
+
+  return (
+    <>
+      <Row gap="sm" align="flex-start">
+        <FormTextField flex={1} control={control} name="salePricePaise" label={t('editor.salePrice')} kind="rupees" />
+        <FormTextField
+          flex={1}
+          control={control}
+          name="mrpPaise"
+          label={t('editor.mrp')}
+          kind="rupees"
+          onValueChange={handleMrpChange}
+        />
+      </Row>
+      {registration === 'regular' && (
+        <>
+          <SectionTitle title={t('gst.rate')} />
+          <GstRateControl value={gstRate.value} onChange={gstRate.onChange} />
+          <TaxInclusiveSwitch {...price} onChange={taxInclusive.onChange} />
+        </>
+      )}
+      {canViewCosts && (
+        <FormTextField
+          control={control}
+          name="purchasePricePaise"
+          label={t(registration === 'regular' ? 'editor.purchasePriceBeforeGst' : 'editor.purchasePrice')}
+          kind="rupees"
+          trailing={
+            salePricePaise !== null &&
+            purchasePricePaise !== null && (
+              <ProfitText amountPaise={calculateUnitPriceAmounts(price).taxablePaise - purchasePricePaise} />
+            )
+          }
+        />
+      )}
+    </>
+  );
+}

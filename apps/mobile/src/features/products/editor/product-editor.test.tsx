@@ -1,0 +1,75 @@
+import { addProduct } from '@pos/database/testing';
+import { screen } from '@testing-library/react-native';
+import { expectText, fillFields, openShop, press } from '../../../../test';
+
+describe('a new product', () => {
+  beforeEach(async () => {
+    await openShop();
+    await press('Add first product');
+  });
+
+  test.each([
+    ['Name', ' ', 'Fill this in.'],
+    ['Sale price', '-5', 'This cannot be less than zero.'],
+    ['Sale price', '99999999999999999999', 'A price can be at most ₹1 crore.'],
+    ['Sale price', '10.005', 'Use at most two decimals, like 12.50.'],
+  ])('%s "%s" gets a message', async (label, text, message) => {
+    await fillFields({ [label]: text });
+    await expectText(message);
+  });
+
+  test('a refused save keeps what was typed', async () => {
+    await fillFields({ 'Sale price': '10.005' });
+    await press('Save product');
+    expect(screen.getByLabelText('Sale price')).toHaveDisplayValue('10.005');
+  });
+
+  test.each([
+    ['1,200', '₹1,200'],
+    ['₹ 50', '₹50'],
+    ['७५', '₹75'],
+  ])('the price "%s" is saved as %s', async (text, expectedPrice) => {
+    await fillFields({ Name: 'Jaggery', 'Sale price': text });
+    await press('Save product');
+    expect(await screen.findByRole('button', { name: `Jaggery, ${expectedPrice}` })).toBeOnTheScreen();
+  });
+
+  test('entering an MRP preselects "Price includes GST"', async () => {
+    await fillFields({ MRP: '60' });
+    expect(screen.getByRole('switch', { name: 'Price includes GST' })).toBeChecked();
+  });
+
+  test('a category created in the editor appears on the POS', async () => {
+    await fillFields({ Name: 'Jaggery', 'Sale price': '60' });
+    await press('Category');
+    await press('New category');
+    await fillFields({ 'Category name': 'Staples' });
+    await press('Add');
+    await press('Save product');
+    await press('Staples');
+    await expectText('Jaggery');
+  });
+
+  test('closing with unsaved input leaves only after a confirmation', async () => {
+    await fillFields({ Name: 'Jaggery' });
+    await press('Close');
+    await press('Leave without saving');
+    await expectText('Your shelf is empty');
+  });
+});
+
+test('Today leads to setting the GST rate of several products at once', async () => {
+  await openShop(
+    async (shop) => {
+      await addProduct(shop);
+      await addProduct(shop, { name: 'Jaggery' });
+    },
+    { url: '/today' },
+  );
+  await press(/2 products have no GST rate/);
+  await expectText('Jaggery');
+  await press('Select all shown');
+  await press('5%', 'radio');
+  await press('Set 5% on 2 products');
+  await expectText('Nothing left to set');
+});

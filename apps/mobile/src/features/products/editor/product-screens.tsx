@@ -1,0 +1,35 @@
+import { getProduct, TAX_INCLUSIVE_SETTING } from '@pos/database';
+import { DEFAULT_PRODUCT_FIELDS, type Product } from '@pos/domain';
+import { useTranslation } from 'react-i18next';
+import { useDatabaseQuery, useNewId, useSetting } from '../../../data';
+import { QueryScreen } from '../../../ui';
+import { PermissionGate } from '../../lock';
+import { ProductEditor } from './product-editor';
+
+interface NewProductScreenProps {
+  name?: string;
+  barcode?: string;
+  onSaved?: (product: Product) => void;
+}
+
+/** Open to every role, so that an unknown item does not stop a sale. Saving asks for approval. */
+export function NewProductScreen({ name = '', barcode, onSaved }: NewProductScreenProps) {
+  const { t } = useTranslation('products');
+  const id = useNewId();
+  const taxInclusive = useSetting(TAX_INCLUSIVE_SETTING);
+  const product = { ...DEFAULT_PRODUCT_FIELDS, id, name, barcode: barcode ?? null, taxInclusive, stockMilli: null };
+  return <ProductEditor title={t('editor.createTitle')} product={product} onSaved={onSaved} />;
+}
+
+export function EditProductScreen({ productId }: { productId: string }) {
+  const { t } = useTranslation('products');
+  const title = t('editor.editTitle');
+  const query = useDatabaseQuery(['products', 'detail', productId], (executor) => getProduct(executor, productId));
+  return (
+    <PermissionGate permission="manageProducts" screenTitle={title}>
+      <QueryScreen title={title} query={query}>
+        {(product) => <ProductEditor title={title} product={product} />}
+      </QueryScreen>
+    </PermissionGate>
+  );
+}

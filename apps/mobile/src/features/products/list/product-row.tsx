@@ -1,0 +1,61 @@
+import {
+  formatPercent,
+  formatQuantity,
+  formatRupees,
+  getStockStatus,
+  getUnitLabel,
+  type StockedProduct,
+} from '@pos/domain';
+import { useTranslation } from 'react-i18next';
+import { useShop } from '../../../data';
+import { useLanguage } from '../../../i18n/use-language';
+import { ListRow, StatusBadge, Text, type ListRowProps } from '../../../ui';
+import { ItemName } from '../item-name';
+import { ProductThumbnail } from '../product-thumbnail';
+
+function StockLevel({ product }: { product: StockedProduct }) {
+  const { t } = useTranslation('products');
+  const language = useLanguage();
+  const status = getStockStatus(product);
+  if (product.stockMilli === null) return null;
+  return (
+    <>
+      <Text variant="bodyLarge" isNumeric>
+        {formatQuantity(product.stockMilli)}
+        <Text
+          variant="bodySmall"
+          color="onSurfaceVariant"
+        >{` ${getUnitLabel(product.unit, language, product.stockMilli)}`}</Text>
+      </Text>
+      {status === 'low' && <StatusBadge label={t('stockStatuses.low')} tone="warning" />}
+      {status === 'outOfStock' && <StatusBadge label={t('stockStatuses.outOfStock')} tone="error" />}
+    </>
+  );
+}
+
+export function ProductRow({
+  product,
+  ...rowProps
+}: { product: StockedProduct } & Pick<ListRowProps, 'onPress' | 'trailing' | 'isSelected'>) {
+  const { t } = useTranslation('products');
+  const language = useLanguage();
+  const chargesGst = useShop().registration === 'regular';
+  const { salePricePaise, gstRateBasisPoints } = product;
+  const unitSuffix = product.isLoose ? `/${getUnitLabel(product.unit, language)}` : '';
+  const gstText = gstRateBasisPoints === null ? t('noGstRate') : `GST ${formatPercent(gstRateBasisPoints)}`;
+  const subtitle = (
+    <Text variant="bodySmall" weight="600">
+      {salePricePaise === null ? t('noPrice') : formatRupees(salePricePaise) + unitSuffix}
+      {chargesGst && <Text variant="bodySmall" color="onSurfaceVariant">{` · ${gstText}`}</Text>}
+    </Text>
+  );
+  return (
+    <ListRow
+      leading={<ProductThumbnail product={product} />}
+      title={<ItemName item={product} />}
+      subtitle={subtitle}
+      trailing={<StockLevel product={product} />}
+      {...rowProps}
+    />
+  );
+}

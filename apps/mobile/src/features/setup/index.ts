@@ -1,0 +1,2 @@
+export * from './setup-screen';
+export * from './welcome-screen';

@@ -1,0 +1,41 @@
+export const en = {
+  title: 'Shop profile',
+  name: 'Shop name',
+  address: 'Address',
+  state: 'State',
+  registration: 'GST registration',
+  registrations: { regular: 'Regular', composition: 'Composition', unregistered: 'Not registered' },
+  registrationHints: {
+    regular: 'Your bills charge GST.',
+    composition: 'Your bills are bills of supply, with no GST.',
+    unregistered: 'Your bills carry no GST.',
+  },
+  optionalSection: 'Add now or later',
+  gstin: 'GSTIN (optional)',
+  upiId: 'UPI ID (optional)',
+  upiIdHint: 'Customers scan a QR to pay to this ID.',
+  phone: 'Phone (optional)',
+  editHint: 'Changes apply to new bills. Saved bills stay as they are.',
+  saved: 'Shop profile saved',
+};
+
+export const hi: typeof en = {
+  title: 'दुकान की जानकारी',
+  name: 'दुकान का नाम',
+  address: 'पता',
+  state: 'राज्य',
+  registration: 'GST रजिस्ट्रेशन',
+  registrations: { regular: 'रेगुलर', composition: 'कंपोज़िशन', unregistered: 'रजिस्टर्ड नहीं' },
+  registrationHints: {
+    regular: 'आपके बिल में GST लगेगा।',
+    composition: 'आपके बिल, बिल ऑफ़ सप्लाई होंगे, बिना GST के।',
+    unregistered: 'आपके बिल में GST नहीं लगेगा।',
+  },
+  optionalSection: 'अभी भरें या बाद में',
+  gstin: 'GSTIN (वैकल्पिक)',
+  upiId: 'UPI ID (वैकल्पिक)',
+  upiIdHint: 'ग्राहक QR स्कैन करके इसी ID पर पैसे भेजेंगे।',
+  phone: 'फ़ोन (वैकल्पिक)',
+  editHint: 'बदलाव नए बिलों पर लागू होंगे। पुराने बिल वैसे ही रहेंगे।',
+  saved: 'दुकान की जानकारी सेव हुई',
+};

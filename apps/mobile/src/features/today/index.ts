@@ -1,0 +1,2 @@
+export * from './daily-summary-bar';
+export * from './today-screen';

@@ -1,0 +1,21 @@
+import { addProduct } from '@pos/database/testing';
+import { screen } from '@testing-library/react-native';
+import { expectText, openShop, openTab, press } from '..';
+
+beforeEach(() => openShop((shop) => addProduct(shop, { openingStockMilli: 6000, reorderLevelMilli: 5000 })));
+
+test('a product above its reorder level has no badge', async () => {
+  await openTab('Products');
+  await expectText('6 pcs');
+  expect(screen.queryByText('Low stock')).toBeNull();
+});
+
+test('selling down to the reorder level shows the low-stock badge', async () => {
+  await press('Assam Tea, ₹100');
+  await press('Pay ₹100');
+  await press('Complete sale');
+  await press('New sale');
+
+  await openTab('Products');
+  await expectText('Low stock');
+});

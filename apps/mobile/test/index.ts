@@ -1,0 +1,2 @@
+export * from './test-phone';
+export * from './user-actions';
