@@ -1,0 +1,26 @@
+import { App } from '@pos/mobile/src/app-root';
+import { registerRootComponent } from 'expo';
+import { lazy, Suspense } from 'react';
+import { Platform } from 'react-native';
+
+/** The browser gets stand-ins for the hardware. The imports are dynamic because native libraries fail to load there. */
+async function loadBrowserApp() {
+  const { createBrowserServices, Preview } = await import('./preview');
+  const services = createBrowserServices();
+  return { default: () => <Preview services={services} /> };
+}
+
+/** A phone with the development build gets the real device adapters. */
+async function loadPhoneApp() {
+  const { createDeviceServices } = await import('@pos/mobile/src/adapters');
+  const services = createDeviceServices();
+  return { default: () => <App services={services} /> };
+}
+
+const DevelopmentApp = lazy(Platform.OS === 'web' ? loadBrowserApp : loadPhoneApp);
+
+registerRootComponent(() => (
+  <Suspense>
+    <DevelopmentApp />
+  </Suspense>
+));

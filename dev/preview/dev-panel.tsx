@@ -1,0 +1,56 @@
+import { useStore } from 'zustand';
+import { createSampleShop, SAMPLE_OWNER_PIN } from '../sample-shop/create-sample-shop';
+import type { BrowserServices } from './browser-services';
+import { PanelCheckbox, PanelSection } from './panel-controls';
+import { deleteAllDatabaseFiles } from './sqlite-worker-client';
+
+interface DevPanelProps {
+  services: BrowserServices;
+  /** Closes the app, runs `task`, and starts the app again. */
+  restartApp: (task: () => Promise<void>) => void;
+}
+
+export function DevPanel({ services, restartApp }: DevPanelProps) {
+  const conditions = useStore(services.conditions);
+  const { dayCount } = useStore(services.clockOffset);
+
+  async function eraseAppData() {
+    await deleteAllDatabaseFiles();
+  }
+
+  async function loadSampleShop() {
+    await eraseAppData();
+    await createSampleShop(services);
+  }
+
+  return (
+    <>
+      <PanelSection title="Data">
+        <button onClick={() => restartApp(loadSampleShop)}>Load sample shop</button>
+        <small>Replaces the preview’s data. The owner’s PIN is {SAMPLE_OWNER_PIN}.</small>
+        <button onClick={() => restartApp(eraseAppData)}>Reinstall</button>
+      </PanelSection>
+      <PanelSection title="Phone">
+        <PanelCheckbox
+          label="Airplane mode"
+          isChecked={conditions.isOffline}
+          onChange={(isOffline) => services.conditions.setState({ isOffline })}
+        />
+        <PanelCheckbox
+          label="Deny permissions"
+          isChecked={conditions.arePermissionsDenied}
+          onChange={(arePermissionsDenied) => services.conditions.setState({ arePermissionsDenied })}
+        />
+        <label>
+          Clock offset in days{' '}
+          <input
+            type="number"
+            defaultValue={dayCount}
+            style={{ width: 64 }}
+            onChange={(event) => services.clockOffset.setState({ dayCount: Number(event.target.value) })}
+          />
+        </label>
+      </PanelSection>
+    </>
+  );
+}

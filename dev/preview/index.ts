@@ -1,0 +1,2 @@
+export * from './browser-services';
+export * from './preview';

@@ -1,0 +1,95 @@
+import { test as baseTest, expect, type Page } from '@playwright/test';
+
+const WIDE_VIEWPORT = { width: 1200, height: 900 };
+const FIRST_LOAD_TIMEOUT_MS = 180_000;
+const ANIMATION_DURATION_MS = 400;
+
+type Role = Parameters<Page['getByRole']>[0];
+
+/** Drives the browser preview. Where several elements match, the last is the one on top. */
+export class PreviewPage {
+  readonly page: Page;
+
+  constructor(page: Page) {
+    this.page = page;
+  }
+
+  getText(text: string | RegExp) {
+    return this.page.getByText(text, { exact: true }).filter({ visible: true }).last();
+  }
+
+  getLabelled(label: string | RegExp) {
+    return this.page.getByLabel(label, { exact: true }).filter({ visible: true }).last();
+  }
+
+  async press(name: string | RegExp, role: Role = 'button') {
+    await this.page.getByRole(role, { name, exact: true }).last().click();
+  }
+
+  async pressKeys(keys: string) {
+    for (const key of keys) await this.press(key);
+  }
+
+  async openTab(name: string) {
+    await this.press(name, 'tab');
+  }
+
+  async fillFields(textsByLabel: Record<string, string>) {
+    for (const [label, text] of Object.entries(textsByLabel)) await this.getLabelled(label).fill(text);
+  }
+
+  /** Widens the window while `action` runs, because the dev panel is hidden at a phone's width. */
+  async withDevPanel(action: () => Promise<unknown>) {
+    const viewport = this.page.viewportSize();
+    await this.page.setViewportSize(WIDE_VIEWPORT);
+    await action();
+    await this.page.setViewportSize(viewport);
+  }
+
+  async loadSampleShop() {
+    await this.withDevPanel(() => this.press('Load sample shop'));
+    await expect(this.getText('Who is at the counter?')).toBeVisible({ timeout: 60_000 });
+  }
+
+  async unlock(pin = '1234') {
+    await this.pressKeys(pin);
+    await expect(this.getText('Who is at the counter?')).toBeHidden();
+  }
+
+  async openSampleShop() {
+    await this.loadSampleShop();
+    await this.unlock();
+  }
+
+  /** Writes e2e/screenshots/`name`.png and returns its bytes. */
+  async captureScreen(name: string) {
+    await this.page.waitForTimeout(ANIMATION_DURATION_MS);
+    return this.page.screenshot({ path: `e2e/screenshots/${name}.png` });
+  }
+}
+
+/** `app` is a fresh install on its first screen. An uncaught exception or a console error fails the test. */
+export const test = baseTest.extend<{ app: PreviewPage }>({
+  async app({ page }, runTest) {
+    const errorMessages: string[] = [];
+    page.on('pageerror', (error) => errorMessages.push(String(error)));
+    page.on('console', (message) => message.type() === 'error' && errorMessages.push(message.text()));
+    // Disconnects Fast Refresh, which would reload the page when a file is saved.
+    await page.routeWebSocket(/.*/, () => {});
+    const session = await page.context().newCDPSession(page);
+    await session.send('Emulation.setSafeAreaInsetsOverride', { insets: { top: 28, bottom: 16 } });
+
+    const app = new PreviewPage(page);
+    await page.goto('/', { timeout: FIRST_LOAD_TIMEOUT_MS });
+    await expect
+      .poll(async () => errorMessages.length > 0 || app.getText('Set up my shop').isVisible(), {
+        timeout: FIRST_LOAD_TIMEOUT_MS,
+      })
+      .toBe(true);
+    expect(errorMessages).toEqual([]);
+    await runTest(app);
+    expect(errorMessages).toEqual([]);
+  },
+});
+
+export { expect };
