@@ -6,7 +6,7 @@ import { Platform } from 'react-native';
 /** The browser gets stand-ins for the hardware. The imports are dynamic because native libraries fail to load there. */
 async function loadBrowserApp() {
   const { createBrowserServices, Preview } = await import('./preview');
-  const services = createBrowserServices();
+  const services = await createBrowserServices();
   return { default: () => <Preview services={services} /> };
 }
 

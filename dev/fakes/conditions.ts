@@ -1,3 +1,4 @@
+import type { FileStore } from '@pos/domain';
 import { createStore } from 'zustand';
 
 /** The state of the simulated phone. Tests and the dev panel set it, and the fakes read it. */
@@ -11,3 +12,9 @@ export function createConditionsStore() {
 }
 
 export type ConditionsStore = ReturnType<typeof createConditionsStore>;
+
+/** What all the fakes of one simulated phone share. */
+export interface FakeDevice {
+  conditions: ConditionsStore;
+  fileStore: FileStore;
+}

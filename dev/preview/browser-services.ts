@@ -2,6 +2,7 @@ import { formatHex, type Cryptography } from '@pos/database';
 import type { Services } from '@pos/mobile/src/services';
 import { createStore } from 'zustand';
 import { createFakes } from '../fakes';
+import { createBrowserFileExchange, openBrowserFileStore } from './browser-files';
 import { openWasmSqlDriver } from './sqlite-worker-client';
 
 const DAY_MS = 86_400_000;
@@ -17,10 +18,14 @@ const webCryptography: Cryptography = {
   },
 };
 
-export function createBrowserServices() {
+export async function createBrowserServices() {
+  const fileStore = await openBrowserFileStore('files');
+  const fakes = createFakes(fileStore);
   const clockOffset = createStore(() => ({ dayCount: 0 }));
   const services = {
-    ...createFakes(),
+    ...fakes,
+    fileStore,
+    fileExchange: createBrowserFileExchange(fileStore),
     clockOffset,
     clock: { getTimestamp: () => Date.now() + clockOffset.getState().dayCount * DAY_MS },
     cryptography: webCryptography,
@@ -30,4 +35,4 @@ export function createBrowserServices() {
   return services satisfies Services;
 }
 
-export type BrowserServices = ReturnType<typeof createBrowserServices>;
+export type BrowserServices = Awaited<ReturnType<typeof createBrowserServices>>;

@@ -16,6 +16,7 @@ export function DevPanel({ services, restartApp }: DevPanelProps) {
 
   async function eraseAppData() {
     await deleteAllDatabaseFiles();
+    await services.fileStore.deleteAllFiles();
   }
 
   async function loadSampleShop() {

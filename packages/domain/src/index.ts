@@ -3,6 +3,7 @@ export * from './contact/index.ts';
 export * from './dates/index.ts';
 export * from './documents/index.ts';
 export * from './domain-error.ts';
+export * from './files/index.ts';
 export * from './gst/index.ts';
 export * from './ids.ts';
 export * from './language.ts';

@@ -2,11 +2,13 @@ import type { Services } from '../services';
 import { expoHaptics } from './expo-haptics';
 import { getDeviceLanguageCode } from './expo-localization';
 import { DATABASE_FILE_NAME, openExpoSqlDriver } from './expo-sqlite-driver';
+import { nativeFileServices } from './files';
 import { nativeCryptography } from './native-cryptography';
 import { systemClock } from './system-clock';
 
 export function createDeviceServices(): Services {
   return {
+    ...nativeFileServices,
     clock: systemClock,
     cryptography: nativeCryptography,
     haptics: expoHaptics,

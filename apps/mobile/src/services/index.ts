@@ -1,2 +1,3 @@
+export type * from './files';
 export type * from './haptics';
 export * from './services';

@@ -2,10 +2,11 @@ import type { Cryptography, SqlDriver } from '@pos/database';
 import type { Clock } from '@pos/domain';
 import { createContext } from 'react';
 import { useRequiredContext } from '../lib/use-required-context';
+import type { FileServices } from './files';
 import type { Haptics } from './haptics';
 
 /** Everything that the app needs from the device and the network. An entry point supplies it. */
-export interface Services {
+export interface Services extends FileServices {
   clock: Clock;
   cryptography: Cryptography;
   haptics: Haptics;

@@ -1,0 +1,18 @@
+import { MIME_TYPES } from '@pos/domain';
+import { getDocumentAsync } from 'expo-document-picker';
+import { File } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import type { FileExchange } from '../../services';
+import { getFile, prepareFile } from './native-file-store';
+
+export const nativeFileExchange: FileExchange = {
+  shareFile: (path, extension) => shareAsync(getFile(path).uri, { mimeType: MIME_TYPES[extension] }),
+  async pickFile() {
+    // File managers disagree on the MIME types of CSV and zip files, so every file is offered.
+    const { assets } = await getDocumentAsync({ copyToCacheDirectory: true });
+    const asset = assets?.[0];
+    if (!asset) return null;
+    const file = new File(asset.uri);
+    return { name: asset.name, byteCount: file.size, copyTo: (path) => file.copy(prepareFile(path), { overwrite: true }) };
+  },
+};

@@ -1,0 +1,20 @@
+import type { FileExtension, FilePath, FileStore } from '@pos/domain';
+
+export interface PickedFile {
+  name: string;
+  byteCount: number;
+  copyTo(path: FilePath): Promise<void>;
+}
+
+/** Moves files between the app and the rest of the phone. */
+export interface FileExchange {
+  /** Opens the system's share sheet. */
+  shareFile(path: FilePath, extension: FileExtension): Promise<void>;
+  /** Returns null when the user cancels. */
+  pickFile(): Promise<PickedFile | null>;
+}
+
+export interface FileServices {
+  fileStore: FileStore;
+  fileExchange: FileExchange;
+}

@@ -1,0 +1,2 @@
+export type * from './file-store.ts';
+export * from './paths.ts';
