@@ -1,4 +1,5 @@
 import type { AccessErrorDetails } from './access/error-details.ts';
+import type { CloudErrorDetails } from './cloud/error-details.ts';
 import type { DocumentErrorDetails } from './documents/error-details.ts';
 import type { LicenseErrorDetails } from './license/error-details.ts';
 import type { PartyErrorDetails } from './parties/error-details.ts';
@@ -10,6 +11,7 @@ export type GeneralErrorDetails =
 export type DomainErrorDetails =
   | GeneralErrorDetails
   | AccessErrorDetails
+  | CloudErrorDetails
   | DocumentErrorDetails
   | LicenseErrorDetails
   | PartyErrorDetails

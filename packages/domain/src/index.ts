@@ -1,4 +1,5 @@
 export * from './access/index.ts';
+export * from './cloud/index.ts';
 export * from './contact/index.ts';
 export * from './dates/index.ts';
 export * from './documents/index.ts';
@@ -6,6 +7,7 @@ export * from './domain-error.ts';
 export * from './files/index.ts';
 export * from './gst/index.ts';
 export * from './ids.ts';
+export * from './importing/index.ts';
 export * from './language.ts';
 export * from './license/index.ts';
 export * from './numbers/index.ts';

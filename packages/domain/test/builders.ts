@@ -95,6 +95,7 @@ export function buildDocument(
     billDiscount,
     totals,
     payments: [],
+    carriedPaymentPaise: 0,
     cashTenderedPaise: null,
     previousBalancePaise: null,
     settlementId: 'document-1',

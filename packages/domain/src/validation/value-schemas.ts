@@ -26,7 +26,7 @@ export const nameSchema = z.string().trim().min(1, withIssue('required')).max(MA
 export const noteSchema = z.string().trim().max(MAX_NOTE_LENGTH, withIssue('tooLong'));
 /** A SKU, a payment reference or another short identifier. */
 export const codeSchema = z.string().trim().min(1, withIssue('required')).max(MAX_CODE_LENGTH, withIssue('tooLong'));
-export const barcodeSchema = codeSchema.regex(/^[ -~]+$/, withIssue('barcodeFormat'));
+export const barcodeSchema = codeSchema.regex(/^[ -~]+$/, withIssue('asciiOnly'));
 
 function createBoundedIntegerSchema(maxMagnitude: number, issueCode: IssueCode) {
   return z.number().min(-maxMagnitude, withIssue(issueCode)).max(maxMagnitude, withIssue(issueCode)).int();

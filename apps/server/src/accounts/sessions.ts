@@ -1,0 +1,53 @@
+import { hash, randomBytes } from 'node:crypto';
+import type { SignInRequest } from '@pos/domain';
+import type { FastifyRequest } from 'fastify';
+import type { Selectable } from 'kysely';
+import type { Database, Tables } from '../database/tables.ts';
+import { RequestError } from '../errors.ts';
+
+export type Session = Selectable<Tables['sessions']>;
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    /** Set on the routes that need a session. */
+    session: Session;
+  }
+}
+
+const hashToken = (token: string) => hash('sha256', token);
+
+/** Creates the account when it is new, replaces the device's earlier session, and returns the token. */
+export async function createSession(
+  database: Database,
+  { email, deviceId, deviceName }: Omit<SignInRequest, 'code'>,
+): Promise<string> {
+  const account = await database
+    .insertInto('accounts')
+    .values({ email })
+    .onConflict((conflict) => conflict.column('email').doUpdateSet({ email }))
+    .returning('id')
+    .executeTakeFirstOrThrow();
+
+  const token = randomBytes(32).toString('base64url');
+  const columns = { token_hash: hashToken(token), device_name: deviceName.replace(/\p{Cc}/gu, ' ') };
+  await database
+    .insertInto('sessions')
+    .values({ ...columns, account_id: account.id, device_id: deviceId })
+    .onConflict((conflict) => conflict.columns(['account_id', 'device_id']).doUpdateSet(columns))
+    .execute();
+  return token;
+}
+
+/** Throws `unauthorized`. */
+export async function getSession(database: Database, request: FastifyRequest): Promise<Session> {
+  const token = request.headers.authorization?.replace(/^Bearer /, '');
+  const session =
+    token &&
+    (await database.selectFrom('sessions').selectAll().where('token_hash', '=', hashToken(token)).executeTakeFirst());
+  if (!session) throw new RequestError('unauthorized');
+  return session;
+}
+
+export async function revokeSession(database: Database, accountId: string, deviceId: string): Promise<void> {
+  await database.deleteFrom('sessions').where('account_id', '=', accountId).where('device_id', '=', deviceId).execute();
+}

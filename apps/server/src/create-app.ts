@@ -1,0 +1,56 @@
+import rateLimit from '@fastify/rate-limit';
+import type { Clock } from '@pos/domain';
+import fastify from 'fastify';
+import { validatorCompiler } from 'fastify-type-provider-zod';
+import { sql } from 'kysely';
+import nodemailer from 'nodemailer';
+import { addSignInRoutes, addSignOutRoute } from './accounts/routes.ts';
+import { getSession } from './accounts/sessions.ts';
+import { openDatabase } from './database/open-database.ts';
+import { handleError, RequestError } from './errors.ts';
+import { addLicenseRoutes } from './licenses/routes.ts';
+import { MAX_BODY_BYTE_COUNT, SESSION_RATE_LIMIT } from './limits.ts';
+import type { RouteContext } from './route-context.ts';
+import type { ServerSettings } from './settings.ts';
+import { addShopRoutes } from './shops/routes.ts';
+
+const REQUEST_TIMEOUT_MS = 120_000;
+
+/** Closing the app waits for the requests in progress, and then closes the database pool. */
+export async function createApp(settings: ServerSettings, clock: Clock) {
+  // Fastify logs a request's method, URL and address. Headers and bodies, which hold the secrets, are never logged.
+  const app = fastify({
+    logger: { level: settings.LOG_LEVEL },
+    bodyLimit: MAX_BODY_BYTE_COUNT,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    trustProxy: settings.TRUSTED_PROXIES,
+  });
+  const database = await openDatabase(settings.DATABASE_URL, (error) =>
+    app.log.warn(`Idle PostgreSQL connection failed: ${error.message}`),
+  );
+  const mailer = nodemailer.createTransport(settings.SMTP_URL);
+  const context: RouteContext = {
+    database,
+    clock,
+    sendMail: (message) => mailer.sendMail({ ...message, from: settings.MAIL_FROM }),
+  };
+
+  app.addHook('onClose', () => database.destroy());
+  app.setValidatorCompiler(validatorCompiler);
+  app.setErrorHandler(handleError);
+  await app.register(rateLimit, { ...SESSION_RATE_LIMIT, errorResponseBuilder: () => new RequestError('rateLimited') });
+
+  app.get('/health', { config: { rateLimit: false } }, async () => {
+    await sql`SELECT 1`.execute(database);
+    return { status: 'ok' };
+  });
+  await app.register(addSignInRoutes, context);
+  await app.register(async (sessionApp) => {
+    sessionApp.addHook('onRequest', async (request) => {
+      request.session = await getSession(database, request);
+    });
+    for (const addRoutes of [addSignOutRoute, addLicenseRoutes, addShopRoutes])
+      await sessionApp.register(addRoutes, context);
+  });
+  return app;
+}

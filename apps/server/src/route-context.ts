@@ -1,0 +1,11 @@
+import type { Clock } from '@pos/domain';
+import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+import type { Database } from './database/tables.ts';
+
+export interface RouteContext {
+  database: Database;
+  clock: Clock;
+  sendMail: (message: { to: string; subject: string; text: string }) => Promise<unknown>;
+}
+
+export type RoutePlugin = FastifyPluginAsyncZod<RouteContext>;

@@ -1,0 +1,2 @@
+export * from './backend/backend-client.ts';
+export * from './web-api/web-api-client.ts';
