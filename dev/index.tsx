@@ -2,6 +2,9 @@ import { App } from '@pos/mobile/src/app-root';
 import { registerRootComponent } from 'expo';
 import { lazy, Suspense } from 'react';
 import { Platform } from 'react-native';
+import { createFakeCloudServices } from './fakes/cloud';
+import { connectFakeWebApi } from './fakes/cloud/connect-fake-web-api';
+import { createConditionsStore } from './fakes/conditions';
 
 /** The browser gets stand-ins for the hardware. The imports are dynamic because native libraries fail to load there. */
 async function loadBrowserApp() {
@@ -10,10 +13,14 @@ async function loadBrowserApp() {
   return { default: () => <Preview services={services} /> };
 }
 
-/** A phone with the development build gets the real device adapters. */
+/** A phone with the development build gets the real device adapters, and a fake backend unless one is configured. */
 async function loadPhoneApp() {
   const { createDeviceServices } = await import('@pos/mobile/src/adapters');
-  const services = createDeviceServices();
+  let services = createDeviceServices();
+  if (!process.env.EXPO_PUBLIC_BACKEND_URL) {
+    services = { ...services, ...createFakeCloudServices({ ...services, conditions: createConditionsStore() }) };
+    await connectFakeWebApi(services).catch(console.warn);
+  }
   return { default: () => <App services={services} /> };
 }
 

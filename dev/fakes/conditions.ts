@@ -1,4 +1,4 @@
-import type { FileStore } from '@pos/domain';
+import type { Clock, FileStore, SecureStore } from '@pos/domain';
 import { createStore } from 'zustand';
 
 /** The state of the simulated phone. Tests and the dev panel set it, and the fakes read it. */
@@ -16,5 +16,7 @@ export type ConditionsStore = ReturnType<typeof createConditionsStore>;
 /** What all the fakes of one simulated phone share. */
 export interface FakeDevice {
   conditions: ConditionsStore;
+  clock: Clock;
   fileStore: FileStore;
+  secureStore: SecureStore;
 }

@@ -44,7 +44,9 @@ export function createBrowserFileExchange(fileStore: FileStore): FileExchange {
     },
     async pickFile() {
       const file = await openFileDialog();
-      return file ? createPickedFile(fileStore, { name: file.name, bytes: new Uint8Array(await file.arrayBuffer()) }) : null;
+      return file
+        ? createPickedFile(fileStore, { name: file.name, bytes: new Uint8Array(await file.arrayBuffer()) })
+        : null;
     },
   };
 }

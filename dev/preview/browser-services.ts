@@ -3,6 +3,9 @@ import type { Services } from '@pos/mobile/src/services';
 import { createStore } from 'zustand';
 import { createFakes } from '../fakes';
 import { createBrowserFileExchange, openBrowserFileStore } from './browser-files';
+import { createBrowserCatalogueServices } from './catalogue';
+import { createBrowserPrintingServices } from './printing';
+import { browserSecureStore } from './browser-secure-store';
 import { openWasmSqlDriver } from './sqlite-worker-client';
 
 const DAY_MS = 86_400_000;
@@ -20,14 +23,17 @@ const webCryptography: Cryptography = {
 
 export async function createBrowserServices() {
   const fileStore = await openBrowserFileStore('files');
-  const fakes = createFakes(fileStore);
   const clockOffset = createStore(() => ({ dayCount: 0 }));
+  const clock = { getTimestamp: () => Date.now() + clockOffset.getState().dayCount * DAY_MS };
+  const fakes = createFakes({ clock, fileStore, secureStore: browserSecureStore });
   const services = {
     ...fakes,
+    ...createBrowserCatalogueServices(fakes),
+    ...createBrowserPrintingServices(fakes),
     fileStore,
     fileExchange: createBrowserFileExchange(fileStore),
     clockOffset,
-    clock: { getTimestamp: () => Date.now() + clockOffset.getState().dayCount * DAY_MS },
+    secureStore: browserSecureStore,
     cryptography: webCryptography,
     getDeviceLanguageCode: () => navigator.language.slice(0, 2),
     openSqlDriver: () => openWasmSqlDriver('/shop.db'),

@@ -1,6 +1,10 @@
 import { useStore } from 'zustand';
+import { connectFakeWebApi } from '../fakes/cloud/connect-fake-web-api';
 import { createSampleShop, SAMPLE_OWNER_PIN } from '../sample-shop/create-sample-shop';
 import type { BrowserServices } from './browser-services';
+import { CataloguePanel } from './catalogue';
+import { PrintingPanel } from './printing';
+import { CloudPanel } from './cloud';
 import { PanelCheckbox, PanelSection } from './panel-controls';
 import { deleteAllDatabaseFiles } from './sqlite-worker-client';
 
@@ -17,6 +21,8 @@ export function DevPanel({ services, restartApp }: DevPanelProps) {
   async function eraseAppData() {
     await deleteAllDatabaseFiles();
     await services.fileStore.deleteAllFiles();
+    services.secureStore.deleteAllSecrets();
+    await connectFakeWebApi(services);
   }
 
   async function loadSampleShop() {
@@ -52,6 +58,9 @@ export function DevPanel({ services, restartApp }: DevPanelProps) {
           />
         </label>
       </PanelSection>
+      <CataloguePanel services={services} />
+      <PrintingPanel services={services} />
+      <CloudPanel services={services} />
     </>
   );
 }

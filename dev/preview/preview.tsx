@@ -3,6 +3,7 @@ import { waitUntilDatabaseClosed } from '@pos/mobile/src/shell/database-provider
 import { useEffect, useState } from 'react';
 import { flushSync } from 'react-dom';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { connectFakeWebApi } from '../fakes/cloud/connect-fake-web-api';
 import type { BrowserServices } from './browser-services';
 import { DevPanel } from './dev-panel';
 
@@ -10,16 +11,18 @@ const MIN_WIDTH_WITH_PANEL = 900;
 const TEXT_STYLE = { font: '14px/1.4 system-ui, sans-serif', color: '#14161F' };
 
 /** The browser lets one tab open the database, so a second tab waits until the first is closed. */
-function useHasDatabaseLock(): boolean {
+function useHasDatabaseLock(services: BrowserServices): boolean {
   const [hasLock, setHasLock] = useState(false);
   useEffect(() => {
     const { promise: released, resolve: releaseLock } = Promise.withResolvers<void>();
-    void navigator.locks.request('database', () => {
+    void navigator.locks.request('database', async () => {
+      // The app itself reports a database that does not open.
+      await connectFakeWebApi(services).catch(console.warn);
       setHasLock(true);
       return released;
     });
     return releaseLock;
-  }, []);
+  }, [services]);
   return hasLock;
 }
 
@@ -39,7 +42,7 @@ export function Preview({ services }: { services: BrowserServices }) {
     }
   }
 
-  if (!useHasDatabaseLock())
+  if (!useHasDatabaseLock(services))
     return (
       <p style={{ ...TEXT_STYLE, margin: 'auto' }}>Opening… If the preview is open in another tab, close that tab.</p>
     );

@@ -1,2 +1,3 @@
+export * from './cloud-actions';
 export * from './test-phone';
 export * from './user-actions';

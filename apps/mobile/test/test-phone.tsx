@@ -7,6 +7,8 @@ import type { ShopProfile } from '@pos/domain';
 import { cleanup } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import { createFakes } from '../../../dev/fakes';
+import { createFakeSecureStore } from '../../../dev/fakes/cloud/fake-secure-store';
+import { createFakeFileStore } from '../../../dev/fakes/files/fake-file-store';
 import { ServicesContext, type Services } from '../src/services';
 import { waitUntilDatabaseClosed } from '../src/shell/database-provider';
 import { unlockApp } from './user-actions';
@@ -34,8 +36,10 @@ export function createTestPhone(overrides: Partial<Services> = {}) {
   temporaryDirectories.push(directory);
   const databasePath = join(directory, 'shop.db');
   const clock = createTestClock();
+  const secureStore = createFakeSecureStore();
   const services = {
-    ...createFakes(),
+    ...createFakes({ clock, fileStore: createFakeFileStore(), secureStore }),
+    secureStore,
     clock,
     cryptography: nodeCryptography,
     getDeviceLanguageCode: () => 'en',

@@ -28,3 +28,13 @@ export {
 export * from './staff/index.ts';
 export * from './stock/index.ts';
 export * from './storage/open-database.ts';
+export * from './payments/index.ts';
+export * from './expenses/index.ts';
+export * from './drafts/index.ts';
+export * from './cancellations/index.ts';
+export * from './importing/index.ts';
+export * from './reminders/index.ts';
+export * from './account/index.ts';
+export * from './replication/index.ts';
+export * from './sync/index.ts';
+export * from './web-api-sync/index.ts';

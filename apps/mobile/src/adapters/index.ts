@@ -2,12 +2,18 @@ import type { Services } from '../services';
 import { expoHaptics } from './expo-haptics';
 import { getDeviceLanguageCode } from './expo-localization';
 import { DATABASE_FILE_NAME, openExpoSqlDriver } from './expo-sqlite-driver';
+import { nativeCatalogueServices } from './catalogue';
+import { nativePrintingServices } from './printing';
+import { nativeCloudServices } from './cloud';
 import { nativeFileServices } from './files';
 import { nativeCryptography } from './native-cryptography';
 import { systemClock } from './system-clock';
 
 export function createDeviceServices(): Services {
   return {
+    ...nativeCatalogueServices,
+    ...nativePrintingServices,
+    ...nativeCloudServices,
     ...nativeFileServices,
     clock: systemClock,
     cryptography: nativeCryptography,

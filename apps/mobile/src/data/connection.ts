@@ -6,15 +6,19 @@ import { useRequiredContext } from '../lib/use-required-context';
 import type { Services } from '../services';
 import { createSessionStore, type SessionStore } from './session-store';
 
+/** What a command can ask for: the open database and every service. */
+export type AppContext = DeviceContext & Services;
+
 /** An open database, with the state that lives exactly as long as it. */
 export interface Connection {
-  deviceContext: DeviceContext;
+  deviceContext: AppContext;
   queryClient: QueryClient;
   sessionStore: SessionStore;
   close(): Promise<void>;
 }
 
-export async function openConnection({ openSqlDriver, clock, cryptography }: Services): Promise<Connection> {
+export async function openConnection(services: Services): Promise<Connection> {
+  const { openSqlDriver, clock, cryptography } = services;
   const database = await openDatabase(await openSqlDriver(), cryptography);
   const queryClient = new QueryClient({
     defaultOptions: {
@@ -32,7 +36,7 @@ export async function openConnection({ openSqlDriver, clock, cryptography }: Ser
   const unsubscribe = database.subscribeToChanges((topics) => topics.forEach((topic) => void refetchTopic(topic)));
 
   return {
-    deviceContext: { database, clock, cryptography, generateId: createIdGenerator(clock, cryptography.getRandomBytes) },
+    deviceContext: { ...services, database, generateId: createIdGenerator(clock, cryptography.getRandomBytes) },
     queryClient,
     sessionStore: createSessionStore(),
     async close() {
@@ -49,6 +53,6 @@ export function useConnection(): Connection {
   return useRequiredContext(ConnectionContext, 'ConnectionContext');
 }
 
-export function useDeviceContext(): DeviceContext {
+export function useDeviceContext(): AppContext {
   return useConnection().deviceContext;
 }

@@ -18,7 +18,7 @@ export function useAction<Result, Input = void>(
 ) {
   const { showError } = useSnackbar();
   const isRunningRef = useRef(false);
-  const { mutate, isPending, error, reset } = useMutation({
+  const { mutate, isPending, isSuccess, error, reset } = useMutation({
     mutationFn: (input: Input) => performAction(input),
     onSuccess: (result, input) => onSuccess?.(result, input),
     onError(failure) {
@@ -36,7 +36,7 @@ export function useAction<Result, Input = void>(
     mutate(input);
   }
 
-  return { run, isPending, error, clearError: reset };
+  return { run, isPending, isSuccess, error, clearError: reset };
 }
 
 export function useSaveSetting<Value>(setting: Setting<Value>): (value: Value) => void {

@@ -1,12 +1,12 @@
 import type { CommandContext } from '@pos/database';
 import { getErrorDetails } from '@pos/domain';
-import { useConnection, type Connection } from './connection';
+import { useConnection, type AppContext, type Connection } from './connection';
 import { useAction, type ActionOptions } from './use-action';
 
 /** Runs the command again each time that someone enters a PIN for a permission that it lacks. */
 async function runWithApprovals<Result>(
   { deviceContext, sessionStore }: Connection,
-  runCommand: (context: CommandContext) => Promise<Result>,
+  runCommand: (context: AppContext & CommandContext) => Promise<Result>,
 ): Promise<Result> {
   const { staffId, requestApproval, setLicensePromptOpen } = sessionStore.getState();
   if (staffId === null) throw new Error('A command requires a signed-in staff member');
@@ -27,7 +27,7 @@ async function runWithApprovals<Result>(
 
 /** Binds a command of `@pos/database` to the signed-in staff member, with PIN approval and the license prompt. */
 export function useCommand<Result, Input = void>(
-  command: (context: CommandContext, input: Input) => Promise<Result>,
+  command: (context: AppContext & CommandContext, input: Input) => Promise<Result>,
   options?: ActionOptions<Input, Result>,
 ) {
   const connection = useConnection();

@@ -12,6 +12,19 @@ import * as receipt from '../features/receipt/translations';
 import * as setup from '../features/setup/translations';
 import * as shop from '../features/shop/translations';
 import * as today from '../features/today/translations';
+import * as payments from '../features/payments/translations';
+import * as expenses from '../features/expenses/translations';
+import * as dateRange from '../features/date-range/translations';
+import * as documentEditor from '../features/document-editor/translations';
+import * as stock from '../features/stock/translations';
+import * as scanning from '../features/scanning/translations';
+import * as importing from '../features/importing/translations';
+import * as printing from '../features/printing/translations';
+import * as sharing from '../features/sharing/translations';
+import * as barcodeLabels from '../features/barcode-labels/translations';
+import * as reminders from '../features/reminders/translations';
+import * as account from '../features/account/translations';
+import * as sync from '../features/sync/translations';
 import * as common from './translations/common';
 import * as errors from './translations/errors';
 import * as validation from './translations/validation';
@@ -32,6 +45,19 @@ const NAMESPACES = {
   receipt,
   setup,
   shop,
+  payments,
+  expenses,
+  dateRange,
+  documentEditor,
+  stock,
+  scanning,
+  importing,
+  printing,
+  sharing,
+  barcodeLabels,
+  reminders,
+  account,
+  sync,
   today,
 };
 

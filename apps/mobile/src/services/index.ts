@@ -1,3 +1,6 @@
+export * from './catalogue';
+export * from './printing';
+export * from './cloud';
 export type * from './files';
 export type * from './haptics';
 export * from './services';

@@ -2,11 +2,14 @@ import type { Cryptography, SqlDriver } from '@pos/database';
 import type { Clock } from '@pos/domain';
 import { createContext } from 'react';
 import { useRequiredContext } from '../lib/use-required-context';
+import type { CatalogueServices } from './catalogue';
+import type { PrintingServices } from './printing';
+import type { CloudServices } from './cloud';
 import type { FileServices } from './files';
 import type { Haptics } from './haptics';
 
 /** Everything that the app needs from the device and the network. An entry point supplies it. */
-export interface Services extends FileServices {
+export interface Services extends CloudServices, PrintingServices, CatalogueServices, FileServices {
   clock: Clock;
   cryptography: Cryptography;
   haptics: Haptics;

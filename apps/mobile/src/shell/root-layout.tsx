@@ -1,4 +1,3 @@
-import { PortalProvider } from '@gorhom/portal';
 import { LANGUAGE_SETTING, THEME_SETTING } from '@pos/database';
 import { useFonts } from 'expo-font';
 import { SplashScreen, Stack } from 'expo-router';
@@ -6,7 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useHasShop, useSetting } from '../data';
-import { FONT_ASSETS, SnackbarProvider } from '../ui';
+import { FONT_ASSETS, OverlayHost, SnackbarProvider } from '../ui';
 import { AppearanceProvider } from './appearance-provider';
 import { DatabaseProvider } from './database-provider';
 
@@ -17,7 +16,7 @@ function RootNavigator() {
   return (
     <AppearanceProvider theme={useSetting(THEME_SETTING)} language={useSetting(LANGUAGE_SETTING)}>
       <SnackbarProvider>
-        <PortalProvider>
+        <OverlayHost>
           <Stack screenOptions={{ headerShown: false, animation: 'fade' }}>
             <Stack.Protected guard={hasShop}>
               <Stack.Screen name="(shop)" />
@@ -26,7 +25,7 @@ function RootNavigator() {
               <Stack.Screen name="welcome" />
             </Stack.Protected>
           </Stack>
-        </PortalProvider>
+        </OverlayHost>
       </SnackbarProvider>
     </AppearanceProvider>
   );

@@ -1,21 +1,32 @@
-import { PortalProvider } from '@gorhom/portal';
 import { LicensePrompt } from '../features/license';
 import { ApprovalPrompt, LockGate } from '../features/lock';
 import { CartPrompts, CartProvider } from '../features/pos';
+import { PrintPrompts, PrintQueueProvider } from '../features/printing';
+import { ProductDraftRecovery } from '../features/products';
+import { LowStockNotifier } from '../features/stock';
+import { SyncProvider } from '../features/sync';
+import { OverlayHost } from '../ui';
 import { StackLayout } from './stack-layout';
 
-/** Every screen of a shop. Its sheets have their own portal inside `LockGate`, so that the lock covers them. */
+/** Every screen of a shop. Its sheets have their own host inside `LockGate`, so that the lock covers them. */
 export function ShopLayout() {
   return (
-    <CartProvider>
-      <LockGate>
-        <PortalProvider>
-          <StackLayout />
-          <CartPrompts />
-          <ApprovalPrompt />
-          <LicensePrompt />
-        </PortalProvider>
-      </LockGate>
-    </CartProvider>
+    <SyncProvider>
+      <CartProvider>
+        <PrintQueueProvider>
+          <LockGate>
+            <OverlayHost>
+              <StackLayout />
+              <CartPrompts />
+              <PrintPrompts />
+              <ApprovalPrompt />
+              <LicensePrompt />
+              <LowStockNotifier />
+              <ProductDraftRecovery />
+            </OverlayHost>
+          </LockGate>
+        </PrintQueueProvider>
+      </CartProvider>
+    </SyncProvider>
   );
 }

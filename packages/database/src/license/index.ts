@@ -1,1 +1,3 @@
 export * from './license-cache.ts';
+export * from './redeem-voucher.ts';
+export { refreshLicense } from './refresh-license.ts';

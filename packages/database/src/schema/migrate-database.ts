@@ -1,10 +1,14 @@
 import { sql } from 'kysely';
 import type { Executor } from '../sql/index.ts';
-import { createTables } from './create-tables.ts';
-import { DEVICE_TABLES, PROJECTION_TABLES } from './tables.ts';
+import { createDeviceTables, createProjectionTables } from './create-tables.ts';
+
+async function createInitialSchema(executor: Executor): Promise<void> {
+  await createDeviceTables(executor);
+  await createProjectionTables(executor);
+}
 
 /** The migration at index N takes `PRAGMA user_version` from N to N + 1. */
-const MIGRATIONS = [(executor: Executor) => createTables(executor, [...DEVICE_TABLES, ...PROJECTION_TABLES])];
+const MIGRATIONS = [createInitialSchema];
 
 export const SCHEMA_VERSION = MIGRATIONS.length;
 

@@ -12,6 +12,7 @@ import {
   type RxStorageChangeEvent,
   type RxStorageInstance,
   type RxStorageInstanceCreationParams,
+  type RxStorageWriteError,
 } from 'rxdb/plugins/core';
 import { Subject } from 'rxjs';
 import { getRecordTableName } from '../records/tables.ts';
@@ -82,7 +83,7 @@ export class SqliteStorageInstance<Data> implements RxStorageInstance<Data, obje
     rows: BulkWriteRow<Data>[],
     storedById: Map<string, RxDocumentData<Data>>,
     context: string,
-  ) {
+  ): Promise<{ errors: RxStorageWriteError<Data>[]; emitEvents: () => void }> {
     const { bulkInsertDocs, bulkUpdateDocs, errors, eventBulk } = categorizeBulkWriteRows(
       this,
       this.primaryPath,

@@ -1,3 +1,4 @@
 export * from './license-prompt';
 export * from './license-row';
+export * from './license-screen';
 export * from './use-license-guard';

@@ -1,19 +1,55 @@
+import { router } from 'expo-router';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import { useTranslation } from 'react-i18next';
-import { useLicense } from '../../data';
-import { IconTile, ListRow } from '../../ui';
+import { Banner, Button, Column, IconTile, ListRow, SPACING, Text } from '../../ui';
+import { useLicenseSummary } from './use-license-summary';
+
+const openLicense = () => router.navigate('/settings/license');
 
 export function LicenseRow() {
   const { t } = useTranslation('license');
-  const { status, validUntil, remainingDayCount } = useLicense();
-  const isExpired = status === 'expired';
+  const { tone, statusText, remainingText, validityText } = useLicenseSummary();
   return (
     <ListRow
-      leading={<IconTile icon={KeyRound} tone={isExpired ? 'error' : 'neutral'} />}
-      title={
-        isExpired ? t('expiredTitle') : t('daysLeft', { status: t(`statuses.${status}`), count: remainingDayCount })
+      leading={<IconTile icon={KeyRound} tone={tone} />}
+      title={`${statusText}: ${remainingText}`}
+      subtitle={validityText}
+      trailing={
+        <Text variant="label" color="primary">
+          {t('extend')}
+        </Text>
       }
-      subtitle={t('validUntil', { validUntil })}
+      onPress={openLicense}
     />
+  );
+}
+
+export function LicenseSettingsRow() {
+  const { t } = useTranslation('license');
+  return (
+    <ListRow
+      icon={KeyRound}
+      title={t('title')}
+      valueText={useLicenseSummary().remainingText}
+      hasChevron
+      onPress={openLicense}
+    />
+  );
+}
+
+/** Renders nothing until the last week of the license. */
+export function LicenseWarning() {
+  const { t } = useTranslation('license');
+  const { tone, warningText } = useLicenseSummary();
+  if (tone === 'neutral') return null;
+  return (
+    <Column paddingX="lg" style={{ paddingBottom: SPACING.sm }}>
+      <Banner
+        tone={tone}
+        icon={KeyRound}
+        message={warningText}
+        trailing={<Button variant="text" label={t('extend')} onPress={openLicense} />}
+      />
+    </Column>
   );
 }

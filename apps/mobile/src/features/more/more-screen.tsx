@@ -1,7 +1,13 @@
 import { formatState } from '@pos/domain';
 import { router } from 'expo-router';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import Hash from 'lucide-react-native/icons/hash';
+import Package from 'lucide-react-native/icons/package';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Store from 'lucide-react-native/icons/store';
+import Truck from 'lucide-react-native/icons/truck';
+import Wallet from 'lucide-react-native/icons/wallet';
 import { useTranslation } from 'react-i18next';
 import { useCurrentStaff, useSession, useShop } from '../../data';
 import { useLanguage } from '../../i18n/use-language';
@@ -13,6 +19,7 @@ import {
   IconButton,
   IconTile,
   ListRow,
+  OptionTile,
   Row,
   RowCard,
   Screen,
@@ -20,7 +27,12 @@ import {
   SPACING,
   Text,
 } from '../../ui';
-import { LicenseRow } from '../license';
+import { LabelsRow } from '../barcode-labels';
+import { LicenseSettingsRow } from '../license';
+import { PrinterRow } from '../printing';
+import { BillSettingsRow } from '../receipt';
+import { RemindersRow } from '../reminders';
+import { SyncSettingsRow } from '../sync';
 import { LanguageRow, ThemeRow } from './appearance-rows';
 
 function ShopHeader() {
@@ -66,12 +78,60 @@ function CurrentStaffRow() {
 }
 
 export function MoreScreen() {
+  const { t } = useTranslation(['more', 'documents', 'stock']);
   return (
     <Screen header={null} headerColor="header" background="background">
       <ShopHeader />
       <ScrollContent>
+        <Row gap="sm">
+          <OptionTile
+            layout="stacked"
+            icon={ChartColumn}
+            label={t('reports')}
+            onPress={() => router.navigate('/reports')}
+          />
+          <OptionTile
+            layout="stacked"
+            icon={Truck}
+            label={t('purchases')}
+            onPress={() => router.navigate('/documents?type=purchase')}
+          />
+          <OptionTile
+            layout="stacked"
+            icon={Wallet}
+            label={t('expenses')}
+            onPress={() => router.navigate('/expenses')}
+          />
+        </Row>
         <RowCard>
-          <LicenseRow />
+          <PrinterRow />
+          <SyncSettingsRow />
+          <LicenseSettingsRow />
+        </RowCard>
+        <RowCard>
+          <RemindersRow />
+          <LabelsRow />
+        </RowCard>
+        <RowCard>
+          <BillSettingsRow />
+          <ListRow
+            icon={Hash}
+            title={t('documents:numbering.title')}
+            hasChevron
+            onPress={() => router.navigate('/settings/numbering')}
+          />
+          <ListRow
+            icon={CalendarCheck}
+            title={t('documents:filedMonths.title')}
+            hasChevron
+            onPress={() => router.navigate('/settings/filed-months')}
+          />
+          <ListRow
+            icon={Package}
+            title={t('stock:settings.title')}
+            hasChevron
+            onPress={() => router.navigate('/settings/stock')}
+          />
         </RowCard>
         <RowCard>
           <LanguageRow />

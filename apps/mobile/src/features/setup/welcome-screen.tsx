@@ -1,9 +1,9 @@
-import { LANGUAGE_SETTING } from '@pos/database';
+import { LANGUAGE_SETTING, REPLICATION_SETTING } from '@pos/database';
 import { router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
-import { useSaveSetting } from '../../data';
+import { useSaveSetting, useSetting } from '../../data';
 import { LANGUAGE_OPTIONS, useLanguage } from '../../i18n/use-language';
 import {
   Button,
@@ -19,7 +19,8 @@ import {
 } from '../../ui';
 
 export function WelcomeScreen() {
-  const { t } = useTranslation('setup');
+  const { t } = useTranslation(['setup', 'sync']);
+  const isJoining = useSetting(REPLICATION_SETTING) !== null;
   const language = useLanguage();
   const saveLanguage = useSaveSetting(LANGUAGE_SETTING);
   return (
@@ -51,7 +52,14 @@ export function WelcomeScreen() {
               ))}
             </Row>
           </Column>
-          <Button label={t('start')} onPress={() => router.navigate('/welcome/setup')} />
+          <Column gap="xs">
+            {!isJoining && <Button label={t('start')} onPress={() => router.navigate('/welcome/setup')} />}
+            <Button
+              variant={isJoining ? 'filled' : 'text'}
+              label={t('sync:join.title')}
+              onPress={() => router.navigate('/welcome/join')}
+            />
+          </Column>
         </Column>
       </ScrollView>
     </Screen>

@@ -16,6 +16,7 @@ import {
   useHasLargeText,
   type HeaderFigureProps,
 } from '../../ui';
+import { LicenseWarning } from '../license';
 import { useHomeFigures } from './use-home-figures';
 
 // Average character widths, and the width of the paddings, dividers and chevron, in dp.
@@ -49,20 +50,27 @@ export function DailySummaryBar() {
   const hasLargeText = useHasLargeText();
   const fitsOneRow = sumBy(figures, estimateWidth) + DECORATION_WIDTH <= useSafeAreaFrame().width && !hasLargeText;
   return (
-    <Touchable accessibilityHint={t('openHint')} feedback="fade" onPress={() => router.navigate('/today')}>
-      <Row gap="xs" paddingY="sm" style={{ minHeight: 60, paddingLeft: SPACING.lg, paddingRight: SPACING.sm }}>
-        <Row flex={1} justify="space-between" style={{ flexWrap: fitsOneRow ? 'nowrap' : 'wrap', rowGap: SPACING.xs }}>
-          {figures.map((figure, index) => (
-            <Fragment key={index}>
-              {fitsOneRow && index > 0 && <Divider isVertical inset="xs" color="headerVariant" />}
-              <Column style={!fitsOneRow && { width: '50%' }}>
-                <HeaderFigure {...figure} />
-              </Column>
-            </Fragment>
-          ))}
+    <>
+      <Touchable accessibilityHint={t('openHint')} feedback="fade" onPress={() => router.navigate('/today')}>
+        <Row gap="xs" paddingY="sm" style={{ minHeight: 60, paddingLeft: SPACING.lg, paddingRight: SPACING.sm }}>
+          <Row
+            flex={1}
+            justify="space-between"
+            style={{ flexWrap: fitsOneRow ? 'nowrap' : 'wrap', rowGap: SPACING.xs }}
+          >
+            {figures.map((figure, index) => (
+              <Fragment key={index}>
+                {fitsOneRow && index > 0 && <Divider isVertical inset="xs" color="headerVariant" />}
+                <Column style={!fitsOneRow && { width: '50%' }}>
+                  <HeaderFigure {...figure} />
+                </Column>
+              </Fragment>
+            ))}
+          </Row>
+          <Icon icon={ChevronRight} color="onHeader" />
         </Row>
-        <Icon icon={ChevronRight} color="onHeader" />
-      </Row>
-    </Touchable>
+      </Touchable>
+      <LicenseWarning />
+    </>
   );
 }

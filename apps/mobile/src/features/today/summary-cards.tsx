@@ -46,7 +46,7 @@ export function SummaryCards({ figures }: { figures: TodayFigures }) {
         title={t('dueToday')}
         valueText={formatRupees(figures.dueTodayPaise)}
         caption={t('dueCustomers', { count: figures.dueCustomerCount })}
-        onPress={() => router.navigate('/parties')}
+        onPress={() => router.navigate('/documents?status=dueToday')}
       />
       <SummaryCard
         icon={TriangleAlert}

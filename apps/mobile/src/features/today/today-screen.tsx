@@ -1,6 +1,7 @@
 import { getTodayFigures, type TodayFigures } from '@pos/database';
 import { formatDayAndMonth, formatWeekday } from '@pos/domain';
 import { router } from 'expo-router';
+import Clock from 'lucide-react-native/icons/clock';
 import FileText from 'lucide-react-native/icons/file-text';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import Percent from 'lucide-react-native/icons/percent';
@@ -10,6 +11,7 @@ import { useDatabaseQuery, useSession, useShop, useToday } from '../../data';
 import { useLanguage } from '../../i18n/use-language';
 import { AppBar, Column, CONTENT_STYLE, IconTile, ListRow, QueryContent, RowCard, Screen } from '../../ui';
 import { LicenseRow } from '../license';
+import { QuickActions } from './quick-actions';
 import { SalesPanel } from './sales-panel';
 import { SummaryCards } from './summary-cards';
 
@@ -19,6 +21,15 @@ function NoticeCard({ figures }: { figures: TodayFigures }) {
   const chargesGst = shop.registration === 'regular';
   return (
     <RowCard>
+      {figures.overduePaise > 0 && (
+        <ListRow
+          leading={<IconTile icon={Clock} tone="error" />}
+          title={t('overdue', { overduePaise: figures.overduePaise })}
+          subtitle={t('overdueHint')}
+          hasChevron
+          onPress={() => router.navigate('/reminders')}
+        />
+      )}
       {chargesGst && shop.gstin === null && (
         <ListRow
           leading={<IconTile icon={FileText} tone="warning" />}
@@ -66,6 +77,7 @@ export function TodayScreen() {
             <Column style={CONTENT_STYLE}>
               <SummaryCards figures={figures} />
               <NoticeCard figures={figures} />
+              <QuickActions />
             </Column>
           </ScrollView>
         )}

@@ -1,5 +1,6 @@
 import type { DomainErrorCode } from '@pos/domain';
 import * as access from './access';
+import * as cloud from './cloud';
 import * as documents from './documents';
 import * as general from './general';
 import * as license from './license';
@@ -12,6 +13,7 @@ type ErrorMessages = Record<DomainErrorCode | 'unexpected', string>;
 export const en: ErrorMessages = {
   ...general.en,
   ...access.en,
+  ...cloud.en,
   ...documents.en,
   ...license.en,
   ...parties.en,
@@ -20,6 +22,7 @@ export const en: ErrorMessages = {
 export const hi: ErrorMessages = {
   ...general.hi,
   ...access.hi,
+  ...cloud.hi,
   ...documents.hi,
   ...license.hi,
   ...parties.hi,

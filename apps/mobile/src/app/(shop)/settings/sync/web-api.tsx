@@ -1,0 +1,1 @@
+export { WebApiScreen as default } from '../../../../features/sync';

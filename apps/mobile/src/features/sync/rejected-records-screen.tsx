@@ -1,0 +1,45 @@
+import { listRejectedRecords, retryRejectedRecords } from '@pos/database';
+import CloudCheck from 'lucide-react-native/icons/cloud-check';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import { useTranslation } from 'react-i18next';
+import { useCommand, usePagedQuery } from '../../data';
+import { ActionBar, AppBar, Button, EmptyState, ListRow, PagedList, Screen } from '../../ui';
+import { PermissionGate } from '../lock';
+
+export function RejectedRecordsScreen() {
+  const { t } = useTranslation('sync');
+  const query = usePagedQuery(['sync', 'rejected'], (executor, cursor: number | null) =>
+    listRejectedRecords(executor, cursor),
+  );
+  const retry = useCommand(retryRejectedRecords);
+  const footer = Boolean(query.data?.length) && (
+    <ActionBar>
+      <Button flex={1} icon={RefreshCw} label={t('rejected.retry')} isLoading={retry.isPending} onPress={retry.run} />
+    </ActionBar>
+  );
+  return (
+    <PermissionGate permission="administerShop" screenTitle={t('title')}>
+      <Screen header={<AppBar title={t('rejected.title')} />} footer={footer}>
+        <PagedList
+          query={query}
+          keyExtractor={(record) => String(record.sequence)}
+          renderItem={({ item }) => (
+            <ListRow
+              title={`${t(`recordTypes.${item.recordType}`)} · ${item.description}`}
+              subtitle={item.reason}
+              subtitleColor="error"
+            />
+          )}
+          emptyState={
+            <EmptyState
+              icon={CloudCheck}
+              tone="success"
+              title={t('rejected.emptyTitle')}
+              message={t('rejected.emptyMessage')}
+            />
+          }
+        />
+      </Screen>
+    </PermissionGate>
+  );
+}

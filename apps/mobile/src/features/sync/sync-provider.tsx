@@ -1,0 +1,49 @@
+import {
+  ACCOUNT_SETTING,
+  refreshLicense,
+  REPLICATION_SETTING,
+  runReplicationCycle,
+  runWebApiCycle,
+  WEB_API_SETTING,
+} from '@pos/database';
+import { createContext, type ReactNode } from 'react';
+import { useDeviceContext, useSetting } from '../../data';
+import { useRequiredContext } from '../../lib/use-required-context';
+import { useSyncLoop, type SyncHandle } from './use-sync-loop';
+
+// A sale is pushed a second after it is saved, so another phone has it within 15 seconds.
+const REPLICATION_INTERVAL_MS = 10_000;
+const WEB_API_INTERVAL_MS = 60_000;
+const LICENSE_INTERVAL_MS = 15 * 60_000;
+
+const SyncContext = createContext<{ replication: SyncHandle; webApi: SyncHandle; runAllNow: () => void } | null>(null);
+
+/** Runs the configured syncs in the background. Billing never waits for them. */
+export function SyncProvider({ children }: { children: ReactNode }) {
+  const context = useDeviceContext();
+  const replication = useSyncLoop({
+    configuration: useSetting(REPLICATION_SETTING),
+    intervalMs: REPLICATION_INTERVAL_MS,
+    runsAfterWrites: true,
+    runCycle: (signal) => runReplicationCycle(context, { signal }),
+  });
+  const webApi = useSyncLoop({
+    configuration: useSetting(WEB_API_SETTING),
+    intervalMs: WEB_API_INTERVAL_MS,
+    runsAfterWrites: true,
+    runCycle: (signal) => runWebApiCycle(context, signal),
+  });
+  const license = useSyncLoop({
+    configuration: useSetting(ACCOUNT_SETTING),
+    intervalMs: LICENSE_INTERVAL_MS,
+    runsAfterWrites: false,
+    runCycle: () => refreshLicense(context),
+  });
+  const runAllNow = () => [replication, webApi, license].forEach((sync) => sync.runNow());
+
+  return <SyncContext value={{ replication, webApi, runAllNow }}>{children}</SyncContext>;
+}
+
+export function useSync() {
+  return useRequiredContext(SyncContext, 'SyncProvider');
+}

@@ -1,0 +1,33 @@
+export const en = {
+  unauthorized: 'This phone is signed out. Sign in again.',
+  rateLimited: 'Too many tries. Wait a few minutes.',
+  signInCodeWrong: 'This code is not right. Check the email and try again.',
+  signInCodeExpired: 'This code no longer works. Ask for a new one.',
+  voucherUsed: 'This voucher has already been used.',
+  voucherInvalid: 'This voucher code is not valid. Check it and try again.',
+  shopNotFound: 'This shop is backed up under another email address.',
+  seriesExhausted: 'This shop has already had 26 phones, which is the most it can have.',
+  serverUnreachable: 'The server did not answer. Try again online.',
+  serverFailure: 'The server reported a problem (HTTP {{httpStatus}}).',
+  unexpectedReply: 'The server’s answer was not in the expected form.',
+  apiKeyRefused: 'The server refused the API key. Enter the right key to continue.',
+  updateRequired: 'Another phone has a newer version of the app. Update this one to see its bills.',
+  accountMismatch: 'This shop belongs to {{email}}. Sign in with that address.',
+};
+
+export const hi: typeof en = {
+  unauthorized: 'यह फ़ोन साइन आउट है। दोबारा साइन इन करें।',
+  rateLimited: 'बहुत बार कोशिश हुई। कुछ मिनट रुकें।',
+  signInCodeWrong: 'यह कोड सही नहीं है। ईमेल देखकर फिर डालें।',
+  signInCodeExpired: 'यह कोड अब नहीं चलेगा। नया कोड मँगाएँ।',
+  voucherUsed: 'यह वाउचर पहले इस्तेमाल हो चुका है।',
+  voucherInvalid: 'यह वाउचर कोड सही नहीं है। जाँचकर फिर डालें।',
+  shopNotFound: 'इस दुकान का बैकअप किसी दूसरे ईमेल पर है।',
+  seriesExhausted: 'इस दुकान में 26 फ़ोन जुड़ चुके हैं। इससे ज़्यादा नहीं जुड़ सकते।',
+  serverUnreachable: 'सर्वर से जवाब नहीं मिला। इंटरनेट होने पर फिर कोशिश करें।',
+  serverFailure: 'सर्वर में कोई दिक्कत है (HTTP {{httpStatus}})।',
+  unexpectedReply: 'सर्वर का जवाब सही रूप में नहीं था।',
+  apiKeyRefused: 'सर्वर ने API key नहीं मानी। सही key डालें।',
+  updateRequired: 'दूसरे फ़ोन में ऐप का नया वर्शन है। उसके बिल देखने के लिए इसे अपडेट करें।',
+  accountMismatch: 'यह दुकान {{email}} की है। उसी ईमेल से साइन इन करें।',
+};

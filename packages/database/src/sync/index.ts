@@ -1,0 +1,2 @@
+export * from './sync-loop.ts';
+export * from './sync-state.ts';
