@@ -66,3 +66,4 @@ export * from './theme/fonts';
 export * from './theme/theme';
 export * from './theme/tokens';
 export * from './theme/use-has-large-text';
+export * from './theme/use-is-short-screen';

@@ -17,8 +17,8 @@ import {
 } from '@pos/domain';
 import { z } from 'zod';
 import { deleteCart } from '../carts/write-carts.ts';
-import { runCommand, type CommandContext } from '../commands/index.ts';
-import { appendDocument } from '../documents/append-document.ts';
+import { runCommand, type Command, type CommandContext } from '../commands/index.ts';
+import { appendDocument, type DocumentFields } from '../documents/append-document.ts';
 import { getParty } from '../parties/get-parties.ts';
 import { findRecord } from '../records/read-records.ts';
 import { priceSale } from './price-sale.ts';
@@ -83,43 +83,57 @@ function createPaymentEntries(
   return entries;
 }
 
+/** Applies every check of a sale, and returns its invoice without writing anything. */
+async function prepareInvoice(command: Command, input: z.output<typeof inputSchema>): Promise<DocumentFields> {
+  const { executor, shop, today } = command;
+  const { cart, expectedTotalPaise, payments, cashTenderedPaise, dueDate } = input;
+  const customer = cart.customerId === null ? null : await getParty(executor, cart.customerId, 'customer');
+  const sale = await priceSale(command, {
+    ...cart,
+    customer,
+    placeOfSupplyStateCode: getPlaceOfSupply(shop.stateCode, customer),
+  });
+  const { totalPaise } = sale.totals;
+  if (totalPaise !== expectedTotalPaise) throw new DomainError({ code: 'totalChanged', totalPaise });
+
+  const paidPaise = sumBy(payments, (payment) => payment.amountPaise);
+  const maxPaise = totalPaise + Math.max(0, customer?.balancePaise ?? 0);
+  if (paidPaise > maxPaise) throw new DomainError({ code: 'paymentExceedsDues', maxPaise });
+
+  const creditPaise = totalPaise - paidPaise;
+  if (creditPaise > 0 && !customer) throw new DomainError({ code: 'customerRequired' });
+  if (customer && getCreditLimitExcess(customer, creditPaise) > 0) command.assertPermission('exceedCreditLimit');
+
+  return {
+    ...sale,
+    id: cart.id,
+    settlementId: cart.id,
+    type: 'invoice',
+    date: today,
+    dueDate: creditPaise > 0 ? (dueDate ?? addToDate(today, { days: DEFAULT_CREDIT_DAY_COUNT })) : null,
+    party: customer,
+    previousBalancePaise: customer?.balancePaise ?? null,
+    payments: createPaymentEntries(payments, { id: cart.id, totalPaise }, command.generateId),
+    cashTenderedPaise,
+  };
+}
+
+/** Throws whatever `completeSale` would refuse, so that it is known before the customer pays. */
+export function checkSale(context: CommandContext, input: CompleteSaleInput): Promise<void> {
+  return runCommand(context, 'sell', async (command) => {
+    command.assertLicense();
+    await prepareInvoice(command, parseInput(inputSchema, input));
+  });
+}
+
 /** Saves the cart as an invoice and deletes it. A second call with the same cart id returns the first invoice. */
 export function completeSale(context: CommandContext, input: CompleteSaleInput): Promise<BusinessDocument> {
   return runCommand(context, 'sell', async (command) => {
-    const { executor, shop, today } = command;
-    const { cart, expectedTotalPaise, payments, cashTenderedPaise, dueDate } = parseInput(inputSchema, input);
-    const savedInvoice = await findRecord(executor, 'document', cart.id);
+    const sale = parseInput(inputSchema, input);
+    const savedInvoice = await findRecord(command.executor, 'document', sale.cart.id);
     if (savedInvoice) return savedInvoice;
 
-    const customer = cart.customerId === null ? null : await getParty(executor, cart.customerId, 'customer');
-    const sale = await priceSale(command, {
-      ...cart,
-      customer,
-      placeOfSupplyStateCode: getPlaceOfSupply(shop.stateCode, customer),
-    });
-    const { totalPaise } = sale.totals;
-    if (totalPaise !== expectedTotalPaise) throw new DomainError({ code: 'totalChanged', totalPaise });
-
-    const paidPaise = sumBy(payments, (payment) => payment.amountPaise);
-    const maxPaise = totalPaise + Math.max(0, customer?.balancePaise ?? 0);
-    if (paidPaise > maxPaise) throw new DomainError({ code: 'paymentExceedsDues', maxPaise });
-
-    const creditPaise = totalPaise - paidPaise;
-    if (creditPaise > 0 && !customer) throw new DomainError({ code: 'customerRequired' });
-    if (customer && getCreditLimitExcess(customer, creditPaise) > 0) command.assertPermission('exceedCreditLimit');
-
-    await deleteCart(executor, cart.id);
-    return appendDocument(command, {
-      ...sale,
-      id: cart.id,
-      settlementId: cart.id,
-      type: 'invoice',
-      date: today,
-      dueDate: creditPaise > 0 ? (dueDate ?? addToDate(today, { days: DEFAULT_CREDIT_DAY_COUNT })) : null,
-      party: customer,
-      previousBalancePaise: customer?.balancePaise ?? null,
-      payments: createPaymentEntries(payments, { id: cart.id, totalPaise }, command.generateId),
-      cashTenderedPaise,
-    });
+    await deleteCart(command.executor, sale.cart.id);
+    return appendDocument(command, await prepareInvoice(command, sale));
   });
 }

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { afterEach, beforeEach, test } from 'node:test';
-import { openTestShop, OWNER_PIN } from '../../test/index.ts';
+import { addStaff, openTestShop, OWNER_PIN, STAFF_PIN } from '../../test/index.ts';
 import { verifyPin } from './verify-pin.ts';
 
 let shop;
@@ -42,4 +42,11 @@ test('the right PIN resets the failure count', async () => {
   await enterWrongPins(4);
   await enterPin(OWNER_PIN);
   await assert.rejects(enterPin('0000'), { details: { code: 'wrongPin', remainingAttemptCount: 4 } });
+});
+
+test("a cashier's right PIN does not reset the failures at the owner's", async () => {
+  const cashier = await addStaff(shop, 'cashier');
+  await enterWrongPins(4);
+  await verifyPin(shop, { staffId: cashier.staffId, pin: STAFF_PIN });
+  await assert.rejects(enterPin('0000'), { code: 'pinLocked' });
 });

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { buildLine } from '../../test/index.ts';
-import { addLine, replaceLine } from './cart.ts';
+import { addLine, replaceLine, setCartLines, stepLineQuantity } from './cart.ts';
 
 test('adding the same product again raises the quantity of its line', () => {
   assert.deepEqual(addLine([buildLine()], buildLine({ id: 'line-2' })), [buildLine({ quantityMilli: 2000 })]);
@@ -21,4 +21,14 @@ test('a line sold by amount is not merged', () => {
 
 test('a quantity of zero removes the line', () => {
   assert.deepEqual(replaceLine([buildLine()], buildLine({ quantityMilli: 0 })), []);
+});
+
+test('stepping a quantity down scales its rupee discount', () => {
+  const [line] = stepLineQuantity([buildLine({ quantityMilli: 2000, discountPaise: 100_00 })], 'line-1', -1);
+  assert.equal(line.discountPaise, 50_00);
+});
+
+test('a rupee discount on the bill is removed when the bill becomes smaller', () => {
+  const cart = { lines: [buildLine({ quantityMilli: 5000 })], billDiscount: { type: 'amount', amountPaise: 90_00 } };
+  assert.equal(setCartLines(cart, [buildLine()]).billDiscount, null);
 });

@@ -1,8 +1,9 @@
 import { z } from 'zod';
-import { MILLI_PER_UNIT } from '../numbers/index.ts';
+import { MILLI_PER_UNIT, multiplyAndDivide } from '../numbers/index.ts';
 import { billDiscountSchema, draftLineSchema, type DraftLine } from '../records/index.ts';
 import type { Unit } from '../units.ts';
 import { idSchema, positiveQuantitySchema } from '../validation/index.ts';
+import { sumLineTotals } from './draft-totals.ts';
 
 export const cartSchema = z.object({
   /** Becomes the invoice's id, so that a repeated checkout saves one sale. */
@@ -62,7 +63,20 @@ export function getQuantityStep(line: DraftLine): number {
 export function stepLineQuantity(lines: readonly DraftLine[], lineId: string, direction: -1 | 1): DraftLine[] {
   const line = lines.find(({ id }) => id === lineId);
   if (!line) return [...lines];
-  return replaceLine(lines, setLineQuantity(line, line.quantityMilli + direction * getQuantityStep(line)));
+  const quantityMilli = line.quantityMilli + direction * getQuantityStep(line);
+  // A rupee discount that stayed whole could make the remaining goods free.
+  const discountPaise = Math.min(
+    line.discountPaise,
+    multiplyAndDivide([line.discountPaise, quantityMilli], line.quantityMilli),
+  );
+  return replaceLine(lines, { ...setLineQuantity(line, quantityMilli), discountPaise });
+}
+
+/** A rupee discount was agreed on the bill as it stood, so it is removed when the bill becomes smaller. */
+export function setCartLines(cart: Cart, lines: DraftLine[]): Cart {
+  const isSmaller = sumLineTotals(lines, true) < sumLineTotals(cart.lines, true);
+  const losesDiscount = lines.length === 0 || (isSmaller && cart.billDiscount?.type === 'amount');
+  return { ...cart, lines, billDiscount: losesDiscount ? null : cart.billDiscount };
 }
 
 export function removeLine(lines: readonly DraftLine[], lineId: string): DraftLine[] {

@@ -18,7 +18,7 @@ export function summarizeCheckout(document: BusinessDocument): CheckoutSummary {
   const billPaidPaise = sumBy(entries, (entry) =>
     entry.settlementId === document.settlementId ? entry.amountPaise : 0,
   );
-  const unpaidPaise = document.totals.totalPaise - billPaidPaise;
+  const unpaidPaise = document.totals.totalPaise - document.carriedPaymentPaise - billPaidPaise;
   const advanceUsedPaise = Math.min(unpaidPaise, Math.max(0, -(document.previousBalancePaise ?? 0)));
   return {
     payments: PAYMENT_MODES.map((mode) => ({ mode, amountPaise: sumMode(mode) })).filter(

@@ -1,19 +1,16 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, ScrollView } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { useSession, useShop, useStaffList } from '../../data';
 import { useAndroidBack } from '../../lib/use-android-back';
-import { BrandHeader, Column, CONTENT_STYLE, Screen, Text } from '../../ui';
+import { BrandHeader, Column, CONTENT_STYLE, Screen, Text, useIsShortScreen } from '../../ui';
 import { PinPad } from './pin-pad';
 import { StaffPicker } from './staff-picker';
-
-const MIN_TALL_SCREEN_HEIGHT = 740;
 
 export function LockScreen() {
   const { t } = useTranslation('lock');
   const shop = useShop();
-  const isTall = useSafeAreaFrame().height >= MIN_TALL_SCREEN_HEIGHT;
+  const isTall = !useIsShortScreen();
   const signIn = useSession((session) => session.signIn);
   const staffList = useStaffList().filter((member) => member.isActive);
   const [selectedId, setSelectedId] = useState(useSession((session) => session.staffId));

@@ -1,6 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { createContext, useEffect, useState, type ReactNode } from 'react';
+import { createContext, useEffect, useState, type Dispatch, type ReactNode, type SetStateAction } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -20,7 +20,13 @@ interface SnackbarMessage {
   text: string;
 }
 
-const ShowMessageContext = createContext<((message: SnackbarMessage) => void) | null>(null);
+const ShowMessageContext = createContext<Dispatch<SetStateAction<SnackbarMessage | null>> | null>(null);
+
+/** Hides a success message when the caller mounts, so that it does not cover a sheet that has just opened. */
+export function useSuccessDismissal(): void {
+  const setMessage = useRequiredContext(ShowMessageContext, 'SnackbarProvider');
+  useEffect(() => setMessage((message) => (message?.kind === 'success' ? null : message)), [setMessage]);
+}
 
 export function useSnackbar() {
   const showMessage = useRequiredContext(ShowMessageContext, 'SnackbarProvider');

@@ -1,9 +1,9 @@
-import { StyleSheet } from 'react-native';
 import { FittedText } from '../primitives/fitted-text';
 import { Column } from '../primitives/layout';
 import { Text } from '../primitives/text';
 import { Touchable } from '../primitives/touchable';
 import { RADII, TONES, type Tone } from '../theme/tokens';
+import { useIsShortScreen } from '../theme/use-is-short-screen';
 import { FIELD_LABEL_COLORS, useFieldBoxStyle } from './field-frame';
 
 interface AmountProps {
@@ -28,7 +28,7 @@ export function AmountField({
       aria-selected={isActive}
       feedback="fade"
       onPress={onPress}
-      style={[useFieldBoxStyle(state), styles.box]}
+      style={[useFieldBoxStyle(state), useBoxStyle()]}
     >
       <Column flex={1}>
         <Text variant="caption" color={FIELD_LABEL_COLORS[state]} numberOfLines={1}>
@@ -51,7 +51,7 @@ export function AmountResult({ label, text, variant = 'titleLarge', tone }: Amou
       background={background}
       paddingX="md"
       justify="center"
-      style={styles.box}
+      style={useBoxStyle()}
     >
       <Text variant="caption" color={foreground} numberOfLines={1}>
         {label}
@@ -63,4 +63,6 @@ export function AmountResult({ label, text, variant = 'titleLarge', tone }: Amou
   );
 }
 
-const styles = StyleSheet.create({ box: { flex: 1, minHeight: 76, borderRadius: RADII.control } });
+function useBoxStyle() {
+  return { flex: 1, minHeight: useIsShortScreen() ? 60 : 76, borderRadius: RADII.control };
+}

@@ -6,6 +6,7 @@ import { Text } from '../primitives/text';
 import { Touchable } from '../primitives/touchable';
 import { createStyles } from '../theme/theme';
 import { MIN_TOUCH_SIZE, RADII } from '../theme/tokens';
+import { useIsShortScreen } from '../theme/use-is-short-screen';
 
 export const BACKSPACE_KEY = 'backspace';
 const DIGIT_ROWS = [
@@ -32,7 +33,13 @@ interface KeypadProps {
 function Key({ label, icon, onPress }: KeyProps) {
   const styles = useStyles();
   return (
-    <Touchable aria-label={label} hapticEffect="selection" onPress={onPress} style={[styles.cell, styles.key]}>
+    <Touchable
+      aria-label={label}
+      hapticEffect="selection"
+      hitSlop={3}
+      onPress={onPress}
+      style={[styles.cell, styles.key]}
+    >
       {icon ? (
         <Icon icon={icon} size={24} />
       ) : (
@@ -44,10 +51,11 @@ function Key({ label, icon, onPress }: KeyProps) {
   );
 }
 
-export function Keypad({ onKeyPress, cornerKey, keyHeight = MIN_TOUCH_SIZE }: KeypadProps) {
+export function Keypad({ onKeyPress, cornerKey, keyHeight }: KeypadProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const rowStyle = [styles.row, { height: keyHeight }];
+  const defaultKeyHeight = useIsShortScreen() ? 44 : MIN_TOUCH_SIZE;
+  const rowStyle = [styles.row, { height: keyHeight ?? defaultKeyHeight }];
   const renderKey = (key: string) => <Key key={key} label={key} onPress={() => onKeyPress(key)} />;
   return (
     <View style={styles.keypad}>

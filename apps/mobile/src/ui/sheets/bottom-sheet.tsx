@@ -4,9 +4,9 @@ import GorhomBottomSheet, {
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { Keyboard, ScrollView } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Easing } from 'react-native-reanimated';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -16,6 +16,7 @@ import { Column, Row } from '../primitives/layout';
 import { Text } from '../primitives/text';
 import { createStyles, useColors } from '../theme/theme';
 import { DURATION_MS, MAX_CONTENT_WIDTH, RADII, SPACING } from '../theme/tokens';
+import { useIsShortScreen } from '../theme/use-is-short-screen';
 import { Overlay } from './overlay';
 
 const HANDLE_HEIGHT = 20;
@@ -34,11 +35,13 @@ export interface BottomSheetProps {
   footer?: ReactNode;
   /** The failure of the footer's action, shown above it. */
   error?: Error | null;
+  /** While it is set, a tap outside the sheet only closes the keyboard, and a drag does nothing. */
+  hasUnsavedChanges?: boolean;
   /** `rows` has no side padding. `list` is also full height, and its content must scroll by itself. */
   layout?: 'padded' | 'rows' | 'list';
 }
 
-function Backdrop(props: BottomSheetBackdropProps) {
+function Backdrop(props: ComponentProps<typeof BottomSheetBackdrop>) {
   const style = [props.style, { backgroundColor: useColors().scrim }];
   return (
     <BottomSheetBackdrop
@@ -53,6 +56,10 @@ function Backdrop(props: BottomSheetBackdropProps) {
   );
 }
 
+function PersistentBackdrop(props: BottomSheetBackdropProps) {
+  return <Backdrop {...props} pressBehavior={0} onPress={() => Keyboard.dismiss()} />;
+}
+
 /** Opens when it mounts. It stays clear of the keyboard and the safe area, and closes on Android back. */
 export function BottomSheet({
   title,
@@ -63,6 +70,7 @@ export function BottomSheet({
   children,
   footer,
   error,
+  hasUnsavedChanges = false,
   layout = 'padded',
 }: BottomSheetProps) {
   const { t } = useTranslation();
@@ -71,6 +79,8 @@ export function BottomSheet({
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
 
+  const gap = useIsShortScreen() ? 'sm' : 'md';
+  const isPersistent = hasUnsavedChanges || keyboardHeight > 0;
   const maxHeight = frame.height - insets.top - HANDLE_HEIGHT - SPACING.sm;
   const contentStyle = {
     maxHeight,
@@ -83,11 +93,11 @@ export function BottomSheet({
       <GorhomBottomSheet
         accessible={false}
         accessibilityRole="none"
-        enablePanDownToClose
+        enablePanDownToClose={!isPersistent}
         overDragResistanceFactor={0}
         enableContentPanningGesture={false}
         animationConfigs={ANIMATION}
-        backdropComponent={Backdrop}
+        backdropComponent={isPersistent ? PersistentBackdrop : Backdrop}
         backgroundStyle={styles.background}
         handleStyle={styles.handle}
         handleIndicatorStyle={styles.handleIndicator}
@@ -95,7 +105,7 @@ export function BottomSheet({
         onClose={onClose}
       >
         <BottomSheetView>
-          <Column gap="md" style={contentStyle}>
+          <Column gap={gap} style={contentStyle}>
             <Row gap="md" style={styles.header}>
               {leading}
               <Column flex={1}>
@@ -118,7 +128,8 @@ export function BottomSheet({
               <ScrollView
                 keyboardShouldPersistTaps="handled"
                 alwaysBounceVertical={false}
-                contentContainerStyle={layout === 'padded' && styles.paddedContent}
+                contentContainerStyle={layout === 'padded' && { gap: SPACING[gap], paddingHorizontal: SPACING.lg }}
+                persistentScrollbar
               >
                 {children}
               </ScrollView>
@@ -146,5 +157,4 @@ const useStyles = createStyles((colors) => ({
   handle: { height: HANDLE_HEIGHT, padding: SPACING.sm },
   handleIndicator: { width: 36, backgroundColor: colors.outlineVariant },
   header: { paddingLeft: SPACING.lg, paddingRight: SPACING.xs },
-  paddedContent: { gap: SPACING.md, paddingHorizontal: SPACING.lg },
 }));

@@ -1,11 +1,39 @@
-import { Portal } from '@gorhom/portal';
+import { Portal, PortalProvider } from '@gorhom/portal';
 import { useIsFocused } from 'expo-router';
-import { useEffect, useId, type ReactNode } from 'react';
+import { createContext, useEffect, useId, useState, type Dispatch, type ReactNode, type SetStateAction } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { create } from 'zustand';
 import { useAndroidBack } from '../../lib/use-android-back';
+import { useRequiredContext } from '../../lib/use-required-context';
+import { useSuccessDismissal } from '../feedback/snackbar';
 
-const useOverlayStack = create<{ ids: string[] }>(() => ({ ids: [] }));
+const DOUBLE_TAP_INTERVAL_MS = 350;
+
+const OverlayStackContext = createContext<{ ids: string[]; setIds: Dispatch<SetStateAction<string[]>> } | null>(null);
+
+/** Takes the second half of a double tap, which would otherwise press whatever has just come under the finger. */
+function TouchBlocker() {
+  const [isBlocking, setIsBlocking] = useState(true);
+  useEffect(() => {
+    const timeout = setTimeout(() => setIsBlocking(false), DOUBLE_TAP_INTERVAL_MS);
+    return () => clearTimeout(timeout);
+  }, []);
+  return isBlocking && <View collapsable={false} style={StyleSheet.absoluteFill} />;
+}
+
+/** Draws the overlays of `children` above them. */
+export function OverlayHost({ children }: { children: ReactNode }) {
+  const [ids, setIds] = useState<string[]>([]);
+  return (
+    <OverlayStackContext value={{ ids, setIds }}>
+      <PortalProvider>
+        <View aria-hidden={ids.length > 0} style={{ flex: 1 }}>
+          {children}
+        </View>
+      </PortalProvider>
+      <TouchBlocker key={ids.join()} />
+    </OverlayStackContext>
+  );
+}
 
 interface OverlayProps {
   /** Read by screen readers. */
@@ -16,18 +44,19 @@ interface OverlayProps {
 
 function OpenOverlay({ label, onClose, children }: OverlayProps) {
   const id = useId();
-  // A modal view hides its siblings from screen readers, so only the topmost overlay may be one.
-  const isTopmost = useOverlayStack(({ ids }) => ids.at(-1) === id);
+  const { ids, setIds } = useRequiredContext(OverlayStackContext, 'OverlayHost');
   useAndroidBack(onClose);
+  useSuccessDismissal();
   useEffect(() => {
     Keyboard.dismiss();
-    useOverlayStack.setState(({ ids }) => ({ ids: [...ids, id] }));
-    return () => useOverlayStack.setState(({ ids }) => ({ ids: ids.filter((otherId) => otherId !== id) }));
-  }, [id]);
+    setIds((openIds) => [...openIds, id]);
+    return () => setIds((openIds) => openIds.filter((openId) => openId !== id));
+  }, [id, setIds]);
 
+  // The portal renders its contents without keys, and would otherwise reuse a closed sheet for the next one.
   return (
     <Portal>
-      <View role="dialog" aria-modal={isTopmost} aria-label={label} style={StyleSheet.absoluteFill}>
+      <View key={id} role="dialog" aria-label={label} aria-hidden={ids.at(-1) !== id} style={StyleSheet.absoluteFill}>
         {children}
       </View>
     </Portal>

@@ -20,7 +20,7 @@ export function CartScreen() {
   const { payButton, paymentSheet } = usePayment('replace');
   const lineCount = useCart((state) => state.cart.lines.length);
   const clearConfirmation = useDisclosure();
-  const hold = useAction(useCartStore().suspendCart, {
+  const suspension = useAction(useCartStore().suspendCart, {
     onSuccess() {
       showSuccess(t('held.saved'));
       navigateBack();
@@ -48,8 +48,8 @@ export function CartScreen() {
           variant="tonal"
           icon={CirclePause}
           label={t('held.hold')}
-          isLoading={hold.isPending}
-          onPress={hold.run}
+          isLoading={suspension.isPending}
+          onPress={suspension.run}
         />
       )}
       {hasLines ? payButton : <Button flex={1} icon={Plus} label={t('cart.addItem')} onPress={navigateBack} />}

@@ -1,4 +1,12 @@
-import { addLine, createProductLine, getErrorDetails, type DraftLine, type StockedProduct } from '@pos/domain';
+import {
+  addLine,
+  createProductLine,
+  getErrorDetails,
+  setCartLines,
+  type DraftLine,
+  type StockedProduct,
+} from '@pos/domain';
+import { useTranslation } from 'react-i18next';
 import { useDeviceContext } from '../../../data';
 import { useServices } from '../../../services';
 import { useSnackbar } from '../../../ui';
@@ -9,7 +17,8 @@ export function useCartActions() {
   const store = useCartStore();
   const { generateId } = useDeviceContext();
   const { haptics } = useServices();
-  const { showError } = useSnackbar();
+  const { t } = useTranslation();
+  const { showError, showSuccess } = useSnackbar();
 
   /** Opens the sheet that can fix `error`, and returns whether there is one. */
   function reportProblem(error: unknown, blockedChange?: CartChange): boolean {
@@ -29,8 +38,9 @@ export function useCartActions() {
 
   function changeLines(change: (lines: DraftLine[]) => DraftLine[]) {
     changeCart((cart) => {
-      const lines = change(cart.lines);
-      return { ...cart, lines, billDiscount: lines.length > 0 ? cart.billDiscount : null };
+      const changedCart = setCartLines(cart, change(cart.lines));
+      if (cart.billDiscount && !changedCart.billDiscount) showSuccess(t('billDiscountRemoved'));
+      return changedCart;
     });
   }
 

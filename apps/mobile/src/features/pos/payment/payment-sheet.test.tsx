@@ -109,3 +109,16 @@ test("a cashier goes over a credit limit with the owner's PIN", async () => {
   await pressKeys(OWNER_PIN);
   await expectText('Sale saved');
 });
+
+test('approval is asked before the QR code, and not again after the customer has paid', async () => {
+  await openPaymentSheet({ staffName: 'Arjun Yadav', pin: STAFF_PIN });
+  await press('Credit', 'radio');
+  await press(/Imran Qureshi/);
+  await press('Split', 'radio');
+  await press('UPI');
+  await pressKeys('10');
+  await press('Show QR for ₹10');
+  await pressKeys(OWNER_PIN);
+  await press('Mark ₹10 received');
+  await expectText('Sale saved');
+});

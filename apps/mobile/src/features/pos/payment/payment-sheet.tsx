@@ -1,4 +1,4 @@
-import { formatRupees, type BusinessDocument } from '@pos/domain';
+import { formatRupees, planPayment, type BusinessDocument } from '@pos/domain';
 import Check from 'lucide-react-native/icons/check';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
@@ -7,7 +7,17 @@ import User from 'lucide-react-native/icons/user';
 import { useTranslation } from 'react-i18next';
 import { usePermission, useShop } from '../../../data';
 import { useDisclosure } from '../../../lib/use-disclosure';
-import { BottomSheet, Button, Column, EmptyState, FittedText, SwitchRow, Text, type ButtonProps } from '../../../ui';
+import {
+  BottomSheet,
+  Button,
+  Column,
+  EmptyState,
+  FittedText,
+  SwitchRow,
+  Text,
+  useIsShortScreen,
+  type ButtonProps,
+} from '../../../ui';
 import { CustomerPicker } from '../cart/customer-picker';
 import { CashPanel } from './cash-panel';
 import { CreditPanel } from './credit-panel';
@@ -18,7 +28,7 @@ import { useCheckout } from './use-checkout';
 import { usePaymentForm, type PaymentMethod } from './use-payment-form';
 
 // The height of the cash panel. Every panel takes it, so that the method tiles do not move.
-const PANEL_HEIGHT = 358;
+const PANEL_HEIGHTS = { tall: 358, short: 326 };
 
 export function PaymentSheet({
   onCompleted,
@@ -33,28 +43,32 @@ export function PaymentSheet({
   const form = usePaymentForm();
   const checkout = useCheckout(form, onCompleted);
   const customerPicker = useDisclosure();
-  const upiOverlay = useDisclosure();
+  const panelHeight = PANEL_HEIGHTS[useIsShortScreen() ? 'short' : 'tall'];
   const { customer, method, payablePaise, plan, upiPaise } = form;
   const balancePaise = customer?.balancePaise ?? 0;
 
   function selectMethod(newMethod: PaymentMethod) {
     form.setMethod(newMethod);
-    if (newMethod === 'upi') upiOverlay.open();
+    if (newMethod === 'upi') checkout.showQrCode(planPayment(payablePaise, { upi: payablePaise }));
     if (newMethod === 'credit' && !customer) customerPicker.open();
   }
 
   function closeUpiOverlay() {
-    upiOverlay.close();
+    checkout.hideQrCode();
     if (method === 'upi') form.setMethod('cash');
   }
 
   function getPrimaryAction(): ButtonProps {
     const { creditPaise } = plan;
-    const onPress = () => checkout.run(null);
+    const onPress = () => checkout.completeSale(null);
     if (creditPaise > 0 && !customer)
       return { icon: User, label: t('payment.chooseCustomer'), onPress: customerPicker.open };
     if (upiPaise > 0)
-      return { icon: QrCode, label: t('payment.showQr', { amountPaise: upiPaise }), onPress: upiOverlay.open };
+      return {
+        icon: QrCode,
+        label: t('payment.showQr', { amountPaise: upiPaise }),
+        onPress: () => checkout.showQrCode(plan),
+      };
     if (form.limitExcessPaise > 0 && !canExceedCreditLimit)
       return { icon: LockKeyhole, label: t('payment.allowWithPin'), onPress };
     return {
@@ -94,7 +108,7 @@ export function PaymentSheet({
           />
         )}
         <PaymentMethodTiles value={method} onChange={selectMethod} />
-        <Column gap="md" style={{ minHeight: PANEL_HEIGHT }}>
+        <Column gap="md" style={{ minHeight: panelHeight }}>
           {method === 'cash' && <CashPanel form={form} />}
           {method === 'card' && (
             <EmptyState
@@ -108,13 +122,13 @@ export function PaymentSheet({
         </Column>
       </BottomSheet>
       {customerPicker.isOpen && <CustomerPicker onClose={customerPicker.close} />}
-      {upiOverlay.isOpen && upiId !== null && (
+      {checkout.isQrCodeShown && upiId !== null && (
         <UpiPaymentOverlay
           upiId={upiId}
           amountPaise={upiPaise}
           isSaving={checkout.isPending}
           error={checkout.error}
-          onReceived={checkout.run}
+          onReceived={checkout.completeSale}
           onClose={closeUpiOverlay}
         />
       )}
