@@ -1,2 +1,3 @@
 export * from './create-category.ts';
+export * from './edit-categories.ts';
 export * from './queries.ts';

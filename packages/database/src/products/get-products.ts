@@ -2,6 +2,7 @@ import { DomainError, getBarcodeKey, type StockedProduct } from '@pos/domain';
 import { sql } from 'kysely';
 import { parseRecord } from '../records/read-records.ts';
 import type { Executor } from '../sql/index.ts';
+import { selectLatestCost } from './unit-cost.ts';
 
 interface StockedProductRow {
   data: string;
@@ -14,9 +15,7 @@ export async function findProducts(executor: Executor, ids: readonly string[]): 
   const { rows } = await sql<StockedProductRow>`
     SELECT product.data,
       (SELECT stockMilli FROM productStock WHERE productId = product.id AND stockEntryCount > 0) AS stockMilli,
-      (SELECT CAST(round(costPaise * 1000.0 / stockQuantityMilli) AS INTEGER) FROM documentLines
-        WHERE productId = product.id AND documentType = 'purchase'
-        ORDER BY date DESC, createdAt DESC, documentId DESC, lineIndex DESC LIMIT 1) AS latestCostPaise
+      ${selectLatestCost('product.id')} AS latestCostPaise
     FROM json_each(${JSON.stringify(ids)}) AS requested
     JOIN productRecords AS product ON product.id = requested.value
     ORDER BY requested.rowid`.execute(executor);

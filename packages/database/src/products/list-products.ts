@@ -1,42 +1,54 @@
 import type { StockedProduct } from '@pos/domain';
 import { sql } from 'kysely';
-import {
-  containsSearchWords,
-  createPage,
-  getNameCursor,
-  isAfterNameCursor,
-  PAGE_SIZE,
-  type Executor,
-  type NameCursor,
-  type Page,
-} from '../sql/index.ts';
+import { PAGE_SIZE, type Executor, type Page } from '../sql/index.ts';
 import { findProducts } from './get-products.ts';
+import { getSections, type SectionRow } from './list-sections.ts';
 
 export interface ProductFilter {
   searchText?: string;
   categoryId?: string | null;
   isLowStock?: boolean;
   isMissingGstRate?: boolean;
+  isService?: boolean;
+  /** Listed first, in this order, while there is no search. */
+  pinnedIds?: readonly string[];
+}
+
+export interface ProductCursor {
+  sectionIndex: number;
+  lastRow: SectionRow;
+}
+
+function createFilterCondition(filter: ProductFilter) {
+  const conditions = [sql`true`];
+  if (filter.categoryId) conditions.push(sql`categoryId = ${filter.categoryId}`);
+  // SQLite uses a partial index only for a literal value.
+  if (filter.isLowStock) conditions.push(sql`isLowStock = 1`);
+  if (filter.isMissingGstRate) conditions.push(sql`hasGstRate = 0`);
+  if (filter.isService) conditions.push(sql`reorderLevelMilli IS NULL`);
+  return sql.join(conditions, sql` AND `);
 }
 
 export async function listProducts(
   executor: Executor,
   filter: ProductFilter,
-  cursor: NameCursor | null = null,
-): Promise<Page<StockedProduct, NameCursor>> {
-  let query = executor.selectFrom('products').select('id').where(isAfterNameCursor(cursor));
-  if (filter.searchText) query = query.where(containsSearchWords(filter.searchText));
-  if (filter.categoryId) query = query.where('categoryId', '=', filter.categoryId);
-  // SQLite uses a partial index only for a literal value.
-  if (filter.isLowStock) query = query.where('isLowStock', '=', sql.lit(1));
-  if (filter.isMissingGstRate) query = query.where('hasGstRate', '=', sql.lit(0));
+  cursor: ProductCursor | null = null,
+): Promise<Page<StockedProduct, ProductCursor>> {
+  const condition = createFilterCondition(filter);
+  const ids: string[] = [];
+  let nextCursor: ProductCursor | null = null;
 
-  const rows = await query.orderBy('sortKey').orderBy('id').limit(PAGE_SIZE).execute();
-  return createPage(
-    await findProducts(
-      executor,
-      rows.map((row) => row.id),
-    ),
-    getNameCursor,
-  );
+  for (const [sectionIndex, section] of getSections(filter.searchText ?? '', filter.pinnedIds ?? []).entries()) {
+    if (cursor && sectionIndex < cursor.sectionIndex) continue;
+    const query = section.selectRows(condition, sectionIndex === cursor?.sectionIndex ? cursor.lastRow : undefined);
+    const { rows } = await sql<SectionRow>`${query} LIMIT ${PAGE_SIZE - ids.length}`.execute(executor);
+    const lastRow = rows.at(-1);
+    if (section.isUnordered) rows.sort((a, b) => (a.sortKey < b.sortKey ? -1 : 1));
+    ids.push(...rows.map((row) => row.id));
+    if (lastRow && ids.length === PAGE_SIZE) {
+      nextCursor = { sectionIndex, lastRow };
+      break;
+    }
+  }
+  return { items: await findProducts(executor, ids), nextCursor };
 }

@@ -1,24 +1,38 @@
-import { formatItemName, getBarcodeKey, getSearchWords, getSortKey, type Product } from '@pos/domain';
+import { createSearchText, formatItemName, getBarcodeKey, getSortKey, type Product } from '@pos/domain';
 import { sql } from 'kysely';
 import { createValueList, insertRows, type Executor } from '../sql/index.ts';
 import { REFRESH_LOW_STOCK_STATEMENT } from '../stock/tables.ts';
+import { deleteSearchRows, insertSearchRows } from './search-index.ts';
 
-function createProductRow(product: Product) {
+function createNameRow(product: Product) {
   return {
     id: product.id,
     sortKey: getSortKey(product.name),
-    searchText: getSearchWords([formatItemName(product, 'en'), product.sku, product.barcode].join(' ')).join(' '),
+    searchText: createSearchText([formatItemName(product, 'en'), product.sku, product.barcode].join(' ')),
+  };
+}
+
+function createProductRow(product: Product) {
+  return {
+    ...createNameRow(product),
     categoryId: product.categoryId,
     barcodeKey: product.barcode && getBarcodeKey(product.barcode),
     skuKey: product.sku && getBarcodeKey(product.sku),
     hasGstRate: product.gstRateBasisPoints === null ? 0 : 1,
+    purchasePricePaise: product.purchasePricePaise,
     reorderLevelMilli: product.isService ? null : product.reorderLevelMilli,
   } as const;
 }
 
 export async function projectProducts(executor: Executor, products: Product[]): Promise<void> {
   const productIds = createValueList(products.map((product) => product.id));
-  await executor.deleteFrom('products').where('id', 'in', productIds).execute();
-  await insertRows(executor, 'products', products.filter((product) => !product.archived).map(createProductRow));
+  const previousRows = await executor.deleteFrom('products').where('id', 'in', productIds).returning('id').execute();
+  await deleteSearchRows(executor, previousRows);
+  await executor.deleteFrom('archivedProducts').where('id', 'in', productIds).execute();
+
+  const rows = products.filter((product) => !product.archived).map(createProductRow);
+  await insertRows(executor, 'products', rows);
+  await insertSearchRows(executor, rows);
+  await insertRows(executor, 'archivedProducts', products.filter((product) => product.archived).map(createNameRow));
   await sql`${sql.raw(REFRESH_LOW_STOCK_STATEMENT)} AND id IN ${productIds}`.execute(executor);
 }

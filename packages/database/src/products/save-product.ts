@@ -1,24 +1,21 @@
 import {
-  assertWithinMrp,
+  assertCataloguePricesWithinMrp,
   DomainError,
   getBarcodeKey,
-  getSaleGstRate,
   idSchema,
   parseInput,
   productFieldsSchema,
   signedQuantitySchema,
   type Product,
 } from '@pos/domain';
-import { z } from 'zod';
+import type { z } from 'zod';
 import { runCommand, type Command, type CommandContext } from '../commands/index.ts';
 import { appendAuditEntry } from '../events/append-audit-entry.ts';
 import { findRecord } from '../records/read-records.ts';
-import { defineSetting, writeSetting } from '../settings/index.ts';
+import { writeSetting } from '../settings/index.ts';
 import { appendStockAdjustment } from '../stock/adjust-stock.ts';
 import { hasStockMovements } from '../stock/queries.ts';
-
-/** The value of "Price includes GST" on the product that was created last. */
-export const TAX_INCLUSIVE_SETTING = defineSetting('taxInclusive', z.boolean(), false);
+import { TAX_INCLUSIVE_SETTING } from './settings.ts';
 
 const inputSchema = productFieldsSchema.extend({
   id: idSchema,
@@ -38,7 +35,7 @@ async function assertBarcodeUnused({ executor }: Command, productId: string, bar
   if (otherProduct) throw new DomainError({ code: 'duplicateBarcode', productName: otherProduct.name });
 }
 
-/** Creates the product `input.id`, or replaces its fields. */
+/** Creates the product `input.id`, or replaces its fields. An archived product is restored. */
 export function saveProduct(context: CommandContext, input: SaveProductInput): Promise<Product> {
   return runCommand(context, 'manageProducts', async (command) => {
     const { openingStockMilli, ...fields } = parseInput(inputSchema, input);
@@ -46,14 +43,9 @@ export function saveProduct(context: CommandContext, input: SaveProductInput): P
     const hasMovements = await hasStockMovements(command.executor, fields.id);
 
     if (hasMovements && previous && previous.unit !== fields.unit) throw new DomainError({ code: 'stockUnitLocked' });
-    if (fields.barcode && fields.barcode !== previous?.barcode)
+    if (fields.barcode && (fields.barcode !== previous?.barcode || previous.archived))
       await assertBarcodeUnused(command, fields.id, fields.barcode);
-    assertWithinMrp(fields, {
-      unitPricePaise: fields.salePricePaise ?? 0,
-      gstRateBasisPoints: getSaleGstRate(fields, command.shop.registration),
-      taxInclusive: fields.taxInclusive,
-      conversionFactor: 1,
-    });
+    assertCataloguePricesWithinMrp(fields, command.shop.registration);
 
     const product = await command.saveRecord('product', { ...fields, archived: false });
     if (!previous) await writeSetting(command, TAX_INCLUSIVE_SETTING, product.taxInclusive);

@@ -12,10 +12,14 @@ export interface ProductTables {
     barcodeKey: string | null;
     skuKey: string | null;
     hasGstRate: SqlBoolean;
+    purchasePricePaise: number | null;
     /** Null for a service, which is never low. */
     reorderLevelMilli: number | null;
     isLowStock: Generated<SqlBoolean>;
   };
+  /** See search-index.ts. */
+  productSearch: { productId: string; tokens: string };
+  archivedProducts: { id: string; sortKey: string; searchText: string };
   /** `categoryId` is empty for the products without a category. */
   categoryTotals: { categoryId: string; lowStockCount: number; missingGstRateCount: number; rowCount: number };
 }
@@ -32,15 +36,34 @@ export const PRODUCT_TABLES: TableDefinition[] = [
         barcodeKey TEXT,
         skuKey TEXT,
         hasGstRate INTEGER NOT NULL,
+        purchasePricePaise INTEGER,
         reorderLevelMilli INTEGER,
         isLowStock INTEGER NOT NULL DEFAULT 0
       ) STRICT, WITHOUT ROWID`,
-      'CREATE INDEX products_name ON products (sortKey, id, searchText)',
-      'CREATE INDEX products_category ON products (categoryId, sortKey, id, searchText)',
+      'CREATE INDEX products_name ON products (sortKey, id)',
+      'CREATE INDEX products_category ON products (categoryId, sortKey, id)',
       'CREATE INDEX products_barcode ON products (barcodeKey) WHERE barcodeKey IS NOT NULL',
       'CREATE INDEX products_sku ON products (skuKey) WHERE skuKey IS NOT NULL',
       'CREATE INDEX products_lowStock ON products (sortKey, id) WHERE isLowStock = 1',
       'CREATE INDEX products_missingGstRate ON products (sortKey, id) WHERE hasGstRate = 0',
+      'CREATE INDEX products_service ON products (sortKey, id) WHERE reorderLevelMilli IS NULL',
+    ],
+  },
+  {
+    name: 'productSearch',
+    statements: [
+      `CREATE VIRTUAL TABLE productSearch USING fts5(
+        productId UNINDEXED, tokens, tokenize = "ascii tokenchars '~#'", prefix = 1, detail = none, columnsize = 0
+      )`,
+    ],
+  },
+  {
+    name: 'archivedProducts',
+    statements: [
+      `CREATE TABLE archivedProducts (
+        id TEXT PRIMARY KEY, sortKey TEXT NOT NULL, searchText TEXT NOT NULL
+      ) STRICT, WITHOUT ROWID`,
+      'CREATE INDEX archivedProducts_name ON archivedProducts (sortKey, id, searchText)',
     ],
   },
   defineRollup({

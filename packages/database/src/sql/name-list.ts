@@ -1,6 +1,6 @@
 /** Conditions for the lists that are ordered by name: tables with `sortKey`, `id` and `searchText`. */
-import { getSearchWords, getSortKey } from '@pos/domain';
-import { sql } from 'kysely';
+import { getSearchTerms, getSortKey } from '@pos/domain';
+import { sql, type RawBuilder } from 'kysely';
 
 export interface NameCursor {
   sortKey: string;
@@ -15,7 +15,20 @@ export function isAfterNameCursor(cursor: NameCursor | null) {
   return sql<boolean>`(sortKey, id) > (${cursor?.sortKey ?? ''}, ${cursor?.id ?? ''})`;
 }
 
+function joinWithAnd(conditions: RawBuilder<unknown>[]) {
+  return sql<boolean>`(${sql.join([sql`true`, ...conditions], sql` AND `)})`;
+}
+
+/** Every word of `searchText` is part of a word, or sounds like the start of one. */
 export function containsSearchWords(searchText: string) {
-  const conditions = getSearchWords(searchText).map((word) => sql`instr(searchText, ${word})`);
-  return sql<boolean>`${sql.join([sql`true`, ...conditions], sql` AND `)}`;
+  return joinWithAnd(
+    getSearchTerms(searchText).map(
+      ({ word, phoneticWord }) => sql`(instr(searchText, ${word}) OR instr(searchText, ${phoneticWord}))`,
+    ),
+  );
+}
+
+/** The closer matches of `containsSearchWords`: "dal" in "Toor Dal", but not in "Sandal Soap". */
+export function containsWordStarts(searchText: string) {
+  return joinWithAnd(getSearchTerms(searchText).map(({ phoneticWord }) => sql`instr(searchText, ${phoneticWord})`));
 }

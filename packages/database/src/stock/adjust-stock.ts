@@ -1,6 +1,6 @@
 import { DomainError, type Product, type StockAdjustment } from '@pos/domain';
 import { runCommand, type Command, type CommandContext } from '../commands/index.ts';
-import { getRecord } from '../records/read-records.ts';
+import { getProduct } from '../products/get-products.ts';
 
 type StockChange = Pick<StockAdjustment, 'stockDeltaMilli' | 'reason' | 'note'>;
 
@@ -23,7 +23,13 @@ export function adjustStock(
   input: StockChange & { productId: string },
 ): Promise<StockAdjustment> {
   return runCommand(context, 'manageStock', async (command) => {
-    const product = await getRecord(command.executor, 'product', input.productId);
+    const product = await getProduct(command.executor, input.productId);
+    const { id: productId, name: productName, unit } = product;
+    const stockMilli = product.stockMilli ?? 0;
+    const requiredMilli = -input.stockDeltaMilli;
+    if (requiredMilli > Math.max(0, stockMilli) && !command.shop.allowsNegativeStock) {
+      throw new DomainError({ code: 'insufficientStock', productId, productName, stockMilli, requiredMilli, unit });
+    }
     return appendStockAdjustment(command, product, input);
   });
 }

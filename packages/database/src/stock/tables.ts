@@ -65,6 +65,11 @@ export const STOCK_TABLES: TableDefinition[] = [
   },
   {
     name: productStock.name,
-    statements: [...productStock.statements, createLowStockTrigger('insert'), createLowStockTrigger('update')],
+    statements: [
+      ...productStock.statements,
+      createLowStockTrigger('insert'),
+      createLowStockTrigger('update'),
+      'CREATE INDEX documentLines_stock ON documentLines (productId, date, createdAt) WHERE stockDeltaMilli != 0',
+    ],
   },
 ];

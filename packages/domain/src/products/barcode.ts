@@ -1,7 +1,28 @@
 const GTIN_LENGTH = 14;
+// expo-camera repeats a code that stays in view every 500 ms, and can miss a frame.
+const RESCAN_DELAY_MS = 1500;
 
-/** Returns a key that is equal for the UPC-A, EAN-13 and GTIN-14 forms of one code, and ignores letter case. */
+/**
+ * Returns a key that is equal for the UPC-A, EAN-13 and GTIN-14 forms of one code, and ignores letter case.
+ * Eleven digits are a UPC-A whose leading zero a spreadsheet removed.
+ */
 export function getBarcodeKey(barcode: string): string {
   const text = barcode.trim().toUpperCase();
-  return /^(\d{8}|\d{12,14})$/.test(text) ? text.padStart(GTIN_LENGTH, '0') : text;
+  return /^(\d{8}|\d{11,14})$/.test(text) ? text.padStart(GTIN_LENGTH, '0') : text;
+}
+
+/** Returns whether searched `text` is a barcode rather than a name. */
+export function isNumericBarcode(text: string): boolean {
+  return /^\d{6,}$/.test(text);
+}
+
+/** Returns a function that records each code a camera sees, and tells whether it has just come into view. */
+export function createScanDebouncer(): (code: string, timestamp: number) => boolean {
+  const lastSeenTimestamps = new Map<string, number>();
+  return (code, timestamp) => {
+    const key = getBarcodeKey(code);
+    const elapsedMs = Math.abs(timestamp - (lastSeenTimestamps.get(key) ?? -Infinity));
+    lastSeenTimestamps.set(key, timestamp);
+    return elapsedMs >= RESCAN_DELAY_MS;
+  };
 }

@@ -13,4 +13,11 @@ export type ProductErrorDetails =
   | { code: 'priceAboveMrp'; productId: string; productName: string; mrpPaise: number; pricePaise: number }
   | { code: 'duplicateBarcode'; productName: string }
   | { code: 'stockUnitLocked' }
-  | { code: 'serviceHasNoStock' };
+  | { code: 'serviceHasNoStock' }
+  | { code: 'duplicateCategory'; categoryName: string }
+  | { code: 'importFileTooLarge'; maxMegabyteCount: number }
+  | { code: 'importTooManyRows'; maxRowCountText: string }
+  | { code: 'importFileUnreadable' }
+  | { code: 'importUnclosedQuote'; rowNumber: number }
+  | { code: 'importFileEmpty' }
+  | { code: 'importCancelled' };

@@ -1,6 +1,6 @@
 import { DomainError } from '../domain-error.ts';
 import { calculateTaxAmounts, type GstRegistration, type TaxAmounts } from '../gst/index.ts';
-import type { Product } from '../records/index.ts';
+import type { Product, ProductFields } from '../records/index.ts';
 
 /** Returns the rate that a shop with `registration` charges on `product`. */
 export function getSaleGstRate(product: Pick<Product, 'gstRateBasisPoints'>, registration: GstRegistration): number {
@@ -47,4 +47,19 @@ export function assertWithinMrp(
     mrpPaise: product.mrpPaise,
     pricePaise,
   });
+}
+
+/** Throws `priceAboveMrp` for the product's sale, wholesale or bulk price. */
+export function assertCataloguePricesWithinMrp(
+  product: ProductFields & { id: string },
+  registration: GstRegistration,
+): void {
+  const { salePricePaise, wholesalePricePaise, bulkUnit, taxInclusive } = product;
+  const tax = { gstRateBasisPoints: getSaleGstRate(product, registration), taxInclusive };
+  const unitPricePaise = Math.max(salePricePaise ?? 0, wholesalePricePaise ?? 0);
+  assertWithinMrp(product, { ...tax, unitPricePaise, conversionFactor: 1 });
+  if (bulkUnit) {
+    const { conversionFactor } = bulkUnit;
+    assertWithinMrp(product, { ...tax, unitPricePaise: bulkUnit.salePricePaise ?? 0, conversionFactor });
+  }
 }

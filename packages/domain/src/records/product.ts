@@ -13,6 +13,7 @@ import {
   quantitySchema,
   signedQuantitySchema,
   unitSchema,
+  withIssue,
 } from '../validation/index.ts';
 import { immutableRecordSchema, mutableRecordSchema } from './base.ts';
 import { imageSchema } from './image.ts';
@@ -23,6 +24,10 @@ export const MAX_PRODUCT_IMAGE_COUNT = 5;
 export const zeroRateTypeSchema = z.enum(['nilRated', 'exempt', 'nonGst']);
 /** The number of stock units in one unit sold. */
 export const conversionFactorSchema = z.int().min(1).max(100_000);
+
+export const bulkConversionFactorSchema = z
+  .number()
+  .refine((factor) => factor > 1 && conversionFactorSchema.safeParse(factor).success, withIssue('conversionFactor'));
 
 export const categorySchema = mutableRecordSchema.extend({
   name: nameSchema,
@@ -45,7 +50,7 @@ export const productFieldsSchema = z.object({
   bulkUnit: z
     .object({
       unit: unitSchema,
-      conversionFactor: conversionFactorSchema.min(2),
+      conversionFactor: bulkConversionFactorSchema,
       salePricePaise: priceSchema.nullable(),
     })
     .nullable(),

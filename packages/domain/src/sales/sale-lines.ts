@@ -2,6 +2,7 @@ import type { GstRegistration } from '../gst/index.ts';
 import { MILLI_PER_UNIT, multiplyAndDivide } from '../numbers/index.ts';
 import { calculateUnitPriceAmounts, getListPrice, getSaleGstRate } from '../products/index.ts';
 import type { DraftLine, Product } from '../records/index.ts';
+import { isBulkLine } from './line-units.ts';
 
 export interface PricingContext {
   registration: GstRegistration;
@@ -77,7 +78,7 @@ export function setLineAmount(line: DraftLine, amountPaise: number): DraftLine {
 export function refreshSaleLine(line: DraftLine, product: Product | undefined, pricing: PricingContext): DraftLine {
   if (!product) return { ...line, gstRateBasisPoints: getSaleGstRate(line, pricing.registration) };
 
-  const fields = getCatalogueFields(product, pricing, line.conversionFactor > 1);
+  const fields = getCatalogueFields(product, pricing, isBulkLine(line));
   const followsCatalogue = line.unitPricePaise === line.listPricePaise;
   const unitPricePaise = followsCatalogue ? (fields.listPricePaise ?? line.unitPricePaise) : line.unitPricePaise;
   const refreshedLine = { ...line, ...fields, unitPricePaise };

@@ -1,1 +1,2 @@
 export * from './normalize-text.ts';
+export * from './search-terms.ts';

@@ -1,0 +1,20 @@
+import { DomainError, groupDigits } from '@pos/domain';
+
+export const BYTES_PER_MEGABYTE = 1024 * 1024;
+export const MAX_SPREADSHEET_MEGABYTE_COUNT = 20;
+export const MAX_SPREADSHEET_ROW_COUNT = 50_000;
+/** The rows that a title, the headings and totals can add to a sheet's data. */
+export const MAX_SURROUNDING_ROW_COUNT = 50;
+
+/** Throws `importFileTooLarge`. */
+export function assertSpreadsheetSize(byteCount: number, maxMegabyteCount = MAX_SPREADSHEET_MEGABYTE_COUNT): void {
+  if (byteCount > maxMegabyteCount * BYTES_PER_MEGABYTE) {
+    throw new DomainError({ code: 'importFileTooLarge', maxMegabyteCount });
+  }
+}
+
+/** Throws `importTooManyRows`. */
+export function assertRowCount(dataRowCount: number): void {
+  if (dataRowCount <= MAX_SPREADSHEET_ROW_COUNT) return;
+  throw new DomainError({ code: 'importTooManyRows', maxRowCountText: groupDigits(String(MAX_SPREADSHEET_ROW_COUNT)) });
+}

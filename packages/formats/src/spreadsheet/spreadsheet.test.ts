@@ -1,0 +1,62 @@
+import assert from 'node:assert/strict';
+import { describe, test } from 'node:test';
+import { strFromU8, unzipSync } from 'fflate';
+import { createWorkbook, CSV_BYTE_ORDER_MARK, formatCsvRows, readSpreadsheet } from './index.ts';
+
+const readRows = async (content) => (await readSpreadsheet(Buffer.from(content)))[0].rows;
+
+describe('CSV', () => {
+  test('formula text is escaped, and a negative number is not', () => {
+    assert.equal(formatCsvRows([['=1+1', -5, null]]), `"'=1+1",-5,\r\n`);
+  });
+
+  test('appended chunks read back as their rows', async () => {
+    const text = CSV_BYTE_ORDER_MARK + formatCsvRows([['चीनी', 'a,"b"']]) + formatCsvRows([['=SUM(A1)', 2.5]]);
+    assert.deepEqual((await readRows(text)).slice(0, 2), [
+      ['चीनी', 'a,"b"'],
+      ['=SUM(A1)', '2.5'],
+    ]);
+  });
+
+  test('a stray quote is refused with its row number', async () => {
+    await assert.rejects(readRows('Name,Price\n"Tea,10\nSalt,20'), {
+      details: { code: 'importUnclosedQuote', rowNumber: 2 },
+    });
+  });
+
+  test('text that is not UTF-8 is refused', async () => {
+    await assert.rejects(readRows(Buffer.from('Nestlé,10', 'latin1')), { code: 'importFileUnreadable' });
+  });
+
+  test('a file above 20 MB is refused', async () => {
+    await assert.rejects(readRows(Buffer.alloc(20 * 1024 * 1024 + 1)), { code: 'importFileTooLarge' });
+  });
+});
+
+describe('XLSX', () => {
+  test('every sheet reads back, with leading zeros and long numbers', async () => {
+    const bytes = await createWorkbook([
+      { name: 'Codes', rows: [['0713', 8901058851335]] },
+      { name: 'Amounts', rows: [[0.1 + 0.2, null, 'चीनी']] },
+    ]);
+    assert.deepEqual(await readSpreadsheet(bytes), [
+      { name: 'Codes', rows: [['0713', '8901058851335']] },
+      { name: 'Amounts', rows: [['0.3', '', 'चीनी']] },
+    ]);
+  });
+
+  test('text with a leading = is not written as a formula', async () => {
+    const files = unzipSync(await createWorkbook([{ name: 'Items', rows: [['=1+1']] }]));
+    assert.doesNotMatch(strFromU8(files['xl/worksheets/sheet1.xml']), /<f>/);
+  });
+
+  test('a truncated file is refused', async () => {
+    const bytes = await createWorkbook([{ name: 'Items', rows: [['Tea']] }]);
+    await assert.rejects(readSpreadsheet(bytes.slice(0, 200)), { code: 'importFileUnreadable' });
+  });
+
+  test('a sheet with too many rows is refused', async () => {
+    const bytes = await createWorkbook([{ name: 'Items', rows: Array.from({ length: 51_000 }, () => [1]) }]);
+    await assert.rejects(readSpreadsheet(bytes), { code: 'importTooManyRows' });
+  });
+});
