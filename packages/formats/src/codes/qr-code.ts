@@ -7,5 +7,13 @@ export function encodeQrCode(content: string): boolean[][] {
 
 /** Returns SVG path data that draws each dark module of `modules` as a unit square. */
 export function createModulePath(modules: readonly (readonly boolean[])[]): string {
-  return modules.flatMap((row, y) => row.map((isDark, x) => (isDark ? `M${x} ${y}h1v1h-1z` : ''))).join('');
+  let path = '';
+  for (const [y, row] of modules.entries()) {
+    // Adjacent modules share one rectangle, because a PDF viewer draws a seam between two.
+    for (const run of row.map(Number).join('').matchAll(/1+/g)) {
+      const width = run[0].length;
+      path += `M${run.index} ${y}h${width}v1h-${width}z`;
+    }
+  }
+  return path;
 }

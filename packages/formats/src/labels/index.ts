@@ -6,6 +6,3 @@ export type DocumentLabels = typeof en;
 
 /** The words on a bill. The app also loads them as the i18next namespace `labels`, so screen and paper agree. */
 export const DOCUMENT_LABELS: Record<Language, DocumentLabels> = { en, hi };
-
-/** Rule 5 of the CGST Rules requires these words at the top of a composition shop's bill. */
-export const COMPOSITION_DECLARATION = 'Composition taxable person, not eligible to collect tax on supplies';

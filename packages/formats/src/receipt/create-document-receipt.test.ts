@@ -7,12 +7,13 @@ import { createDocumentReceipt } from './create-document-receipt.ts';
 import { COLUMN_COUNTS } from './receipt.ts';
 import { countColumns } from './wrap-text.ts';
 
-function listRows(document, paperWidth = 58) {
-  return createDocumentReceipt(document, { paperWidth, language: 'en' }).blocks.filter((block) => block.type === 'row');
+function listRows(document, options) {
+  const { blocks } = createDocumentReceipt(document, { paperWidth: 58, language: 'en', ...options });
+  return blocks.filter((block) => block.type === 'row');
 }
 
-const getText = (document) =>
-  listRows(document)
+const getText = (document, options) =>
+  listRows(document, options)
     .map((row) => row.cells.map((cell) => cell.text).join(' '))
     .join('\n');
 const TAXED_LINES = [buildLine({ gstRateBasisPoints: 1800, hsn: '0902' })];
@@ -28,7 +29,7 @@ test('every row fills the paper and no text overflows its cell', () => {
     fc.array(lineArbitrary, { minLength: 1 }),
     fc.constantFrom(58, 80),
     (lines, paperWidth) =>
-      listRows(buildDocument({ lines: lines.map(buildLine) }), paperWidth).every(
+      listRows(buildDocument({ lines: lines.map(buildLine) }), { paperWidth }).every(
         ({ cells }) =>
           sumBy(cells, (cell) => cell.columnCount) === COLUMN_COUNTS[paperWidth] &&
           cells.every((cell) => countColumns(cell.text) <= cell.columnCount),
@@ -66,4 +67,35 @@ test("a composition shop's receipt starts with the declaration", () => {
 test('a credit receipt shows the previous and the new balance', () => {
   const invoice = buildDocument({ party: buildParty(), previousBalancePaise: 50_00 });
   assert.match(getText(invoice), /Previous balance 50.00\nNew balance 150.00/);
+});
+
+test('a reprint asks only for what is still unpaid', () => {
+  assert.match(getText(buildDocument(), { outstandingPaise: 40_00 }), /Balance due Rs 40.00/);
+});
+
+test('a cancelled invoice is marked', () => {
+  assert.match(getText(buildDocument(), { isCancelled: true }), /CANCELLED/);
+});
+
+test('a cancelled invoice does not ask for payment', () => {
+  assert.doesNotMatch(getText(buildDocument(), { isCancelled: true }), /Scan to pay/);
+});
+
+test("a corrected copy shows the original's payment", () => {
+  assert.match(getText(buildDocument({ carriedPaymentPaise: 70_00 })), /Paid 70.00\nOn credit 30.00/);
+});
+
+test('a return cites its invoice', () => {
+  const note = buildDocument({ type: 'return', citedDocument: { number: 'INV-0042', date: '2026-12-26' } });
+  assert.match(getText(note), /Against bill INV-0042 26\/12\/2026/);
+});
+
+test('a return shows its refund', () => {
+  const note = buildDocument({ type: 'return', payments: [{ kind: 'refund', mode: 'cash', amountPaise: 100_00 }] });
+  assert.match(getText(note), /Refund \(Cash\) 100.00/);
+});
+
+test('tax amounts that are too wide for their columns each get a labelled row', () => {
+  const lines = [buildLine({ gstRateBasisPoints: 1800, unitPricePaise: 1_00_000_00 })];
+  assert.match(getText(buildDocument({ lines })), /GST 18%\n Taxable 1,00,000.00\n CGST 9,000.00\n SGST 9,000.00/);
 });

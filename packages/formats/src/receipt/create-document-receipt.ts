@@ -1,46 +1,45 @@
 import {
-  createUpiLink,
   doPricesIncludeTax,
   getTaxPaise,
+  isBillType,
+  isSaleType,
   summarizeCheckout,
   type BusinessDocument,
   type Language,
 } from '@pos/domain';
 import { DOCUMENT_LABELS } from '../labels/index.ts';
+import { addPayments, addRefunds, addUpiRequest } from './payment-sections.ts';
 import { ReceiptBuilder } from './receipt-builder.ts';
-import { addHeader, addItems, addPayments, addTaxSummary, addTotals, type SectionContext } from './receipt-sections.ts';
+import { addHeader, addItems, addTaxSummary, addTotals } from './receipt-sections.ts';
 import type { PaperWidth, Receipt } from './receipt.ts';
 
-function addUpiRequest({ builder, document, labels }: SectionContext): void {
-  const { upiId, name } = document.shop;
-  const amountPaise = summarizeCheckout(document).creditPaise;
-  if (!upiId || amountPaise <= 0) return;
-  builder.addRule();
-  builder.addQrCode(createUpiLink({ upiId, payeeName: name, amountPaise, note: document.number }));
-  builder.addCenteredText(labels.scanToPay, 'bold');
-  builder.addCenteredText(upiId);
+interface DocumentReceiptOptions {
+  paperWidth: PaperWidth;
+  language: Language;
+  isCancelled?: boolean;
+  /** What the UPI QR code asks for. The default is the amount that was unpaid when the document was saved. */
+  outstandingPaise?: number;
 }
 
-/** Reads only the document's own record, so a reprint equals the first print. */
-export function createDocumentReceipt(
-  document: BusinessDocument,
-  options: { paperWidth: PaperWidth; language: Language },
-): Receipt {
-  const builder = new ReceiptBuilder(options.paperWidth);
-  const labels = DOCUMENT_LABELS[options.language];
-  const context = { builder, document, labels, language: options.language };
-  const isInvoice = document.type === 'invoice';
+/** A reprint equals the first print, except that it marks a cancellation and never asks for a paid amount. */
+export function createDocumentReceipt(document: BusinessDocument, options: DocumentReceiptOptions): Receipt {
+  const { paperWidth, language, isCancelled = false } = options;
+  const builder = new ReceiptBuilder(paperWidth);
+  const labels = DOCUMENT_LABELS[language];
+  const context = { builder, document, labels, language };
 
-  addHeader(context);
+  addHeader(context, isCancelled);
   addItems(context);
   addTotals(context);
-  if (isInvoice) addPayments(context);
+  if (isBillType(document.type)) addPayments(context);
+  addRefunds(context);
   addTaxSummary(context);
-  if (isInvoice) addUpiRequest(context);
+  if (!isCancelled) addUpiRequest(context, options.outstandingPaise ?? summarizeCheckout(document).creditPaise);
 
   builder.addRule();
+  builder.addText(document.notes);
   if (getTaxPaise(document.totals) > 0 && doPricesIncludeTax(document.lines))
     builder.addCenteredText(labels.pricesIncludeGst);
-  builder.addCenteredText(labels.thankYou, 'bold');
+  if (isSaleType(document.type)) builder.addCenteredText(labels.thankYou, 'bold');
   return builder.receipt;
 }

@@ -13,14 +13,15 @@ import {
   getTaxPaise,
   getTotalsRows,
   getUnitLabel,
-  summarizeCheckout,
   summarizeTaxByRate,
   type BusinessDocument,
   type DocumentLine,
   type Language,
 } from '@pos/domain';
-import { COMPOSITION_DECLARATION, type DocumentLabels } from '../labels/index.ts';
+import { getDeclaration, listReferences } from '../labels/document-references.ts';
+import type { DocumentLabels } from '../labels/index.ts';
 import type { ReceiptBuilder } from './receipt-builder.ts';
+import { countColumns } from './wrap-text.ts';
 
 export interface SectionContext {
   builder: ReceiptBuilder;
@@ -29,18 +30,23 @@ export interface SectionContext {
   labels: DocumentLabels;
 }
 
-const ITEM_COLUMN_COUNTS = [8, 9, 10];
+const ITEM_COLUMN_COUNTS = [9, 9, 10];
 const TAX_COLUMN_COUNTS = { 58: [10, 8, 8], 80: [14, 11, 10] };
 
-export function addHeader({ builder, document, language, labels }: SectionContext): void {
+function doValuesFit(values: string[], columnCounts: number[]): boolean {
+  return values.every((value, index) => countColumns(value) < (columnCounts[index] ?? 0));
+}
+
+export function addHeader({ builder, document, language, labels }: SectionContext, isCancelled: boolean): void {
   const { shop, party } = document;
-  if (shop.registration === 'composition') builder.addCenteredText(COMPOSITION_DECLARATION);
+  builder.addCenteredText(getDeclaration(document));
   builder.addCenteredText(shop.name.toUpperCase(), 'large');
   builder.addCenteredText(shop.address);
   if (shop.phone) builder.addCenteredText(`${labels.phone} ${formatPhone(shop.phone)}`);
   if (shop.gstin) builder.addCenteredText(`GSTIN ${shop.gstin}`);
   builder.addRule();
 
+  if (isCancelled) builder.addCenteredText(`*** ${labels.cancelled.toUpperCase()} ***`, 'large');
   builder.addValue(labels.titles[getDocumentTitle(document)].toUpperCase(), document.number, { emphasis: 'bold' });
   builder.addValue(`${formatNumericDate(document.date)} ${formatTime(document.createdAt)}`, party ? '' : labels.walkIn);
   if (party) {
@@ -50,6 +56,8 @@ export function addHeader({ builder, document, language, labels }: SectionContex
   }
   if (!document.isIntraState)
     builder.addText(`${labels.placeOfSupply}: ${formatState(document.placeOfSupplyStateCode, language)}`);
+  if (document.deliveryAddress) builder.addText(`${labels.shipTo}: ${document.deliveryAddress}`);
+  for (const { label, value } of listReferences(document, language)) builder.addValue(label, value);
   builder.addRule();
 }
 
@@ -61,14 +69,15 @@ function addItem({ builder, document, language, labels }: SectionContext, line: 
   const amount = formatAmount(line.grossPaise);
   const hsn = line.hsn ? `HSN ${line.hsn}` : '';
   const gstRate = getTaxPaise(document.totals) > 0 ? `GST ${formatPercent(line.gstRateBasisPoints)}` : '';
+  const isPriceAdjustment = line.quantityMilli === 0;
 
-  if (builder.receipt.paperWidth === 80) {
-    builder.addTableRow(name, [quantity, price, amount], ITEM_COLUMN_COUNTS);
+  if (builder.receipt.paperWidth === 80 && doValuesFit([quantity, price, amount], ITEM_COLUMN_COUNTS)) {
+    builder.addTableRow(name, isPriceAdjustment ? [amount] : [quantity, price, amount], ITEM_COLUMN_COUNTS);
     builder.addText(`${hsn} ${gstRate}`, { isIndented: true });
   } else {
     builder.addText(name);
     if (hsn) builder.addText(`${hsn} ${gstRate}`, { isIndented: true });
-    builder.addValue(`${quantity} x ${price}`, amount, { isIndented: true });
+    builder.addValue(isPriceAdjustment ? '' : `${quantity} x ${price}`, amount, { isIndented: true });
   }
 
   const discountPaise = line.grossPaise - calculateLineNetPaise(line);
@@ -99,25 +108,6 @@ export function addTotals({ builder, document, labels }: SectionContext): void {
   });
 }
 
-export function addPayments({ builder, document, labels }: SectionContext): void {
-  const { payments, changePaise, creditPaise, oldDuesPaidPaise, advanceUsedPaise } = summarizeCheckout(document);
-  const { dueDate, previousBalancePaise } = document;
-  if (oldDuesPaidPaise > 0) builder.addValue(labels.oldDuesPaid, formatAmount(oldDuesPaidPaise));
-  for (const { mode, amountPaise } of payments) {
-    builder.addValue(labels.paymentModes[mode], formatAmount(amountPaise + (mode === 'cash' ? changePaise : 0)));
-  }
-  if (advanceUsedPaise > 0) builder.addValue(labels.advanceUsed, formatAmount(advanceUsedPaise));
-  if (changePaise > 0) builder.addValue(labels.change, formatAmount(changePaise));
-  if (creditPaise > 0) builder.addValue(labels.onCredit, formatAmount(creditPaise));
-  if (creditPaise > 0 && dueDate) builder.addValue(labels.dueDate, formatNumericDate(dueDate));
-
-  const balanceChangePaise = creditPaise + advanceUsedPaise - oldDuesPaidPaise;
-  if (previousBalancePaise !== null && balanceChangePaise !== 0) {
-    builder.addValue(labels.previousBalance, formatAmount(previousBalancePaise));
-    builder.addValue(labels.newBalance, formatAmount(previousBalancePaise + balanceChangePaise), { emphasis: 'bold' });
-  }
-}
-
 export function addTaxSummary({ builder, document, labels }: SectionContext): void {
   if (getTaxPaise(document.totals) === 0) return;
   const { isIntraState, shop } = document;
@@ -125,15 +115,20 @@ export function addTaxSummary({ builder, document, labels }: SectionContext): vo
   const taxLabels = isIntraState
     ? [labels.totals.cgst, labels.totals[getStateTaxName(shop.stateCode)]]
     : [labels.totals.igst];
+  const headings = [labels.taxable, ...taxLabels];
+  const rows = summarizeTaxByRate(document.lines).map((row) => ({
+    rate: formatPercent(row.gstRateBasisPoints),
+    amounts: [row.taxablePaise, ...(isIntraState ? [row.cgstPaise, row.sgstPaise] : [row.igstPaise])].map(formatAmount),
+  }));
 
   builder.addRule();
-  builder.addTableRow('GST', [labels.taxable, ...taxLabels], columnCounts, { emphasis: 'bold' });
-  for (const row of summarizeTaxByRate(document.lines)) {
-    const taxes = isIntraState ? [row.cgstPaise, row.sgstPaise] : [row.igstPaise];
-    builder.addTableRow(
-      formatPercent(row.gstRateBasisPoints),
-      [row.taxablePaise, ...taxes].map(formatAmount),
-      columnCounts,
-    );
+  if (rows.every(({ amounts }) => doValuesFit(amounts, columnCounts))) {
+    builder.addTableRow('GST', headings, columnCounts, { emphasis: 'bold' });
+    for (const { rate, amounts } of rows) builder.addTableRow(rate, amounts, columnCounts);
+    return;
+  }
+  for (const { rate, amounts } of rows) {
+    builder.addText(`GST ${rate}`, { emphasis: 'bold' });
+    amounts.forEach((amount, index) => builder.addValue(headings[index] ?? '', amount, { isIndented: true }));
   }
 }

@@ -1,5 +1,6 @@
-/** The width of the roll in millimetres. */
-export type PaperWidth = 58 | 80;
+/** The widths of a roll in millimetres. */
+export const PAPER_WIDTHS = [58, 80] as const;
+export type PaperWidth = (typeof PAPER_WIDTHS)[number];
 
 export const COLUMN_COUNTS: Record<PaperWidth, number> = { 58: 32, 80: 48 };
 

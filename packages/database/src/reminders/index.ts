@@ -1,0 +1,3 @@
+export * from './overdue-customers.ts';
+export * from './record-reminder.ts';
+export * from './reminder-dues.ts';

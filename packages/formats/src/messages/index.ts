@@ -1,0 +1,2 @@
+export * from './create-messages.ts';
+export * from './whatsapp-link.ts';
