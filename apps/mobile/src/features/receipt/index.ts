@@ -1,1 +1,3 @@
 export * from './receipt-screen';
+export * from './settings/bill-settings-screen';
+export * from './use-print-and-share-actions';

@@ -1,20 +1,19 @@
-import { getRecord, PAPER_WIDTH_SETTING } from '@pos/database';
-import type { BusinessDocument } from '@pos/domain';
-import { createDocumentReceipt } from '@pos/formats';
+import { PAPER_WIDTH_SETTING, type PrintableDocument } from '@pos/database';
+import { createDocumentReceipt, PAPER_WIDTHS } from '@pos/formats';
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
-import { useDatabaseQuery, useSaveSetting, useSetting } from '../../data';
-import { useLanguage } from '../../i18n/use-language';
+import { useSaveSetting, useSetting } from '../../data';
 import { ActionBar, AppBar, Button, Chip, QueryScreen, ReceiptPreview, Row, Screen, SPACING, Text } from '../../ui';
+import { useBillLanguage } from '../sharing';
+import { ReceiptActions } from './receipt-actions';
 import { SaleSavedHeader } from './sale-saved-header';
+import { usePrintableDocument } from './use-printable-document';
 
-const PAPER_WIDTHS = [58, 80] as const;
-
-function ReceiptBody({ document }: { document: BusinessDocument }) {
-  const { t } = useTranslation('receipt');
-  const language = useLanguage();
+function ReceiptBody({ printable: { document, isCancelled, outstandingPaise } }: { printable: PrintableDocument }) {
+  const { t } = useTranslation(['receipt', 'printing']);
+  const language = useBillLanguage();
   const paperWidth = useSetting(PAPER_WIDTH_SETTING);
   const savePaperWidth = useSaveSetting(PAPER_WIDTH_SETTING);
   return (
@@ -26,13 +25,15 @@ function ReceiptBody({ document }: { document: BusinessDocument }) {
         {PAPER_WIDTHS.map((width) => (
           <Chip
             key={width}
-            label={t('paperWidth', { paperWidth: width })}
+            label={t('printing:paperWidth', { paperWidth: width })}
             isSelected={width === paperWidth}
             onPress={() => savePaperWidth(width)}
           />
         ))}
       </Row>
-      <ReceiptPreview receipt={createDocumentReceipt(document, { paperWidth, language })} />
+      <ReceiptPreview
+        receipt={createDocumentReceipt(document, { paperWidth, language, isCancelled, outstandingPaise })}
+      />
     </ScrollView>
   );
 }
@@ -40,24 +41,23 @@ function ReceiptBody({ document }: { document: BusinessDocument }) {
 /** With `isNewSale`, it confirms the sale and shows the change until it is dismissed. */
 export function ReceiptScreen({ documentId, isNewSale }: { documentId: string; isNewSale: boolean }) {
   const { t } = useTranslation('receipt');
-  const query = useDatabaseQuery(['documents', 'record', documentId], (executor) =>
-    getRecord(executor, 'document', documentId),
-  );
-  const footer = isNewSale && (
-    <ActionBar>
-      <Button flex={1} icon={Plus} label={t('newSale')} onPress={() => router.dismissTo('/')} />
-    </ActionBar>
-  );
   return (
-    <QueryScreen title={t('title')} query={query}>
-      {(document) => (
+    <QueryScreen title={t('title')} query={usePrintableDocument(documentId)}>
+      {(printable) => (
         <Screen
-          header={isNewSale ? <SaleSavedHeader invoice={document} /> : <AppBar title={document.number} />}
+          header={
+            isNewSale ? <SaleSavedHeader invoice={printable.document} /> : <AppBar title={printable.document.number} />
+          }
           headerColor={isNewSale ? 'success' : 'surface'}
           background="outlineVariant"
-          footer={footer}
+          footer={
+            <ActionBar isStacked>
+              <ReceiptActions printable={printable} isNewSale={isNewSale} />
+              {isNewSale && <Button icon={Plus} label={t('newSale')} onPress={() => router.dismissTo('/')} />}
+            </ActionBar>
+          }
         >
-          <ReceiptBody document={document} />
+          <ReceiptBody printable={printable} />
         </Screen>
       )}
     </QueryScreen>

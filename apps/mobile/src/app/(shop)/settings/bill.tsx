@@ -1,0 +1,1 @@
+export { BillSettingsScreen as default } from '../../../features/receipt';

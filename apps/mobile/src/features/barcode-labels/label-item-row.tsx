@@ -1,0 +1,70 @@
+import { convertToLatinDigits } from '@pos/domain';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDisclosure } from '../../lib/use-disclosure';
+import { BottomSheet, Button, ListRow, QuantityStepper, TextField } from '../../ui';
+import { ItemName } from '../products';
+import { MAX_LABEL_COUNT, type LabelItem } from './use-label-selection';
+
+interface LabelItemProps {
+  item: LabelItem;
+  onChangeCount: (copyCount: number) => void;
+}
+
+function CopyCountSheet({ item, onChangeCount, onClose }: LabelItemProps & { onClose: () => void }) {
+  const { t } = useTranslation('barcodeLabels');
+  const [text, setText] = useState('');
+  const copyCount = text === '' ? item.copyCount : Number(convertToLatinDigits(text));
+  const isValid = Number.isInteger(copyCount) && copyCount >= 1 && copyCount <= MAX_LABEL_COUNT;
+
+  function saveCount() {
+    if (!isValid) return;
+    onChangeCount(copyCount);
+    onClose();
+  }
+
+  return (
+    <BottomSheet
+      title={item.product.name}
+      footer={<Button label={t('done')} isDisabled={!isValid} onPress={saveCount} />}
+      onClose={onClose}
+    >
+      <TextField
+        autoFocus
+        kind="digits"
+        label={t('copyCount')}
+        placeholder={String(item.copyCount)}
+        value={text}
+        errorMessage={isValid ? undefined : t('copyCountRange', { maxCount: MAX_LABEL_COUNT })}
+        onChangeText={setText}
+        onSubmit={saveCount}
+      />
+    </BottomSheet>
+  );
+}
+
+export function LabelItemRow({ item, onChangeCount }: LabelItemProps) {
+  const { t } = useTranslation('barcodeLabels');
+  const countSheet = useDisclosure();
+  const { product, copyCount, isTooLong } = item;
+  const stepper = (
+    <QuantityStepper
+      itemName={product.name}
+      quantityText={String(copyCount)}
+      isAtMinimum={copyCount === 1}
+      onStep={(direction) => onChangeCount(copyCount + direction)}
+      onPressQuantity={countSheet.open}
+    />
+  );
+  return (
+    <>
+      <ListRow
+        title={<ItemName item={product} />}
+        subtitle={isTooLong ? t('barcodeTooLong') : (product.barcode ?? t('noBarcode'))}
+        subtitleColor={isTooLong || !product.barcode ? 'warning' : 'onSurfaceVariant'}
+        trailing={stepper}
+      />
+      {countSheet.isOpen && <CopyCountSheet item={item} onChangeCount={onChangeCount} onClose={countSheet.close} />}
+    </>
+  );
+}

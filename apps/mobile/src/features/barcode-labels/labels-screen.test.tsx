@@ -1,0 +1,33 @@
+import { addProduct } from '@pos/database/testing';
+import { screen } from '@testing-library/react-native';
+import { expectText, fillFields, openShop, press } from '../../../test';
+
+async function openLabels(barcode) {
+  const phone = await openShop((shop) => addProduct(shop, { id: 'tea', barcode }), { url: '/labels?productId=tea' });
+  return phone.services;
+}
+
+test('the typed number of labels is printed', async () => {
+  const { pdfRenderer } = await openLabels('8900000123483');
+  await press(/^Quantity of Assam Tea/);
+  await fillFields({ 'Number of labels': '12' });
+  await press('Done');
+  await press('Print 12 labels');
+
+  expect(pdfRenderer.printedBodies[0].match(/8900000123483/g)).toHaveLength(12);
+});
+
+test('a product without a barcode gets one before its label prints', async () => {
+  const { pdfRenderer } = await openLabels(null);
+  await press('Create 1 barcode');
+  await press('Print 1 label');
+
+  expect(pdfRenderer.printedBodies[0]).toMatch(/>20\d{11}</);
+});
+
+test('a code that is too long to scan cannot be printed', async () => {
+  await openLabels('ASSAM-TEA-PREMIUM-250');
+
+  await expectText('Code too long for this paper');
+  expect(screen.getByRole('button', { name: 'Print 1 label' })).toBeDisabled();
+});

@@ -1,0 +1,2 @@
+export * from './remind-button';
+export * from './reminders-screen';

@@ -1,0 +1,17 @@
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import { useTranslation } from 'react-i18next';
+import { useDisclosure } from '../../lib/use-disclosure';
+import { Button } from '../../ui';
+import { ReminderSheet } from './reminder-sheet';
+
+/** Reminds the customer `partyId` of the invoice `documentId`, or without one of the whole balance. */
+export function RemindButton({ partyId, documentId = null }: { partyId: string; documentId?: string | null }) {
+  const { t } = useTranslation('reminders');
+  const sheet = useDisclosure();
+  return (
+    <>
+      <Button variant="tonal" icon={MessageCircle} label={t('remind')} onPress={sheet.open} />
+      {sheet.isOpen && <ReminderSheet target={{ partyId, documentId }} onClose={sheet.close} />}
+    </>
+  );
+}

@@ -1,0 +1,46 @@
+import { addParty, addProduct, sellItems } from '@pos/database/testing';
+import { expectText, openShop, press } from '../../../test';
+
+const CUSTOMERS = [
+  { name: 'Asha', phone: '9000000001' },
+  { name: 'Bimla', phone: null },
+  { name: 'Chetan', phone: '9000000003' },
+];
+
+async function addOverdueInvoices(shop) {
+  const product = await addProduct(shop);
+  for (const fields of CUSTOMERS)
+    await sellItems(shop, { items: [{ product }], customer: await addParty(shop, fields), payments: [] });
+  shop.clock.advanceTime({ days: 9 });
+}
+
+const listMessagedPhones = ({ messenger }) => messenger.getState().openedMessages.map((message) => message.phone);
+
+test('"Remind all" steps through the customers who have a phone number', async () => {
+  const { services } = await openShop(addOverdueInvoices, { url: '/reminders' });
+  await press('Remind 2 customers');
+  await press('Open WhatsApp');
+  await expectText(/^Namaste Chetan/);
+  await press('Open WhatsApp');
+
+  expect(listMessagedPhones(services)).toEqual(['919000000001', '919000000003']);
+});
+
+test('a skipped customer gets no message', async () => {
+  const { services } = await openShop(addOverdueInvoices, { url: '/reminders' });
+  await press('Remind 2 customers');
+  await press('Skip');
+  await expectText(/^Namaste Chetan/);
+  await press('Open WhatsApp');
+
+  expect(listMessagedPhones(services)).toEqual(['919000000003']);
+});
+
+test('a reminder is still recorded after the sheet closes', async () => {
+  await openShop(addOverdueInvoices, { url: '/reminders' });
+  await press(/Chetan/);
+  await press('SMS', 'radio');
+  await press('Open SMS');
+
+  await expectText('1 of 2 reminded today');
+});

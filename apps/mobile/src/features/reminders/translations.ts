@@ -1,0 +1,43 @@
+export const en = {
+  remind: 'Remind',
+  title: 'Payment reminder',
+  opened: 'Reminder opened for {{partyName}}',
+  remindedToday: 'Reminded today',
+  remindedOn: 'Reminded on {{date, date}}',
+  noPhone: 'No phone number',
+  daysLate_one: '{{count}} day late',
+  daysLate_other: '{{count}} days late',
+  skip: 'Skip',
+  nothingDue: { title: 'Nothing is due', message: '{{partyName}} has no payment pending here.' },
+  all: {
+    title: 'Remind all overdue',
+    progress: '{{remindedCount}} of {{reachableCount}} reminded today',
+    start_one: 'Remind {{count}} customer',
+    start_other: 'Remind {{count}} customers',
+    finished: 'Nobody left to remind today',
+    emptyTitle: 'No overdue bills',
+    emptyMessage: 'A customer appears here when a bill passes its due date.',
+  },
+};
+
+export const hi: typeof en = {
+  remind: 'याद दिलाएँ',
+  title: 'भुगतान का रिमाइंडर',
+  opened: '{{partyName}} का रिमाइंडर खोला',
+  remindedToday: 'आज याद दिलाया',
+  remindedOn: '{{date, date}} को याद दिलाया',
+  noPhone: 'फ़ोन नंबर नहीं',
+  daysLate_one: '{{count}} दिन की देरी',
+  daysLate_other: '{{count}} दिन की देरी',
+  skip: 'छोड़ें',
+  nothingDue: { title: 'कुछ बाकी नहीं', message: '{{partyName}} का यहाँ कोई भुगतान बाकी नहीं है।' },
+  all: {
+    title: 'सबको बकाया याद दिलाएँ',
+    progress: 'आज {{reachableCount}} में से {{remindedCount}} को याद दिलाया',
+    start_one: '{{count}} ग्राहक को याद दिलाएँ',
+    start_other: '{{count}} ग्राहकों को याद दिलाएँ',
+    finished: 'आज कोई और बाकी नहीं',
+    emptyTitle: 'किसी बिल में देरी नहीं',
+    emptyMessage: 'बिल की तारीख निकलने पर ग्राहक यहाँ दिखेगा।',
+  },
+};

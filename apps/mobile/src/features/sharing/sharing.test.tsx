@@ -1,0 +1,91 @@
+import { saveParty } from '@pos/database';
+import { addParty, addProduct, sellItems } from '@pos/database/testing';
+import { screen } from '@testing-library/react-native';
+import { createFakePhoto } from '../../../../../dev/fakes/catalogue/fake-photos';
+import { createTestPhone, expectText, fillFields, openShop, press, unlockApp } from '../../../test';
+
+/** Opens the receipt of a sale. `laterFields` are saved on the customer after it. */
+async function openReceipt(customerFields?, laterFields?) {
+  const phone = createTestPhone();
+  const invoice = await phone.createShop(async (shop) => {
+    const customer = customerFields && (await addParty(shop, customerFields));
+    const sale = await sellItems(shop, { items: [{ product: await addProduct(shop) }], customer });
+    if (laterFields) await saveParty(shop, { ...customer, ...laterFields });
+    return sale;
+  });
+  await phone.launchApp(`/receipt/${invoice.id}`);
+  await unlockApp();
+  return phone.services;
+}
+
+test("a walk-in's receipt goes to the number that is typed", async () => {
+  const { messenger } = await openReceipt();
+  await press('WhatsApp');
+  await fillFields({ 'Customer’s mobile number': '098765 43210' });
+  await press('Open WhatsApp');
+
+  expect(messenger.getState().openedMessages).toEqual([
+    { channel: 'whatsapp', phone: '919876543210', text: expect.stringContaining('Total: ₹100') },
+  ]);
+});
+
+test('a bill goes to the number that the customer has now', async () => {
+  const { messenger } = await openReceipt({ phone: '9000000001' }, { phone: '9000000002' });
+  await press('SMS');
+  await press('Open SMS');
+
+  expect(messenger.getState().openedMessages).toMatchObject([{ phone: '919000000002' }]);
+});
+
+test('WhatsApp can carry the PDF', async () => {
+  const { messenger } = await openReceipt({ phone: '9000000001' });
+  await press('WhatsApp');
+  await press('Attach PDF', 'switch');
+  await press('Open WhatsApp');
+
+  expect(messenger.getState().openedMessages).toMatchObject([{ fileName: 'Bill-of-Supply-INV-0001.pdf' }]);
+});
+
+test('without WhatsApp, the message opens as an SMS', async () => {
+  const { messenger } = await openReceipt({ phone: '9000000001' });
+  messenger.setState({ hasWhatsApp: false });
+  await press('WhatsApp');
+  await press('Open SMS');
+
+  expect(messenger.getState().openedMessages).toMatchObject([
+    { channel: 'sms', text: expect.stringContaining('Total: Rs 100') },
+  ]);
+});
+
+test('without WhatsApp and SMS, the sheet says so', async () => {
+  const { messenger } = await openReceipt({ phone: '9000000001' });
+  messenger.setState({ hasWhatsApp: false, hasSms: false });
+  await press('WhatsApp');
+  await press('Open SMS');
+
+  await expectText(/^This phone has no WhatsApp and cannot send SMS/);
+});
+
+test('without a phone number, WhatsApp is disabled and says why', async () => {
+  await openReceipt({ phone: null });
+
+  await expectText(/^Meena Joshi has no phone number/);
+  expect(screen.getByRole('button', { name: 'WhatsApp' })).toBeDisabled();
+});
+
+test('a new bill has the logo, terms and language of the bill design', async () => {
+  const { services } = await openShop(addProduct, { url: '/settings/bill' });
+  services.photoPicker.photosToPick.push(createFakePhoto(2000, 1000));
+  await press('Choose');
+  await fillFields({ 'Terms (optional)': 'No returns' });
+  await press(/^Language of bills/);
+  await press('हिन्दी');
+  await press('Save');
+  await press(/^Assam Tea/);
+  await press(/^Pay/);
+  await press('Complete sale');
+  await press('PDF');
+  await press('Print on A4 paper');
+
+  expect(services.pdfRenderer.printedBodies).toEqual([expect.stringMatching(/<img.*शर्तें.*No returns/s)]);
+});
