@@ -28,7 +28,7 @@ export function CustomItemSheet({ onSave, onClose }: { onSave: (line: DraftLine)
     />
   );
   return (
-    <BottomSheet title={t('customItem')} onClose={onClose} footer={footer}>
+    <BottomSheet title={t('customItem')} hasUnsavedChanges={name !== ''} onClose={onClose} footer={footer}>
       <TextField
         label={t('customItemName')}
         value={name}

@@ -2,65 +2,57 @@ import {
   calculateLineTotals,
   formatItemName,
   formatPercent,
-  setLineQuantity,
+  isBulkLine,
   type DraftLine,
   type Product,
 } from '@pos/domain';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import Trash from 'lucide-react-native/icons/trash';
-import { useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePermission } from '../../data';
 import { useLanguage } from '../../i18n/use-language';
-import { AmountField, Banner, BottomSheet, Button, Keypad, Row, useKeypadFields } from '../../ui';
-import { DiscountTypeControl, type DiscountType } from './discount-type-control';
+import { AmountField, Banner, BottomSheet, Button, Keypad, Row, SwitchRow } from '../../ui';
+import { GstRateControl } from '../products';
+import { DiscountTypeControl } from './discount-type-control';
 import { LineThumbnail } from './line-display';
+import { UnitControl } from './unit-control';
+import { useLineEditor } from './use-line-editor';
 
 interface LineEditorSheetProps {
   line: DraftLine;
   product: Product | undefined;
+  /** Adds the supplier's GST rate and "Price includes GST". */
+  isPurchase?: boolean;
   onSave: (line: DraftLine) => void;
   /** Omit it for a line that is being added, which then needs a price above zero. */
   onRemove?: () => void;
   onClose: () => void;
+  /** Drawn above the keypad. */
+  children?: ReactNode;
 }
 
-/** Edits the quantity, price and discount of one line. */
-export function LineEditorSheet({ line, product, onSave, onRemove, onClose }: LineEditorSheetProps) {
-  const { t } = useTranslation(['lineItems', 'common']);
+/** Edits the unit, quantity, price and discount of one line. */
+export function LineEditorSheet({
+  line,
+  product,
+  isPurchase = false,
+  onSave,
+  onRemove,
+  onClose,
+  children,
+}: LineEditorSheetProps) {
+  const { t } = useTranslation(['lineItems', 'common', 'products']);
   const canOverridePrices = usePermission('overridePrices');
   const canGiveLargeDiscounts = usePermission('giveLargeDiscounts');
-  const [discountType, setDiscountType] = useState<DiscountType>(line.discountPaise > 0 ? 'amount' : 'percent');
-  const keypad = useKeypadFields(
-    {
-      quantity: { kind: 'quantity', initialValue: line.quantityMilli },
-      price: { kind: 'price', initialValue: line.unitPricePaise },
-      percent: { kind: 'percent', initialValue: line.discountBasisPoints },
-      amount: { kind: 'amount', initialValue: line.discountPaise },
-    },
-    line.unitPricePaise === 0 ? 'price' : 'quantity',
-  );
-
-  const quantityMilli = keypad.getValue('quantity');
-  const unitPricePaise = keypad.getValue('price');
-  const keepsAmount = quantityMilli === line.quantityMilli && unitPricePaise === line.unitPricePaise;
-  const editedLine = {
-    ...(keepsAmount ? line : setLineQuantity(line, quantityMilli)),
-    unitPricePaise,
-    discountBasisPoints: discountType === 'percent' ? keypad.getValue('percent') : 0,
-    discountPaise: discountType === 'amount' ? keypad.getValue('amount') : 0,
-  };
+  const { editedLine, keypad, discountType, ...editor } = useLineEditor(line, product, isPurchase);
+  const { gstRateBasisPoints, taxInclusive } = editedLine;
   const { grossPaise, totalPaise } = calculateLineTotals(editedLine, true);
   const isDiscountTooLarge = editedLine.discountPaise > grossPaise;
-  const isIncomplete = quantityMilli === 0 || (unitPricePaise === 0 && !onRemove);
-  const mayNeedApproval = line.listPricePaise !== null && !(canOverridePrices && canGiveLargeDiscounts);
-  const rateText = formatPercent(line.gstRateBasisPoints);
-
-  function selectDiscountType(type: DiscountType) {
-    setDiscountType(type);
-    keypad.selectField(type);
-  }
+  const isIncomplete = editedLine.quantityMilli === 0 || (editedLine.unitPricePaise === 0 && !onRemove);
+  const mayNeedApproval = !isPurchase && line.listPricePaise !== null && !(canOverridePrices && canGiveLargeDiscounts);
+  const rateText = formatPercent(gstRateBasisPoints);
 
   const footer = (
     <Row gap="sm">
@@ -76,19 +68,32 @@ export function LineEditorSheet({ line, product, onSave, onRemove, onClose }: Li
   return (
     <BottomSheet
       title={formatItemName(line, useLanguage())}
-      subtitle={
-        line.gstRateBasisPoints > 0 ? t(line.taxInclusive ? 'gstIncluded' : 'gstExtra', { rateText }) : undefined
-      }
+      subtitle={gstRateBasisPoints > 0 ? t(taxInclusive ? 'gstIncluded' : 'gstExtra', { rateText }) : undefined}
       leading={<LineThumbnail line={line} product={product} />}
       onClose={onClose}
       footer={footer}
     >
+      {product && <UnitControl product={product} isBulk={isBulkLine(editedLine)} onChange={editor.selectUnit} />}
       <Row gap="sm">
         <AmountField label={t('quantity')} {...keypad.getFieldProps('quantity')} />
         <AmountField label={t('price')} {...keypad.getFieldProps('price')} />
         <AmountField label={t('discount')} {...keypad.getFieldProps(discountType)} />
       </Row>
-      <DiscountTypeControl value={discountType} onChange={selectDiscountType} />
+      <DiscountTypeControl value={discountType} onChange={editor.selectDiscountType} />
+      {isPurchase && (
+        <>
+          <GstRateControl
+            value={gstRateBasisPoints}
+            onChange={(rate) => editor.changeTax({ gstRateBasisPoints: rate })}
+          />
+          <SwitchRow
+            label={t('products:gst.includesGst')}
+            value={taxInclusive}
+            onChange={(value) => editor.changeTax({ taxInclusive: value })}
+          />
+        </>
+      )}
+      {children}
       {isDiscountTooLarge && (
         <Banner tone="error" icon={CircleAlert} message={t('discountTooLarge', { maxPaise: grossPaise })} />
       )}

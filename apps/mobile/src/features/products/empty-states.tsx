@@ -3,7 +3,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useTranslation } from 'react-i18next';
 import { Button, Column, EmptyShelfIllustration, EmptyState } from '../../ui';
 
-export function EmptyShelf() {
+export function EmptyCatalogue() {
   const { t } = useTranslation('products');
   return <EmptyState illustration={<EmptyShelfIllustration />} title={t('empty.title')} message={t('empty.message')} />;
 }

@@ -1,3 +1,4 @@
+import { isNumericBarcode } from '@pos/domain';
 import { router } from 'expo-router';
 
 /** Opens the editor with `searchText` as the barcode when it is a long number, else as the name. */
@@ -6,5 +7,5 @@ export function openNewProduct(
   pathname: '/product/new' | '/cart/new-product' = '/product/new',
 ): void {
   const text = searchText.trim();
-  router.navigate({ pathname, params: /^\d{6,}$/.test(text) ? { barcode: text } : { name: text } });
+  router.navigate({ pathname, params: isNumericBarcode(text) ? { barcode: text } : { name: text } });
 }

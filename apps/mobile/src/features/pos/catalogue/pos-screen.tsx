@@ -1,36 +1,30 @@
+import { router } from 'expo-router';
 import Calculator from 'lucide-react-native/icons/calculator';
-import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Button,
-  Column,
-  IconButton,
-  QueryContent,
-  RADII,
-  Row,
-  Screen,
-  SearchField,
-  SPACING,
-  useColorSchemeName,
-} from '../../../ui';
-import { EmptyShelf, openNewProduct, useProductCounts } from '../../products';
+import { Column, IconButton, QueryContent, RADII, Row, Screen, SPACING } from '../../../ui';
+import { openNewProduct, useProductCounts } from '../../products';
+import { useCodeSearch } from '../../scanning';
 import { DailySummaryBar } from '../../today';
 import { useCart } from '../cart/cart-provider';
 import { useCartActions } from '../cart/use-cart-actions';
 import { CartBar } from './cart-bar';
+import { EmptyPos } from './empty-pos';
+import { PosSearchField } from './pos-search-field';
 import { ProductGrid } from './product-grid';
 import { SuspendedCartsButton } from './suspended-carts';
 import { useCustomItem } from './use-custom-item';
 
 export function PosScreen() {
-  const { t } = useTranslation(['products', 'lineItems']);
+  const { t } = useTranslation('lineItems');
   const { addProduct } = useCartActions();
   const { openCustomItem, customItemSheet } = useCustomItem();
-  const [searchText, setSearchText] = useState('');
-  const searchBackground = useColorSchemeName() === 'dark' ? 'background' : 'surface';
+  const { searchText, setSearchText, searchProps, choiceSheet } = useCodeSearch({
+    onProduct: addProduct,
+    onUnknownCode: (barcode) => router.navigate({ pathname: '/cart/new-product', params: { barcode } }),
+  });
   const countsQuery = useProductCounts();
-  const isShelfEmpty = countsQuery.data?.productCount === 0;
+  const isCatalogueEmpty = countsQuery.data?.productCount === 0;
 
   // The next customer starts with the whole grid.
   const cartId = useCart((state) => state.cart.id);
@@ -48,23 +42,16 @@ export function PosScreen() {
   const header = (
     <>
       <DailySummaryBar />
-      <Row gap="sm" paddingX="lg" style={{ paddingBottom: isShelfEmpty ? SPACING.xs : SPACING.md }}>
-        {!isShelfEmpty && (
+      <Row gap="sm" paddingX="lg" style={{ paddingBottom: isCatalogueEmpty ? SPACING.xs : SPACING.md }}>
+        {!isCatalogueEmpty && (
           <>
-            <SearchField
-              flex={1}
-              background={searchBackground}
-              placeholder={t('searchPlaceholder')}
-              value={searchText}
-              onChangeText={setSearchText}
-              selectTextOnFocus
-            />
+            <PosSearchField {...searchProps} />
             <Column background="headerVariant" style={{ borderRadius: RADII.control }}>
               <IconButton
                 icon={Calculator}
                 size={22}
                 color="onHeader"
-                label={t('lineItems:customItem')}
+                label={t('customItem')}
                 onPress={openCustomItem}
               />
             </Column>
@@ -76,23 +63,23 @@ export function PosScreen() {
   );
 
   return (
-    <Screen header={header} headerColor="header" background="background" footer={<CartBar />}>
+    <Screen
+      header={header}
+      headerColor="header"
+      background="background"
+      footer={<CartBar isCatalogueEmpty={isCatalogueEmpty} />}
+    >
       <QueryContent query={countsQuery}>
         {() =>
-          isShelfEmpty ? (
-            <>
-              <EmptyShelf />
-              <Column gap="sm" padding="lg">
-                <Button variant="tonal" icon={Calculator} label={t('lineItems:customItem')} onPress={openCustomItem} />
-                <Button icon={Plus} label={t('empty.action')} onPress={() => openNewProduct('')} />
-              </Column>
-            </>
+          isCatalogueEmpty ? (
+            <EmptyPos onCustomItem={openCustomItem} />
           ) : (
             <ProductGrid searchText={searchText} onSelect={addProduct} onCreate={createProduct} />
           )
         }
       </QueryContent>
       {customItemSheet}
+      {choiceSheet}
     </Screen>
   );
 }

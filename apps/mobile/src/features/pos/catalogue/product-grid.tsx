@@ -1,9 +1,10 @@
+import { getBestSellerIds, listProducts, type ProductCursor, type ProductFilter } from '@pos/database';
 import type { StockedProduct } from '@pos/domain';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { useDeviceContext, usePagedQuery, useToday } from '../../../data';
 import { Chip, ChipRow, PagedList, SPACING, useHasLargeText } from '../../../ui';
-import { NoProductResults, useCategories, useProductList } from '../../products';
+import { NoProductResults, useCategories, useCategoryFilter } from '../../products';
 import { ProductTile } from './product-tile';
 
 const MIN_TILE_WIDTHS = { phone: 98, tablet: 128, largeText: 148 };
@@ -18,6 +19,14 @@ function useColumnCount(): number {
   return Math.max(2, deviceClass === 'phone' ? Math.min(3, columnCount) : columnCount);
 }
 
+function useBestSellersFirst(filter: ProductFilter) {
+  const { database } = useDeviceContext();
+  const today = useToday();
+  return usePagedQuery(['products', 'grid', today, filter], async (executor, cursor: ProductCursor | null) =>
+    listProducts(executor, { ...filter, pinnedIds: await getBestSellerIds(database, today) }, cursor),
+  );
+}
+
 interface ProductGridProps {
   searchText: string;
   onSelect: (product: StockedProduct) => void;
@@ -27,8 +36,8 @@ interface ProductGridProps {
 export function ProductGrid({ searchText, onSelect, onCreate }: ProductGridProps) {
   const { t } = useTranslation();
   const categories = useCategories();
-  const [categoryId, setCategoryId] = useState<string | null>(null);
-  const query = useProductList({ searchText, categoryId });
+  const [categoryId, setCategoryId] = useCategoryFilter();
+  const query = useBestSellersFirst({ searchText, categoryId });
   const clearCategory = () => setCategoryId(null);
   return (
     <>

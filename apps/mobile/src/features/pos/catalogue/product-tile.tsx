@@ -4,6 +4,7 @@ import {
   formatQuantity,
   formatQuantityWithUnit,
   formatRupees,
+  getListPrice,
   getStockStatus,
   getUnitLabel,
   sumProductQuantity,
@@ -26,6 +27,7 @@ import {
   Touchable,
   useColorSchemeName,
 } from '../../../ui';
+import { ProductPhoto } from '../../products';
 import { useCart } from '../cart/cart-provider';
 
 export function ProductTile({
@@ -41,7 +43,9 @@ export function ProductTile({
   const backgroundColor = getProductPalette(product.id).container[useColorSchemeName()];
   // Each tile subscribes to its own quantity, so adding a product renders one tile.
   const quantityMilli = useCart((state) => sumProductQuantity(state.cart.lines, product.id));
-  const { isLoose, packSize, salePricePaise, stockMilli, unit } = product;
+  const isWholesale = useCart((state) => state.pricing.isWholesale);
+  const salePricePaise = getListPrice(product, { isWholesale, isBulk: false });
+  const { isLoose, packSize, stockMilli, unit } = product;
   const isInCart = quantityMilli > 0;
   const stockStatus = getStockStatus(product);
   const priceText = salePricePaise === null ? t('products:noPrice') : formatRupees(salePricePaise);
@@ -57,6 +61,7 @@ export function ProductTile({
     >
       <View style={[styles.artwork, { backgroundColor }]}>
         <PackArtwork item={product} size={66} />
+        <ProductPhoto image={product.images[0]} />
       </View>
       <Column flex={1} justify="space-between" style={styles.details}>
         <Column>

@@ -3,21 +3,22 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useShop } from '../../../data';
 import { useLanguage } from '../../../i18n/use-language';
-import { FormHeading, FormSelectField, FormTextField, Row } from '../../../ui';
+import { FormHeading, FormSelectField, FormSwitchRow, FormTextField, Row } from '../../../ui';
 import { CategoryField } from './category-field';
 import type { ProductForm } from './product-form';
 
 export function DetailFields({ form }: { form: ProductForm }) {
   const { t } = useTranslation('products');
   const language = useLanguage();
+  const isRegistered = useShop().registration !== 'unregistered';
   const { control } = form;
-  const isLoose = useWatch({ control, name: 'isLoose' });
+  const [isLoose, isService] = useWatch({ control, name: ['isLoose', 'isService'] });
   const packUnitOptions = PACK_SIZE_UNITS.map((value) => ({ value, label: getUnitLabel(value, language, 0) }));
   return (
     <>
       <FormHeading title={t('editor.detailsSection')} />
       <CategoryField form={form} />
-      {!isLoose && (
+      {!isLoose && !isService && (
         <Row gap="sm" align="flex-start">
           <FormTextField
             flex={1}
@@ -35,13 +36,31 @@ export function DetailFields({ form }: { form: ProductForm }) {
           />
         </Row>
       )}
-      <FormTextField control={control} name="barcode" label={t('editor.barcode')} kind="code" />
       <Row gap="sm" align="flex-start">
         <FormTextField flex={1} control={control} name="sku" label={t('editor.sku')} kind="code" />
-        {useShop().registration !== 'unregistered' && (
-          <FormTextField flex={1} control={control} name="hsn" label={t('editor.hsn')} kind="digits" />
+        {isRegistered && (
+          <FormTextField
+            flex={1}
+            control={control}
+            name="hsn"
+            label={t(isService ? 'editor.sac' : 'editor.hsn')}
+            kind="digits"
+          />
         )}
       </Row>
+      <FormTextField
+        control={control}
+        name="wholesalePricePaise"
+        label={t('editor.wholesalePrice')}
+        hint={t('editor.wholesalePriceHint')}
+        kind="rupees"
+      />
+      <FormSwitchRow
+        control={control}
+        name="isService"
+        label={t('editor.isService')}
+        description={t('editor.serviceHint')}
+      />
     </>
   );
 }

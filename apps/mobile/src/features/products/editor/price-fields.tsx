@@ -1,8 +1,8 @@
-import { calculateUnitPriceAmounts, getSaleGstRate } from '@pos/domain';
+import { calculateUnitPriceAmounts, getSaleGstRate, zeroRateTypeSchema } from '@pos/domain';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { usePermission, useShop } from '../../../data';
-import { FormTextField, Row, SectionTitle, Text, useFormField } from '../../../ui';
+import { FormSelectField, FormTextField, Row, SectionTitle, Text, useFormField } from '../../../ui';
 import { GstRateControl } from '../gst-rate-control';
 import { TaxInclusiveSwitch } from '../tax-inclusive-switch';
 import { optionalPriceTextSchema, type ProductForm } from './product-form';
@@ -25,9 +25,9 @@ export function PriceFields({ form: { control } }: { form: ProductForm }) {
   const { t } = useTranslation('products');
   const { registration } = useShop();
   const canViewCosts = usePermission('viewCosts');
-  const [salePriceText, purchasePriceText, mrpText] = useWatch({
+  const [salePriceText, purchasePriceText, mrpText, isService] = useWatch({
     control,
-    name: ['salePricePaise', 'purchasePricePaise', 'mrpPaise'],
+    name: ['salePricePaise', 'purchasePricePaise', 'mrpPaise', 'isService'],
   });
   const gstRate = useFormField({ control, name: 'gstRateBasisPoints' });
   const taxInclusive = useFormField({ control, name: 'taxInclusive' });
@@ -48,19 +48,29 @@ export function PriceFields({ form: { control } }: { form: ProductForm }) {
     <>
       <Row gap="sm" align="flex-start">
         <FormTextField flex={1} control={control} name="salePricePaise" label={t('editor.salePrice')} kind="rupees" />
-        <FormTextField
-          flex={1}
-          control={control}
-          name="mrpPaise"
-          label={t('editor.mrp')}
-          kind="rupees"
-          onValueChange={handleMrpChange}
-        />
+        {!isService && (
+          <FormTextField
+            flex={1}
+            control={control}
+            name="mrpPaise"
+            label={t('editor.mrp')}
+            kind="rupees"
+            onValueChange={handleMrpChange}
+          />
+        )}
       </Row>
       {registration === 'regular' && (
         <>
           <SectionTitle title={t('gst.rate')} />
           <GstRateControl value={gstRate.value} onChange={gstRate.onChange} />
+          {gstRate.value === 0 && (
+            <FormSelectField
+              control={control}
+              name="zeroRateType"
+              label={t('gst.zeroRateType')}
+              options={zeroRateTypeSchema.options.map((value) => ({ value, label: t(`gst.zeroRateTypes.${value}`) }))}
+            />
+          )}
           <TaxInclusiveSwitch {...price} onChange={taxInclusive.onChange} />
         </>
       )}

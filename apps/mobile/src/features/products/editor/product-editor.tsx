@@ -1,11 +1,17 @@
 import { saveProduct } from '@pos/database';
-import { getErrorDetails, type Product, type ProductFields } from '@pos/domain';
-import { useFormState } from 'react-hook-form';
+import { getErrorDetails, type Product } from '@pos/domain';
+import { router } from 'expo-router';
+import Archive from 'lucide-react-native/icons/archive';
+import Barcode from 'lucide-react-native/icons/barcode';
+import { useEffect, useEffectEvent } from 'react';
+import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useCommand } from '../../../data';
+import { useDisclosure } from '../../../lib/use-disclosure';
 import {
   ActionBar,
   AppBar,
+  Banner,
   Button,
   FormScreen,
   FormTextField,
@@ -13,56 +19,94 @@ import {
   useSnackbar,
   useZodForm,
 } from '../../../ui';
+import { ArchiveProductSheet } from './archive-product-sheet';
+import { BarcodeField } from './barcode-field';
 import { DetailFields } from './detail-fields';
+import { PhotoFields } from './photo-fields';
 import { PriceFields } from './price-fields';
-import { getProductFormValues, productFormSchema } from './product-form';
+import { getProductFormValues, productFormSchema, type EditedProduct, type ProductFormValues } from './product-form';
 import { StockFields } from './stock-fields';
+import { UnitFields } from './unit-fields';
+import { useProductPhotos } from './use-product-photos';
 
 interface ProductEditorProps {
-  title: string;
-  product: ProductFields & { id: string; stockMilli: number | null };
+  product: EditedProduct;
+  status: 'new' | 'active' | 'archived';
+  /** The input of an editor that Android ended while the camera was open. */
+  recoveredValues?: Partial<ProductFormValues>;
   onSaved?: (product: Product) => void;
 }
 
-export function ProductEditor({ title, product, onSaved }: ProductEditorProps) {
+export function ProductEditor({ product, status, recoveredValues, onSaved }: ProductEditorProps) {
   const { t } = useTranslation('products');
   const { showSuccess } = useSnackbar();
-  const form = useZodForm(productFormSchema, getProductFormValues(product));
-  const { confirmationSheet, leaveScreen } = useDiscardGuard(useFormState({ control: form.control }).isDirty);
+  const form = useZodForm(productFormSchema, { ...getProductFormValues(product), ...recoveredValues });
+  const { control } = form;
+  const isService = useWatch({ control, name: 'isService' });
+  const photos = useProductPhotos(form, product);
+  const archiveSheet = useDisclosure();
+  const { confirmationSheet, leaveScreen } = useDiscardGuard(
+    useFormState({ control }).isDirty || recoveredValues !== undefined,
+  );
   const save = useCommand(saveProduct, {
     isErrorInline: true,
     onSuccess(savedProduct) {
+      photos.markSaved(savedProduct.images);
       showSuccess(t('editor.saved', { name: savedProduct.name }));
       onSaved?.(savedProduct);
       leaveScreen();
     },
   });
 
+  const addPendingPhotos = useEffectEvent(() => recoveredValues && photos.addPhotos('pending'));
+  useEffect(() => addPendingPhotos(), []);
+
+  const header = (
+    <AppBar
+      title={t(status === 'new' ? 'editor.createTitle' : 'editor.editTitle')}
+      navigation="close"
+      actions={status === 'active' ? [{ icon: Archive, label: t('archive.action'), onPress: archiveSheet.open }] : []}
+    />
+  );
+  const isAboveMrp = getErrorDetails(save.error, 'priceAboveMrp') !== null;
   const footer = (
     <ActionBar error={save.error}>
-      {getErrorDetails(save.error, 'priceAboveMrp') && (
-        <Button variant="tonal" label={t('updateMrp')} onPress={() => form.setFocus('mrpPaise')} />
+      {isAboveMrp && <Button variant="tonal" label={t('updateMrp')} onPress={() => form.setFocus('mrpPaise')} />}
+      {!isAboveMrp && status === 'active' && (
+        <Button
+          variant="tonal"
+          icon={Barcode}
+          label={t('editor.labels')}
+          onPress={() => router.navigate({ pathname: '/labels', params: { productId: product.id } })}
+        />
       )}
       <Button
         flex={1}
-        label={t('editor.save')}
-        isLoading={save.isPending}
+        label={t(status === 'archived' ? 'archive.restore' : 'editor.save')}
+        isLoading={save.isPending || photos.isAdding}
         onPress={form.handleSubmit((fields) => save.run({ ...fields, id: product.id }))}
       />
     </ActionBar>
   );
   return (
-    <FormScreen header={<AppBar title={title} navigation="close" />} footer={footer}>
+    <FormScreen header={header} footer={footer}>
+      {status === 'archived' && <Banner tone="neutral" icon={Archive} message={t('archive.notice')} />}
+      <PhotoFields form={form} product={product} photos={photos} />
       <FormTextField
-        control={form.control}
+        control={control}
         name="name"
         label={t('editor.name')}
         kind="name"
         autoFocus={product.name === ''}
       />
+      <BarcodeField form={form} />
       <PriceFields form={form} />
-      <StockFields form={form} stockMilli={product.stockMilli} />
+      {!isService && <StockFields form={form} product={product} />}
+      <UnitFields form={form} tracksStock={product.stockMilli !== null} />
       <DetailFields form={form} />
+      {archiveSheet.isOpen && (
+        <ArchiveProductSheet product={product} onArchived={() => leaveScreen()} onClose={archiveSheet.close} />
+      )}
       {confirmationSheet}
     </FormScreen>
   );

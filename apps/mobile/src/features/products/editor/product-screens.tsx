@@ -1,9 +1,10 @@
-import { getProduct, TAX_INCLUSIVE_SETTING } from '@pos/database';
+import { TAX_INCLUSIVE_SETTING } from '@pos/database';
 import { DEFAULT_PRODUCT_FIELDS, type Product } from '@pos/domain';
 import { useTranslation } from 'react-i18next';
-import { useDatabaseQuery, useNewId, useSetting } from '../../../data';
+import { useNewId, useSetting } from '../../../data';
 import { QueryScreen } from '../../../ui';
 import { PermissionGate } from '../../lock';
+import { useProduct } from '../product-queries';
 import { ProductEditor } from './product-editor';
 
 interface NewProductScreenProps {
@@ -14,21 +15,20 @@ interface NewProductScreenProps {
 
 /** Open to every role, so that an unknown item does not stop a sale. Saving asks for approval. */
 export function NewProductScreen({ name = '', barcode, onSaved }: NewProductScreenProps) {
-  const { t } = useTranslation('products');
   const id = useNewId();
   const taxInclusive = useSetting(TAX_INCLUSIVE_SETTING);
   const product = { ...DEFAULT_PRODUCT_FIELDS, id, name, barcode: barcode ?? null, taxInclusive, stockMilli: null };
-  return <ProductEditor title={t('editor.createTitle')} product={product} onSaved={onSaved} />;
+  return <ProductEditor status="new" product={product} onSaved={onSaved} />;
 }
 
 export function EditProductScreen({ productId }: { productId: string }) {
   const { t } = useTranslation('products');
   const title = t('editor.editTitle');
-  const query = useDatabaseQuery(['products', 'detail', productId], (executor) => getProduct(executor, productId));
+  const query = useProduct(productId);
   return (
     <PermissionGate permission="manageProducts" screenTitle={title}>
       <QueryScreen title={title} query={query}>
-        {(product) => <ProductEditor title={title} product={product} />}
+        {(product) => <ProductEditor status={product.archived ? 'archived' : 'active'} product={product} />}
       </QueryScreen>
     </PermissionGate>
   );

@@ -1,57 +1,48 @@
-import { ALL_UNITS, formatQuantityWithUnit, getUnitLabel } from '@pos/domain';
-import { useWatch } from 'react-hook-form';
+import { formatStock } from '@pos/domain';
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../../i18n/use-language';
-import { Column, FormHeading, FormSelectField, FormSwitchRow, FormTextField, RADII, Row, Text } from '../../../ui';
-import type { ProductForm } from './product-form';
+import { Column, createStyles, FormHeading, FormTextField, RADII, Row, SPACING, Text, Touchable } from '../../../ui';
+import type { EditedProduct, ProductForm } from './product-form';
 
-/** `stockMilli` is null for a product that does not track stock yet. */
-export function StockFields({
-  form: { control, setValue },
-  stockMilli,
-}: {
-  form: ProductForm;
-  stockMilli: number | null;
-}) {
+function StockLink({ product, stockMilli }: { product: EditedProduct; stockMilli: number }) {
   const { t } = useTranslation('products');
-  const language = useLanguage();
-  const unit = useWatch({ control, name: 'unit' });
-  const tracksStock = stockMilli !== null;
-  const unitOptions = ALL_UNITS.map((value) => ({ value, label: getUnitLabel(value, language, 0) }));
+  const stockText = formatStock(stockMilli, product, useLanguage());
+  return (
+    <Touchable
+      aria-label={`${t('editor.adjustStock')}, ${t('inStock')} ${stockText}`}
+      onPress={() => router.navigate(`/stock/${product.id}`)}
+      style={useStyles().link}
+    >
+      <Column flex={1}>
+        <Text variant="caption" color="onSurfaceVariant">
+          {t('inStock')}
+        </Text>
+        <Text variant="bodyLarge" weight="500">
+          {stockText}
+        </Text>
+      </Column>
+      <Text variant="label" color="primary" style={{ flexShrink: 0 }}>
+        {t('editor.adjustStock')}
+      </Text>
+    </Touchable>
+  );
+}
 
-  function handleLooseChange(isLoose: boolean) {
-    if (isLoose && unit === 'piece' && !tracksStock) setValue('unit', 'kilogram');
-  }
-
+export function StockFields({ form: { control }, product }: { form: ProductForm; product: EditedProduct }) {
+  const { t } = useTranslation('products');
+  const { stockMilli } = product;
   return (
     <>
       <FormHeading title={t('editor.stockSection')} />
       <Row gap="sm" align="flex-start">
-        {tracksStock ? (
-          <Column
-            accessible
-            flex={1}
-            background="background"
-            paddingX="md"
-            justify="center"
-            style={{ minHeight: 56, borderRadius: RADII.control }}
-          >
-            <Text variant="caption" color="onSurfaceVariant">
-              {t('inStock')}
-            </Text>
-            <Text variant="bodyLarge" weight="500">
-              {formatQuantityWithUnit(stockMilli, unit, language)}
-            </Text>
-          </Column>
-        ) : (
-          <FormTextField
-            flex={1}
-            control={control}
-            name="openingStockMilli"
-            label={t('editor.openingStock')}
-            kind="decimal"
-          />
-        )}
+        <Column flex={1}>
+          {stockMilli === null ? (
+            <FormTextField control={control} name="openingStockMilli" label={t('editor.openingStock')} kind="decimal" />
+          ) : (
+            <StockLink product={product} stockMilli={stockMilli} />
+          )}
+        </Column>
         <FormTextField
           flex={1}
           control={control}
@@ -60,25 +51,24 @@ export function StockFields({
           kind="decimal"
         />
       </Row>
-      {!tracksStock && (
+      {stockMilli === null && (
         <Text variant="bodySmall" color="onSurfaceVariant">
           {t('editor.openingStockHint')}
         </Text>
       )}
-      <FormSwitchRow
-        control={control}
-        name="isLoose"
-        label={t('editor.soldLoose')}
-        description={t('editor.soldLooseHint')}
-        onValueChange={handleLooseChange}
-      />
-      <FormSelectField
-        control={control}
-        name="unit"
-        label={t('editor.unit')}
-        options={unitOptions}
-        isDisabled={tracksStock}
-      />
     </>
   );
 }
+
+const useStyles = createStyles((colors) => ({
+  link: {
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.xs,
+    borderRadius: RADII.control,
+    backgroundColor: colors.background,
+  },
+}));

@@ -1,7 +1,7 @@
 import {
   formatPercent,
-  formatQuantity,
   formatRupees,
+  formatStock,
   getStockStatus,
   getUnitLabel,
   type StockedProduct,
@@ -17,15 +17,13 @@ function StockLevel({ product }: { product: StockedProduct }) {
   const { t } = useTranslation('products');
   const language = useLanguage();
   const status = getStockStatus(product);
-  if (product.stockMilli === null) return null;
+  if (product.stockMilli === null) return product.isService && <StatusBadge label={t('service')} tone="neutral" />;
+  const [firstNumber, ...otherWords] = formatStock(product.stockMilli, product, language).split(' ');
   return (
     <>
       <Text variant="bodyLarge" isNumeric>
-        {formatQuantity(product.stockMilli)}
-        <Text
-          variant="bodySmall"
-          color="onSurfaceVariant"
-        >{` ${getUnitLabel(product.unit, language, product.stockMilli)}`}</Text>
+        {firstNumber}
+        <Text variant="bodySmall" color="onSurfaceVariant">{` ${otherWords.join(' ')}`}</Text>
       </Text>
       {status === 'low' && <StatusBadge label={t('stockStatuses.low')} tone="warning" />}
       {status === 'outOfStock' && <StatusBadge label={t('stockStatuses.outOfStock')} tone="error" />}

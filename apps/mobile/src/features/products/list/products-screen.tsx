@@ -1,43 +1,41 @@
 import { router } from 'expo-router';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Plus from 'lucide-react-native/icons/plus';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  ActionBar,
-  AppBar,
-  Button,
-  Chip,
-  ChipRow,
-  PagedList,
-  QueryFallback,
-  Screen,
-  SearchField,
-  SectionHeader,
-  SelectChip,
-} from '../../../ui';
-import { EmptyShelf, NoProductResults } from '../empty-states';
+import { ActionBar, Button, PagedList, QueryFallback, Screen, SearchField, SectionHeader } from '../../../ui';
+import { useCodeSearch } from '../../scanning';
+import { EmptyCatalogue, NoProductResults } from '../empty-states';
 import { openNewProduct } from '../open-new-product';
-import { useCategories, useProductCounts, useProductList } from '../product-queries';
+import { useCategoryFilter, useProductCounts, useProductList } from '../product-queries';
+import { isFiltered, NO_FILTER, ProductFilters, type ListFilter } from './product-filters';
 import { ProductRow } from './product-row';
+import { ProductsHeader } from './products-header';
+
+const openProduct = ({ id }: { id: string }) => router.navigate(`/product/${id}`);
 
 /** `isLowStock` is a route parameter, so that Today can open the filtered list. */
 export function ProductsScreen({ isLowStock }: { isLowStock: boolean }) {
-  const { t } = useTranslation(['products', 'common']);
-  const [searchText, setSearchText] = useState('');
-  const [categoryId, setCategoryId] = useState<string | null>(null);
-  const categories = useCategories();
+  const { t } = useTranslation(['products', 'common', 'importing']);
+  const { searchText, searchProps, lookUpCode, choiceSheet } = useCodeSearch({
+    onProduct: openProduct,
+    onUnknownCode: (barcode) => router.navigate({ pathname: '/product/new', params: { barcode } }),
+  });
+  const [categoryId, setCategoryId] = useCategoryFilter();
+  const [isService, setIsService] = useState(false);
+  const filter = { categoryId, isLowStock, isService: isService && !isLowStock };
   const countsQuery = useProductCounts();
-  const listQuery = useProductList({ searchText, categoryId, isLowStock });
-  const hasFilter = isLowStock || categoryId !== null;
+  const listQuery = useProductList({ searchText, ...filter });
+  const { productCount = 0, lowStockCount = 0 } = countsQuery.data ?? {};
   const screenProps = {
-    header: <AppBar title={t('common:tabs.products')} navigation="none" />,
+    header: <ProductsHeader hasProducts={productCount > 0} onScan={lookUpCode} />,
     headerColor: 'header',
   } as const;
 
-  function clearFilters() {
-    setCategoryId(null);
-    router.setParams({ stock: 'all' });
+  function changeFilter(newFilter: ListFilter) {
+    setCategoryId(newFilter.categoryId);
+    setIsService(newFilter.isService);
+    router.setParams({ stock: newFilter.isLowStock ? 'low' : 'all' });
   }
 
   if (!countsQuery.data)
@@ -46,65 +44,51 @@ export function ProductsScreen({ isLowStock }: { isLowStock: boolean }) {
         <QueryFallback query={countsQuery} />
       </Screen>
     );
-  const { productCount, lowStockCount } = countsQuery.data;
   if (productCount === 0) {
     const footer = (
-      <ActionBar>
-        <Button flex={1} icon={Plus} label={t('empty.action')} onPress={() => openNewProduct('')} />
+      <ActionBar isStacked>
+        <Button
+          variant="tonal"
+          icon={FileSpreadsheet}
+          label={t('importing:products.title')}
+          onPress={() => router.navigate('/import/products')}
+        />
+        <Button icon={Plus} label={t('empty.action')} onPress={() => openNewProduct('')} />
       </ActionBar>
     );
     return (
       <Screen {...screenProps} footer={footer}>
-        <EmptyShelf />
+        <EmptyCatalogue />
       </Screen>
     );
   }
 
   const footer = (
     <ActionBar>
-      <SearchField flex={1} placeholder={t('searchPlaceholder')} value={searchText} onChangeText={setSearchText} />
+      <SearchField flex={1} placeholder={t('searchPlaceholder')} {...searchProps} />
       <Button isCompact icon={Plus} label={t('common:add')} onPress={() => openNewProduct('')} />
     </ActionBar>
   );
   return (
     <Screen {...screenProps} footer={footer}>
-      <ChipRow>
-        <Chip label={t('common:all')} isSelected={!hasFilter} onPress={clearFilters} />
-        <Chip
-          icon={TriangleAlert}
-          color="warning"
-          label={t('lowStockFilter', { lowStockCount })}
-          isSelected={isLowStock}
-          onPress={() => router.setParams({ stock: isLowStock ? 'all' : 'low' })}
-        />
-        {categories.length > 0 && (
-          <SelectChip
-            label={t('category.label')}
-            options={[
-              { value: null, label: t('allCategories') },
-              ...categories.map(({ id, name }) => ({ value: id, label: name })),
-            ]}
-            value={categoryId}
-            onChange={setCategoryId}
-          />
-        )}
-      </ChipRow>
+      <ProductFilters filter={filter} lowStockCount={lowStockCount} onChange={changeFilter} />
       <SectionHeader
-        title={hasFilter || searchText ? t('matchingProducts') : t('productCount', { count: productCount })}
+        title={isFiltered(filter) || searchText ? t('matchingProducts') : t('productCount', { count: productCount })}
         trailingText={t('inStock')}
       />
       <PagedList
         query={listQuery}
         keyExtractor={(product) => product.id}
-        renderItem={({ item }) => <ProductRow product={item} onPress={() => router.navigate(`/product/${item.id}`)} />}
+        renderItem={({ item }) => <ProductRow product={item} onPress={() => openProduct(item)} />}
         emptyState={
           <NoProductResults
             searchText={searchText}
-            onClearFilters={hasFilter ? clearFilters : undefined}
+            onClearFilters={isFiltered(filter) ? () => changeFilter(NO_FILTER) : undefined}
             onCreate={() => openNewProduct(searchText)}
           />
         }
       />
+      {choiceSheet}
     </Screen>
   );
 }

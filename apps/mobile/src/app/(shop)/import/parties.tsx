@@ -1,0 +1,1 @@
+export { PartyImportScreen as default } from '../../../features/importing';

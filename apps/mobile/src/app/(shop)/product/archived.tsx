@@ -1,0 +1,1 @@
+export { ArchivedProductsScreen as default } from '../../../features/products';

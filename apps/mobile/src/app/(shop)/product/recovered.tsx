@@ -1,0 +1,1 @@
+export { RecoveredProductScreen as default } from '../../../features/products';

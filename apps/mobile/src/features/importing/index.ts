@@ -1,0 +1,2 @@
+export * from './party-import-screen';
+export * from './products/product-import-screen';

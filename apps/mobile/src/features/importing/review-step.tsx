@@ -1,0 +1,113 @@
+import { FlashList } from '@shopify/flash-list';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import FileUp from 'lucide-react-native/icons/file-up';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAndroidBack } from '../../lib/use-android-back';
+import {
+  ActionBar,
+  AppBar,
+  Button,
+  Column,
+  Divider,
+  EmptyState,
+  ProgressBar,
+  Screen,
+  SegmentedControl,
+} from '../../ui';
+import { ColumnFields } from './column-fields';
+import { ImportCounts } from './import-counts';
+import type { ImportKind, ImportTypes, KindPlan } from './import-kind';
+import { ProblemList } from './problem-list';
+import type { ImportFile } from './start-step';
+import { useImportCommand } from './use-import-command';
+import { useImportPreview } from './use-import-preview';
+
+const TABS = ['preview', 'problems', 'columns'] as const;
+
+function ImportProgress({ phase, fraction }: { phase: 'reading' | 'saving'; fraction: number }) {
+  const { t } = useTranslation('importing');
+  return (
+    <EmptyState icon={FileUp} title={t(`progress.${phase}`)} message={t('progress.note')}>
+      <Column style={{ alignSelf: 'stretch' }}>
+        <ProgressBar fraction={fraction} label={t(`progress.${phase}`)} />
+      </Column>
+    </EmptyState>
+  );
+}
+
+interface ReviewStepProps<Types extends ImportTypes> {
+  kind: ImportKind<Types>;
+  file: ImportFile<Types['field']>;
+  onImported: (result: { plan: KindPlan<Types>; rowCount: number }) => void;
+  onBack: () => void;
+}
+
+export function ReviewStep<Types extends ImportTypes>({ kind, file, onImported, onBack }: ReviewStepProps<Types>) {
+  const { t } = useTranslation(['importing', 'common']);
+  const [table, setTable] = useState(file.tables[0]);
+  const [options, setOptions] = useState(kind.defaultOptions);
+  const [tab, setTab] = useState<(typeof TABS)[number]>(table.columns.name === undefined ? 'columns' : 'preview');
+  const { preview, isCurrent, ...reading } = useImportPreview(kind, table, options);
+  const rowCount = table.rows.length;
+  const saving = useImportCommand(kind, (plan) => onImported({ plan, rowCount }));
+  const goBack = saving.isPending ? saving.cancel : onBack;
+  useAndroidBack(goBack);
+  const header = <AppBar title={t(`${kind.name}.title`)} subtitle={file.name} onNavigate={goBack} />;
+
+  if (!preview || saving.isPending) {
+    const footer = (
+      <ActionBar error={reading.error}>
+        <Button flex={1} variant="tonal" label={t('common:cancel')} onPress={goBack} />
+      </ActionBar>
+    );
+    return (
+      <Screen header={header} footer={footer}>
+        <ImportProgress phase={preview ? 'saving' : 'reading'} fraction={(preview ? saving : reading).fraction} />
+      </Screen>
+    );
+  }
+
+  const { rows, plan, problems } = preview;
+  const footer = (
+    <ActionBar error={reading.error ?? saving.error}>
+      <Button
+        flex={1}
+        label={t(`${kind.name}.action`, { count: plan.changes.length })}
+        isDisabled={plan.changes.length === 0}
+        isLoading={!isCurrent}
+        onPress={() => saving.run({ rows, options })}
+      />
+    </ActionBar>
+  );
+  return (
+    <Screen header={header} footer={footer}>
+      <Column gap="sm" paddingX="lg" paddingY="xs">
+        <ImportCounts plan={plan} rowCount={rowCount} />
+        <SegmentedControl
+          label={t('review.label')}
+          options={TABS.map((value) => ({
+            value,
+            label: t(`review.tabs.${value}`, { problemCount: problems.length }),
+          }))}
+          value={tab}
+          onChange={setTab}
+        />
+      </Column>
+      {tab === 'preview' && (
+        <FlashList
+          data={plan.changes}
+          renderItem={({ item }) => <kind.ChangeRow change={item} />}
+          ItemSeparatorComponent={() => <Divider inset="lg" />}
+          ListHeaderComponent={<kind.Options rows={rows} plan={plan} options={options} onChange={setOptions} />}
+          ListEmptyComponent={
+            <EmptyState icon={CircleCheck} title={t('review.noChangesTitle')} message={t('review.noChangesMessage')} />
+          }
+          maintainVisibleContentPosition={{ disabled: true }}
+        />
+      )}
+      {tab === 'problems' && <ProblemList problems={problems} table={table} />}
+      {tab === 'columns' && <ColumnFields kind={kind} tables={file.tables} table={table} onChange={setTable} />}
+    </Screen>
+  );
+}

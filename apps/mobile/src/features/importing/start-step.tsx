@@ -1,0 +1,111 @@
+import type { CommandContext } from '@pos/database';
+import { getExportPath } from '@pos/domain';
+import {
+  assertSpreadsheetSize,
+  createWorkbook,
+  CSV_BYTE_ORDER_MARK,
+  formatCsvRows,
+  readImportTables,
+  type ImportTable,
+} from '@pos/formats';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import FileUp from 'lucide-react-native/icons/file-up';
+import { useTranslation } from 'react-i18next';
+import { useAction, useCommand, useToday } from '../../data';
+import { useServices } from '../../services';
+import { ActionBar, AppBar, Button, Card, IconTile, Row, Screen, ScrollContent, Text } from '../../ui';
+import type { ImportKind, ImportTypes } from './import-kind';
+
+const IMPORT_PATH = 'cache/import';
+
+export interface ImportFile<Field extends string> {
+  name: string;
+  tables: [ImportTable<Field>, ...ImportTable<Field>[]];
+}
+
+function ExportButton({
+  kind,
+  extension,
+}: {
+  kind: Pick<ImportKind<ImportTypes>, 'name' | 'exportRows'>;
+  extension: 'xlsx' | 'csv';
+}) {
+  const { t } = useTranslation('importing');
+  const { fileStore, fileExchange } = useServices();
+  const path = getExportPath(`${kind.name} ${useToday()}`, extension);
+  const exportFile = useCommand(async (context: CommandContext) => {
+    const rows = await kind.exportRows(context);
+    if (extension === 'csv') await fileStore.writeText(path, CSV_BYTE_ORDER_MARK + formatCsvRows(rows));
+    else await fileStore.writeBytes(path, await createWorkbook([{ name: kind.name, rows }]));
+    await fileExchange.shareFile(path, extension);
+  });
+  return (
+    <Button
+      flex={1}
+      isCompact
+      variant="tonal"
+      label={t(`start.export.${extension}`)}
+      isLoading={exportFile.isPending}
+      onPress={() => exportFile.run()}
+    />
+  );
+}
+
+export function StartStep<Types extends ImportTypes>({
+  kind,
+  onFileRead,
+}: {
+  kind: ImportKind<Types>;
+  onFileRead: (file: ImportFile<Types['field']>) => void;
+}) {
+  const { t } = useTranslation('importing');
+  const { fileStore, fileExchange } = useServices();
+  const chooseFile = useAction(
+    async () => {
+      const file = await fileExchange.pickFile();
+      if (!file) return;
+      assertSpreadsheetSize(file.byteCount);
+      await file.copyTo(IMPORT_PATH);
+      const bytes = await fileStore.readBytes(IMPORT_PATH);
+      await fileStore.deletePath(IMPORT_PATH);
+      onFileRead({ name: file.name, tables: await readImportTables(bytes, kind.format) });
+    },
+    { isErrorInline: true },
+  );
+
+  const footer = (
+    <ActionBar error={chooseFile.error}>
+      <Button
+        flex={1}
+        icon={FileUp}
+        label={t('start.chooseFile')}
+        isLoading={chooseFile.isPending}
+        onPress={() => chooseFile.run()}
+      />
+    </ActionBar>
+  );
+  return (
+    <Screen header={<AppBar title={t(`${kind.name}.title`)} />} background="background" footer={footer}>
+      <ScrollContent>
+        <Card padding="lg" gap="sm">
+          <IconTile icon={FileSpreadsheet} size={56} />
+          <Text role="heading" variant="title">
+            {t(`${kind.name}.heading`)}
+          </Text>
+          <Text color="onSurfaceVariant">{t('start.sources')}</Text>
+          <Text color="onSurfaceVariant">{t('start.previewNote')}</Text>
+        </Card>
+        <Card padding="lg" gap="sm">
+          <Text role="heading" variant="bodyLarge">
+            {t('start.exportHeading')}
+          </Text>
+          <Text color="onSurfaceVariant">{t('start.exportHint')}</Text>
+          <Row gap="sm" align="stretch">
+            <ExportButton kind={kind} extension="xlsx" />
+            <ExportButton kind={kind} extension="csv" />
+          </Row>
+        </Card>
+      </ScrollContent>
+    </Screen>
+  );
+}

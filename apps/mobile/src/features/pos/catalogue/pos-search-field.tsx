@@ -1,0 +1,32 @@
+import { HARDWARE_SCANNER_SETTING } from '@pos/database';
+import { useIsFocused } from 'expo-router';
+import { useEffect, useRef, type ComponentRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
+import { useSession, useSetting } from '../../../data';
+import { SearchField, useColorSchemeName, type TextInputProps } from '../../../ui';
+import { useCart } from '../cart/cart-provider';
+
+/** A hardware scanner types into the focused field, so with one this takes the focus back after each interruption. */
+export function PosSearchField(props: Omit<TextInputProps, 'placeholder'>) {
+  const { t } = useTranslation('products');
+  const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
+  const hasHardwareScanner = useSetting(HARDWARE_SCANNER_SETTING);
+  const isLocked = useSession((session) => session.isLocked);
+  const hasPrompt = useCart((state) => state.pendingItem !== null || state.problem !== null);
+  const needsFocus = useIsFocused() && hasHardwareScanner && !isLocked && !hasPrompt;
+  useEffect(() => {
+    if (needsFocus) inputRef.current?.focus();
+  }, [needsFocus]);
+
+  return (
+    <SearchField
+      ref={inputRef}
+      flex={1}
+      background={useColorSchemeName() === 'dark' ? 'background' : 'surface'}
+      placeholder={t('searchPlaceholder')}
+      selectTextOnFocus
+      {...props}
+    />
+  );
+}

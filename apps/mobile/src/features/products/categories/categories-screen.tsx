@@ -1,0 +1,43 @@
+import { listCountedCategories } from '@pos/database';
+import Plus from 'lucide-react-native/icons/plus';
+import Tags from 'lucide-react-native/icons/tags';
+import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
+import { useDatabaseQuery } from '../../../data';
+import { useDisclosure } from '../../../lib/use-disclosure';
+import { ActionBar, AppBar, Button, Divider, EmptyState, QueryContent, Screen } from '../../../ui';
+import { PermissionGate } from '../../lock';
+import { CategoryNameSheet } from './category-name-sheet';
+import { CategoryRow } from './category-row';
+
+export function CategoriesScreen() {
+  const { t } = useTranslation('products');
+  const query = useDatabaseQuery(['products', 'countedCategories'], listCountedCategories);
+  const createSheet = useDisclosure();
+  const title = t('category.title');
+  const footer = (
+    <ActionBar>
+      <Button flex={1} icon={Plus} label={t('category.create')} onPress={createSheet.open} />
+    </ActionBar>
+  );
+  return (
+    <PermissionGate permission="manageProducts" screenTitle={title}>
+      <Screen header={<AppBar title={title} subtitle={t('category.orderHint')} />} footer={footer}>
+        <QueryContent query={query}>
+          {(categories) =>
+            categories.length === 0 ? (
+              <EmptyState icon={Tags} title={t('category.emptyTitle')} message={t('category.emptyMessage')} />
+            ) : (
+              <FlatList
+                data={categories}
+                renderItem={({ item, index }) => <CategoryRow category={item} isFirst={index === 0} />}
+                ItemSeparatorComponent={() => <Divider inset="lg" />}
+              />
+            )
+          }
+        </QueryContent>
+        {createSheet.isOpen && <CategoryNameSheet onClose={createSheet.close} />}
+      </Screen>
+    </PermissionGate>
+  );
+}

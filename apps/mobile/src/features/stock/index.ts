@@ -1,0 +1,4 @@
+export * from './low-stock-notifier';
+export * from './stock-entry-screen';
+export * from './stock-history-screen';
+export * from './stock-settings-screen';

@@ -1,0 +1,2 @@
+export * from './browser-photos';
+export * from './catalogue-panel';
