@@ -1,4 +1,4 @@
-import { DOCUMENT_TYPE_RULES, getFinancialYear, getStockQuantity, type BusinessDocument } from '@pos/domain';
+import { affectsBalance, getFinancialYear, getSortKey, getStockQuantity, type BusinessDocument } from '@pos/domain';
 import { findCancelledIds } from '../cancellations/queries.ts';
 import { createDocumentEntries } from '../ledger/create-entries.ts';
 import { insertLedgerEntries } from '../ledger/write-entries.ts';
@@ -20,6 +20,9 @@ function createDocumentRow(document: BusinessDocument, isCancelled: boolean) {
     partyName: document.party?.name ?? null,
     citedDocumentId: document.citedDocument?.id ?? null,
     sourceDocumentId: document.sourceDocumentId,
+    replacesDocumentId: document.replacesDocumentId,
+    supplierBillKey:
+      document.type === 'purchase' && document.supplierBill ? getSortKey(document.supplierBill.number) : null,
     totalPaise: document.totals.totalPaise,
     isCancelled: isCancelled ? 1 : 0,
   } as const;
@@ -46,10 +49,6 @@ function createLineRows(document: BusinessDocument) {
     totalPaise: line.totalPaise,
     costPaise: line.costPaise,
   }));
-}
-
-function affectsBalance(document: BusinessDocument): boolean {
-  return DOCUMENT_TYPE_RULES[document.type].balanceSign !== 0;
 }
 
 export async function projectDocuments(executor: Executor, documents: BusinessDocument[]): Promise<void> {

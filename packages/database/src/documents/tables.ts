@@ -18,6 +18,9 @@ export interface DocumentTables {
     partyName: string | null;
     citedDocumentId: string | null;
     sourceDocumentId: string | null;
+    replacesDocumentId: string | null;
+    /** The supplier's bill number of a purchase, in lower case. */
+    supplierBillKey: string | null;
     totalPaise: number;
     outstandingPaise: Generated<number>;
     isCancelled: SqlBoolean;
@@ -43,6 +46,10 @@ export interface DocumentTables {
   };
 }
 
+/** Selects the documents that cannot be found through their party's ledger. */
+export const NO_LEDGER_ENTRY_CONDITION = "(isCancelled OR type IN ('quotation', 'purchaseOrder'))";
+
+// A paid sale writes none of the partial indexes.
 export const DOCUMENT_TABLES: TableDefinition[] = [
   {
     name: 'documents',
@@ -61,6 +68,8 @@ export const DOCUMENT_TABLES: TableDefinition[] = [
         partyName TEXT,
         citedDocumentId TEXT,
         sourceDocumentId TEXT,
+        replacesDocumentId TEXT,
+        supplierBillKey TEXT,
         totalPaise INTEGER NOT NULL,
         outstandingPaise INTEGER NOT NULL DEFAULT 0,
         isCancelled INTEGER NOT NULL,
@@ -78,6 +87,15 @@ export const DOCUMENT_TABLES: TableDefinition[] = [
       'CREATE INDEX documents_series ON documents (type, seriesLetter, financialYear, sequenceNumber)',
       'CREATE INDEX documents_cited ON documents (citedDocumentId) WHERE citedDocumentId IS NOT NULL',
       'CREATE INDEX documents_source ON documents (sourceDocumentId) WHERE sourceDocumentId IS NOT NULL',
+      'CREATE INDEX documents_replaced ON documents (replacesDocumentId) WHERE replacesDocumentId IS NOT NULL',
+      'CREATE INDEX documents_supplierBill ON documents (supplierBillKey, partyId) WHERE supplierBillKey IS NOT NULL',
+      "CREATE INDEX documents_type ON documents (type, date, createdAt, id) WHERE type != 'invoice'",
+      'CREATE INDEX documents_open ON documents (date, createdAt, id) WHERE outstandingPaise > 0',
+      "CREATE INDEX documents_partPaid ON documents (date, createdAt, id) WHERE status = 'partPaid'",
+      'CREATE INDEX documents_due ON documents (dueDate, date, createdAt, id) WHERE outstandingPaise > 0',
+      'CREATE INDEX documents_cancelled ON documents (date, createdAt, id) WHERE isCancelled',
+      'CREATE INDEX documents_converted ON documents (date, createdAt, id) WHERE isConverted',
+      `CREATE INDEX documents_party ON documents (partyId) WHERE ${NO_LEDGER_ENTRY_CONDITION}`,
     ],
   },
   {

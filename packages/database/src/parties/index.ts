@@ -1,3 +1,6 @@
 export * from './get-parties.ts';
+export * from './list-accounts.ts';
 export * from './list-parties.ts';
+export * from './party-totals.ts';
 export * from './save-party.ts';
+export * from './set-party-archived.ts';

@@ -1,4 +1,4 @@
-import { getSearchWords, getSortKey, type Party } from '@pos/domain';
+import { createSearchText, getSortKey, type Party } from '@pos/domain';
 import { createOpeningEntry, getOpeningEntryId } from '../ledger/create-entries.ts';
 import { deleteLedgerEntries, insertLedgerEntries } from '../ledger/write-entries.ts';
 import { createValueList, insertRows, type Executor } from '../sql/index.ts';
@@ -8,7 +8,7 @@ function createPartyRow(party: Party) {
     id: party.id,
     type: party.type,
     sortKey: getSortKey(party.name),
-    searchText: getSearchWords([party.name, party.phone].join(' ')).join(' '),
+    searchText: createSearchText([party.name, party.phone].join(' ')),
     phone: party.phone,
     archived: party.archived ? 1 : 0,
   } as const;

@@ -11,7 +11,7 @@ import {
   isPriceOverridden,
   MILLI_PER_UNIT,
   multiplyAndDivide,
-  refreshSaleLines,
+  refreshAgreedLines,
   type BusinessDocument,
   type Cart,
   type DraftLine,
@@ -24,6 +24,10 @@ import { getProductsById } from '../products/get-products.ts';
 export interface SaleDraft extends Pick<Cart, 'lines' | 'billDiscount'> {
   customer: Party | null;
   placeOfSupplyStateCode: string;
+  /** See `refreshAgreedLines`. */
+  agreedLines?: readonly DraftLine[];
+  /** True by default. A quotation needs no stock, and a corrected copy only the difference. */
+  checksStock?: boolean;
 }
 
 export type PricedSale = Pick<
@@ -43,17 +47,17 @@ function getStockAndCost(line: DraftLine, product: StockedProduct | undefined) {
 /** Prices an invoice from the current catalogue, after checking stock, MRP and the price and discount permissions. */
 export async function priceSale(command: Command, draft: SaleDraft): Promise<PricedSale> {
   const { shop } = command;
-  const { billDiscount, placeOfSupplyStateCode } = draft;
+  const { billDiscount, placeOfSupplyStateCode, agreedLines = [], checksStock = true } = draft;
   if (draft.lines.length === 0) throw new DomainError({ code: 'documentEmpty' });
 
   const productsById = await getProductsById(command.executor, getProductIds(draft.lines));
   const pricing = { registration: shop.registration, isWholesale: draft.customer?.isWholesale ?? false };
-  const lines = refreshSaleLines(draft.lines, productsById, pricing);
+  const lines = refreshAgreedLines(draft.lines, agreedLines, productsById, pricing);
   const isIntraState = placeOfSupplyStateCode === shop.stateCode;
 
   assertWithinDocumentLimits(lines);
   for (const product of productsById.values()) {
-    assertStockAvailable(lines, product, shop);
+    if (checksStock) assertStockAvailable(lines, product, shop);
     assertLinesWithinMrp(lines, product);
   }
   if (lines.some(isPriceOverridden)) command.assertPermission('overridePrices');

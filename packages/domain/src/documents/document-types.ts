@@ -1,3 +1,5 @@
+import type { Permission } from '../access/index.ts';
+
 export const DOCUMENT_TYPES = [
   'invoice',
   'quotation',
@@ -28,3 +30,28 @@ export const DOCUMENT_TYPE_RULES: Record<DocumentType, DocumentTypeRule> = {
 
 /** An invoice or purchase that is `final` has nothing paid yet. */
 export type DocumentStatus = 'final' | 'partPaid' | 'paid' | 'cancelled' | 'converted';
+
+export const NOTE_TYPES = ['return', 'creditNote', 'purchaseReturn'] as const;
+export type NoteType = (typeof NOTE_TYPES)[number];
+
+export function isSaleType(type: DocumentType): boolean {
+  return DOCUMENT_TYPE_RULES[type].partyType === 'customer';
+}
+
+/** A bill is a document that must be paid. */
+export function isBillType(type: DocumentType): type is 'invoice' | 'purchase' {
+  return DOCUMENT_TYPE_RULES[type].balanceSign > 0;
+}
+
+export function affectsBalance({ type }: { type: DocumentType }): boolean {
+  return DOCUMENT_TYPE_RULES[type].balanceSign !== 0;
+}
+
+/** Returns the bill that a document of `type` converts to or cites. */
+export function getBillType(type: DocumentType): 'invoice' | 'purchase' {
+  return isSaleType(type) ? 'invoice' : 'purchase';
+}
+
+export function getNotePermission(type: NoteType): Permission {
+  return isSaleType(type) ? 'createReturns' : 'managePurchases';
+}

@@ -1,5 +1,10 @@
+export * from './calculate-note.ts';
+export * from './date-rules.ts';
+export * from './document-draft.ts';
 export * from './document-title.ts';
 export * from './document-types.ts';
+export * from './draft-lines.ts';
 export type * from './error-details.ts';
 export * from './numbering.ts';
+export * from './purchase-lines.ts';
 export * from './totals-rows.ts';

@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import type { DocumentType } from './document-types.ts';
 
 export const DEFAULT_NUMBER_PREFIXES: Record<DocumentType, string> = {
@@ -11,6 +12,9 @@ export const DEFAULT_NUMBER_PREFIXES: Record<DocumentType, string> = {
 };
 
 const MIN_SEQUENCE_DIGIT_COUNT = 4;
+/** The highest number that a series can be set to. It leaves room for a year's bills within six digits. */
+export const MAX_SEQUENCE_NUMBER = 500_000;
+export const sequenceNumberSchema = z.int().positive().max(MAX_SEQUENCE_NUMBER);
 
 /** Rule 46 of the CGST Rules, with the portal's alphanumeric first character. */
 export function isValidDocumentNumber(text: string): boolean {

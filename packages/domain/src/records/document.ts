@@ -52,6 +52,8 @@ export const documentSchema = immutableRecordSchema.extend({
   }),
 
   payments: z.array(paymentEntrySchema),
+  /** On a corrected copy: the part of the total that was settled, when it was saved, by payments outside it. */
+  carriedPaymentPaise: amountSchema,
   /** The cash handed over, for the receipt's change line. The cash kept is in `payments`. */
   cashTenderedPaise: amountSchema.nullable(),
   /** The party's balance on this phone just before the document. */

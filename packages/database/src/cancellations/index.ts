@@ -1,0 +1,2 @@
+export * from './cancel-document.ts';
+export * from './cancel-payment.ts';

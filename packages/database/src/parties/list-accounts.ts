@@ -1,0 +1,85 @@
+import type { BusinessDate, PartyWithBalance } from '@pos/domain';
+import { sql } from 'kysely';
+import {
+  containsSearchWords,
+  createPage,
+  createValueList,
+  getNameCursor,
+  isAfterNameCursor,
+  PAGE_SIZE,
+  type Executor,
+  type NameCursor,
+  type Page,
+} from '../sql/index.ts';
+import { findParties, getParty } from './get-parties.ts';
+import type { PartyFilter } from './list-parties.ts';
+
+/** In the order of the list. A party is in the first section that fits. */
+const ACCOUNT_SECTIONS = ['dueToday', 'overdue', 'other'] as const;
+export type AccountSection = (typeof ACCOUNT_SECTIONS)[number];
+
+export interface Account extends PartyWithBalance {
+  /** The sum of the overdue debits, and the earliest of their due dates. */
+  overdue: { amountPaise: number; dueDate: BusinessDate } | null;
+}
+export type SectionedAccount = Account & { section: AccountSection };
+export type AccountCursor = NameCursor & { section: AccountSection };
+
+export interface AccountFilter extends PartyFilter {
+  isArchived: boolean;
+  today: BusinessDate;
+}
+
+async function getOverdueByPartyId(executor: Executor, partyIds: string[], today: BusinessDate) {
+  const { rows } = await sql<{ partyId: string; amountPaise: number; dueDate: BusinessDate }>`
+    SELECT partyId, sum(outstandingPaise) AS amountPaise, min(dueDate) AS dueDate FROM debits
+    WHERE partyId IN ${createValueList(partyIds)} AND outstandingPaise > 0 AND dueDate < ${today}
+    GROUP BY partyId`.execute(executor);
+  return new Map(rows.map(({ partyId, ...overdue }) => [partyId, overdue]));
+}
+
+export async function getAccount(executor: Executor, partyId: string, today: BusinessDate): Promise<Account> {
+  const overdueByPartyId = await getOverdueByPartyId(executor, [partyId], today);
+  return { ...(await getParty(executor, partyId)), overdue: overdueByPartyId.get(partyId) ?? null };
+}
+
+function getSectionCondition(section: AccountSection, { type, today }: AccountFilter) {
+  const isDueToday = sql<boolean>`id IN (SELECT partyId FROM debits
+    WHERE outstandingPaise > 0 AND partyType = ${type} AND dueDate = ${today} AND partyId IS NOT NULL)`;
+  const isOverdue = sql`EXISTS (SELECT 1 FROM debits WHERE outstandingPaise > 0 AND partyId = parties.id AND dueDate < ${today})`;
+  return {
+    dueToday: isDueToday,
+    overdue: sql<boolean>`NOT ${isDueToday} AND ${isOverdue}`,
+    other: sql<boolean>`NOT ${isDueToday} AND NOT ${isOverdue}`,
+  }[section];
+}
+
+/** Lists parties by section, and by name within each. */
+export async function listAccounts(
+  executor: Executor,
+  filter: AccountFilter,
+  cursor: AccountCursor | null = null,
+): Promise<Page<SectionedAccount, AccountCursor>> {
+  const accounts: SectionedAccount[] = [];
+  for (const section of ACCOUNT_SECTIONS.slice(cursor ? ACCOUNT_SECTIONS.indexOf(cursor.section) : 0)) {
+    if (accounts.length === PAGE_SIZE) break;
+    const rows = await executor
+      .selectFrom('parties')
+      .select('id')
+      .where('type', '=', filter.type)
+      .where('archived', '=', filter.isArchived ? 1 : 0)
+      .where(isAfterNameCursor(cursor?.section === section ? cursor : null))
+      .where(containsSearchWords(filter.searchText ?? ''))
+      .where(getSectionCondition(section, filter))
+      .orderBy('sortKey')
+      .orderBy('id')
+      .limit(PAGE_SIZE - accounts.length)
+      .execute();
+    const ids = rows.map((row) => row.id);
+    const overdueByPartyId = await getOverdueByPartyId(executor, ids, filter.today);
+    for (const party of await findParties(executor, ids)) {
+      accounts.push({ ...party, section, overdue: overdueByPartyId.get(party.id) ?? null });
+    }
+  }
+  return createPage(accounts, (account) => ({ ...getNameCursor(account), section: account.section }));
+}
