@@ -1,26 +1,36 @@
+import type { Account } from '@pos/database';
 import { formatPhone, type PartyWithBalance } from '@pos/domain';
 import { useTranslation } from 'react-i18next';
 import { Avatar, ListRow, MoneyText, Text } from '../../ui';
+import { getBalanceDisplay, useOverdueText } from './balance-display';
 
 function PartyBalance({ party }: { party: PartyWithBalance }) {
   const { t } = useTranslation('parties');
-  const isReceivable = party.balancePaise > 0 === (party.type === 'customer');
+  const { labelKey, color } = getBalanceDisplay(party);
   return (
     <>
       <MoneyText amountPaise={Math.abs(party.balancePaise)} />
-      <Text variant="caption" color={isReceivable ? 'success' : 'error'}>
-        {t(isReceivable ? 'youWillGet' : 'youWillGive')}
+      <Text variant="caption" color={color}>
+        {t(labelKey)}
       </Text>
     </>
   );
 }
 
-export function PartyRow({ party, onPress }: { party: PartyWithBalance; onPress?: () => void }) {
+interface PartyRowProps {
+  party: PartyWithBalance;
+  overdue?: Account['overdue'];
+  onPress: () => void;
+}
+
+export function PartyRow({ party, overdue = null, onPress }: PartyRowProps) {
+  const overdueText = useOverdueText(overdue);
   return (
     <ListRow
       leading={<Avatar name={party.name} />}
       title={party.name}
-      subtitle={party.phone && formatPhone(party.phone)}
+      subtitle={overdueText ?? (party.phone && formatPhone(party.phone))}
+      subtitleColor={overdue ? 'error' : undefined}
       trailing={party.balancePaise !== 0 && <PartyBalance party={party} />}
       onPress={onPress}
     />

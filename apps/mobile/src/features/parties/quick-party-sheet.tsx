@@ -8,10 +8,12 @@ import {
   type Party,
   type PartyType,
 } from '@pos/domain';
+import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useCommand, useNewId, useShop } from '../../data';
 import { BottomSheet, Button, FormTextField, useZodForm } from '../../ui';
+import { splitSearchText } from './editor/party-form';
 
 const formSchema = z.object({
   name: nameSchema,
@@ -31,12 +33,9 @@ interface QuickPartySheetProps {
 export function QuickPartySheet({ type, searchText, onSaved, onClose }: QuickPartySheetProps) {
   const { t } = useTranslation(['parties', 'common']);
   const id = useNewId();
-  const isName = /\p{L}/u.test(searchText);
-  const { control, handleSubmit } = useZodForm(formSchema, {
-    name: isName ? searchText : '',
-    phone: isName ? '' : searchText,
-    gstin: '',
-  });
+
+  const { control, handleSubmit } = useZodForm(formSchema, { ...splitSearchText(searchText), gstin: '' });
+  const { isDirty } = useFormState({ control });
   const save = useCommand(saveParty, { isErrorInline: true, onSuccess: onSaved });
   const submitForm = handleSubmit((fields) => save.run({ ...DEFAULT_PARTY_FIELDS, ...fields, id, type }));
 
@@ -45,6 +44,7 @@ export function QuickPartySheet({ type, searchText, onSaved, onClose }: QuickPar
       title={t(`create.${type}`)}
       onClose={onClose}
       error={save.error}
+      hasUnsavedChanges={isDirty}
       footer={<Button label={t('common:save')} isLoading={save.isPending} onPress={submitForm} />}
     >
       <FormTextField control={control} name="name" label={t('name')} kind="name" autoFocus />

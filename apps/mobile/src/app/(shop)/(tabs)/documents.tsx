@@ -1,1 +1,6 @@
-export { DocumentsScreen as default } from '../../../features/documents';
+import { useLocalSearchParams } from 'expo-router';
+import { DocumentsScreen, parseListFilter } from '../../../features/documents';
+
+export default function DocumentsRoute() {
+  return <DocumentsScreen filter={parseListFilter(useLocalSearchParams())} />;
+}

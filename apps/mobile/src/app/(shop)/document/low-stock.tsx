@@ -1,0 +1,1 @@
+export { LowStockOrderScreen as default } from '../../../features/document-editor';

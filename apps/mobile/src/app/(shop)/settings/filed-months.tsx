@@ -1,0 +1,1 @@
+export { FiledMonthsScreen as default } from '../../../features/documents';

@@ -1,0 +1,33 @@
+export const en = {
+  label: 'Date',
+  allDates: 'All dates',
+  presets: {
+    today: 'Today',
+    thisWeek: 'This week',
+    thisMonth: 'This month',
+    lastMonth: 'Last month',
+    thisQuarter: 'This quarter',
+    thisFinancialYear: 'This financial year',
+  },
+  custom: 'Choose dates',
+  chooseStart: 'Tap the first day, then the last.',
+  chooseEnd: 'Now tap the last day.',
+  apply: 'Show {{rangeText}}',
+};
+
+export const hi: typeof en = {
+  label: 'तारीख',
+  allDates: 'सभी तारीखें',
+  presets: {
+    today: 'आज',
+    thisWeek: 'इस हफ़्ते',
+    thisMonth: 'इस महीने',
+    lastMonth: 'पिछले महीने',
+    thisQuarter: 'इस तिमाही',
+    thisFinancialYear: 'इस वित्त वर्ष',
+  },
+  custom: 'तारीखें चुनें',
+  chooseStart: 'पहला दिन चुनें, फिर आखिरी।',
+  chooseEnd: 'अब आखिरी दिन चुनें।',
+  apply: '{{rangeText}} दिखाएँ',
+};

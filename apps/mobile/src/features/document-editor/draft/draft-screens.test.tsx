@@ -1,0 +1,103 @@
+import { addDocument, addParty, addProduct, addStaff, STAFF_PIN } from '@pos/database/testing';
+import { screen } from '@testing-library/react-native';
+import { expectLabel, expectText, fillFields, openShop, press, pressKeys, unlockApp } from '../../../../test';
+
+async function addTea() {
+  await press('Add item');
+  await press(/Assam Tea/);
+  await press(/^Add ·/);
+}
+
+test('a half-typed document survives a restart', async () => {
+  const phone = await openShop(addProduct, { url: '/document/new?type=quotation' });
+  await addTea();
+  await fillFields({ Notes: 'Deliver on Mon' });
+
+  await phone.launchApp('/documents');
+  await unlockApp();
+  await press(/Draft/);
+  await expectText('Finalise ₹100');
+  expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Deliver on Mon');
+});
+
+test('a deleted draft leaves the list', async () => {
+  await openShop(addProduct, { url: '/documents' });
+  await press('New');
+  await press('Invoice');
+  await addTea();
+  await press('Delete draft');
+  await press('Delete draft');
+  await expectText('No bills yet');
+});
+
+test('adding a product shows the price last charged to the customer', async () => {
+  await openShop(
+    async (shop) =>
+      addDocument(shop, 'invoice', {
+        items: [{ product: await addProduct(shop), unitPricePaise: 92_00 }],
+        party: await addParty(shop, { id: 'meena' }),
+      }),
+    { url: '/document/new?type=invoice&partyId=meena' },
+  );
+  await press('Add item');
+  await press(/Assam Tea/);
+  await expectText('Last charged ₹92 each on 9 Jan 2027');
+});
+
+test('missing stock can be added without leaving the invoice', async () => {
+  await openShop((shop) => addProduct(shop, { openingStockMilli: 0 }), { url: '/document/new?type=invoice' });
+  await addTea();
+  await press('Finalise ₹100');
+  await press('Save invoice');
+  await press('Add stock');
+  await press('Save invoice');
+  await expectLabel('Total ₹100, Paid');
+});
+
+describe('a purchase', () => {
+  beforeEach(() =>
+    openShop(
+      async (shop) =>
+        addDocument(shop, 'purchase', {
+          items: [{ product: await addProduct(shop), unitPricePaise: 80_40 }],
+          party: await addParty(shop, { id: 'malwa', type: 'supplier' }),
+          supplierBillNumber: 'MW-104',
+        }),
+      { url: '/document/new?type=purchase&partyId=malwa' },
+    ),
+  );
+
+  test('warns of a repeated bill number', async () => {
+    await fillFields({ 'Supplier’s bill no.': 'mw-104' });
+    await expectText('This supplier’s bill is already entered as PUR-0001 on 9 Jan 2027.');
+  });
+
+  test('can match the total of the supplier’s bill', async () => {
+    await addTea();
+    await press('Match supplier’s total');
+    await pressKeys('81');
+    await press('Save');
+    await press('Finalise ₹81');
+    await press('Save purchase');
+    await expectLabel('Balance due ₹81, Unpaid');
+  });
+});
+
+test('one action drafts an order for the low-stock products', async () => {
+  await openShop(
+    (shop) => addProduct(shop, { openingStockMilli: 2000, reorderLevelMilli: 5000, purchasePricePaise: 80_00 }),
+    { url: '/documents' },
+  );
+  await press('New');
+  await press(/Order low stock/);
+  await expectText('8 × ₹80');
+});
+
+test('a cashier cannot open a purchase', async () => {
+  await openShop((shop) => addStaff(shop, 'cashier'), {
+    url: '/document/new?type=purchase',
+    staffName: 'Arjun Yadav',
+    pin: STAFF_PIN,
+  });
+  await expectText('You cannot open New purchase');
+});

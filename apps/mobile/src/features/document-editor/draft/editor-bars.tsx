@@ -1,0 +1,86 @@
+import { deleteDraft, saveDraft } from '@pos/database';
+import Trash from 'lucide-react-native/icons/trash';
+import { useTranslation } from 'react-i18next';
+import { useCommand } from '../../../data';
+import { navigateBack } from '../../../lib/navigate-back';
+import { useDisclosure } from '../../../lib/use-disclosure';
+import { ActionBar, AppBar, Button, ConfirmationSheet, useSnackbar } from '../../../ui';
+import { SettlementSheet } from './settlement-sheet';
+import type { DraftEditor } from './use-draft';
+import { FinalizationProblem, useFinalization } from './use-finalization';
+
+export function EditorHeader({ editor: { draft, resolved } }: { editor: DraftEditor }) {
+  const { t } = useTranslation('documentEditor');
+  const { showSuccess } = useSnackbar();
+  const deleteSheet = useDisclosure();
+  const deletion = useCommand(deleteDraft, {
+    onSuccess() {
+      showSuccess(t('deleteDraft.done'));
+      navigateBack();
+    },
+  });
+  const number = resolved.copiedDocument?.number;
+  const isCorrection = draft.replacesDocumentId !== null;
+  return (
+    <>
+      <AppBar
+        title={isCorrection ? t('correctTitle', { number }) : t(`titles.${draft.type}`)}
+        subtitle={number && !isCorrection ? t('convertedFrom', { number }) : t('numberedLater')}
+        navigation="close"
+        actions={[{ icon: Trash, label: t('deleteDraft.action'), onPress: deleteSheet.open }]}
+      />
+      {deleteSheet.isOpen && (
+        <ConfirmationSheet
+          icon={Trash}
+          title={t('deleteDraft.title')}
+          message={t('deleteDraft.message')}
+          confirmLabel={t('deleteDraft.action')}
+          cancelLabel={t('deleteDraft.keep')}
+          isLoading={deletion.isPending}
+          onConfirm={() => deletion.run(draft)}
+          onClose={deleteSheet.close}
+        />
+      )}
+    </>
+  );
+}
+
+export function EditorFooter({ editor }: { editor: DraftEditor }) {
+  const { t } = useTranslation('documentEditor');
+  const { showSuccess } = useSnackbar();
+  const { draft, resolved } = editor;
+  const { type } = draft;
+  const settlementSheet = useDisclosure();
+  const finalization = useFinalization(editor);
+  const save = useCommand(saveDraft, {
+    onSuccess() {
+      showSuccess(t('draftSaved'));
+      navigateBack();
+    },
+  });
+  // A purchase without a supplier is finalized directly, so that the command's refusal is shown at once.
+  const needsSettlement = type === 'invoice' || (type === 'purchase' && resolved.party !== null);
+
+  function startFinalization() {
+    finalization.clearError();
+    if (needsSettlement) settlementSheet.open();
+    else finalization.run({ payment: null, refundMode: null });
+  }
+
+  return (
+    <ActionBar error={settlementSheet.isOpen ? null : finalization.error}>
+      <Button variant="tonal" label={t('saveDraft')} isLoading={save.isPending} onPress={() => save.run(draft)} />
+      <Button
+        flex={1}
+        label={t('finalize', { totalPaise: resolved.totals.totalPaise })}
+        isDisabled={draft.lines.length === 0}
+        isLoading={finalization.isPending}
+        onPress={startFinalization}
+      />
+      {needsSettlement && settlementSheet.isOpen && (
+        <SettlementSheet type={type} editor={editor} finalization={finalization} onClose={settlementSheet.close} />
+      )}
+      <FinalizationProblem finalization={finalization} />
+    </ActionBar>
+  );
+}

@@ -1,0 +1,99 @@
+import { planSettlement, sumAmounts } from '@pos/database';
+import { DOCUMENT_TYPE_RULES, type PaymentMode } from '@pos/domain';
+import Check from 'lucide-react-native/icons/check';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDatabaseQuery } from '../../../data';
+import { AmountField, BottomSheet, Button, Keypad, Row, SegmentedControl, useKeypadFields } from '../../../ui';
+import { getDefaultRefundMode, PaymentModeTiles, RefundChoice } from '../../payments';
+import { SettlementSummary } from './settlement-summary';
+import type { DraftEditor } from './use-draft';
+import type { Finalization } from './use-finalization';
+
+interface SettlementSheetProps {
+  type: 'invoice' | 'purchase';
+  editor: DraftEditor;
+  finalization: Finalization;
+  onClose: () => void;
+}
+
+/** Asks what is paid or refunded now, and finalizes the bill. A walk-in pays in full. */
+export function SettlementSheet({ type, editor, finalization, onClose }: SettlementSheetProps) {
+  const { t } = useTranslation(['documentEditor', 'payments', 'common']);
+  const {
+    draft,
+    resolved: { party, totals },
+  } = editor;
+  const planQuery = useDatabaseQuery(
+    ['documents', 'settlementPlan', draft.id, draft.partyId, totals.totalPaise],
+    (executor) => planSettlement(executor, draft, totals.totalPaise),
+  );
+  const plan = planQuery.data;
+  const duePaise = plan?.duePaise ?? 0;
+  const [isPaidNow, setIsPaidNow] = useState(party === null);
+  const [mode, setMode] = useState<PaymentMode>('cash');
+  const [refundMode, setRefundMode] = useState(getDefaultRefundMode(draft));
+  const keypad = useKeypadFields({ paid: { kind: 'amount', initialValue: duePaise } }, 'paid');
+  const paidPaise = isPaidNow ? keypad.getValue('paid') : 0;
+  const refundablePaise = sumAmounts(plan?.refundShares ?? []);
+  const timingOptions = [
+    { value: false, label: t('settlement.payLater') },
+    { value: true, label: t('settlement.paidNow') },
+  ];
+
+  const footer = (
+    <Button
+      icon={Check}
+      label={t(`settlement.confirm.${type}`)}
+      isDisabled={!plan}
+      isLoading={finalization.isPending}
+      onPress={() => finalization.run({ payment: paidPaise > 0 ? { mode, amountPaise: paidPaise } : null, refundMode })}
+    />
+  );
+  return (
+    <BottomSheet
+      title={t('settlement.title')}
+      subtitle={party?.name ?? t('common:walkInCustomer')}
+      footer={footer}
+      error={finalization.error ?? planQuery.error}
+      onClose={onClose}
+    >
+      {plan && (
+        <SettlementSummary
+          editor={editor}
+          plan={plan}
+          paidPaise={paidPaise}
+          refundedPaise={refundMode ? refundablePaise : 0}
+        />
+      )}
+      {party && duePaise > 0 && (
+        <SegmentedControl
+          label={t('settlement.title')}
+          options={timingOptions}
+          value={isPaidNow}
+          onChange={setIsPaidNow}
+        />
+      )}
+      {isPaidNow && duePaise > 0 && <PaymentModeTiles value={mode} onChange={setMode} />}
+      {isPaidNow && party && (
+        <>
+          <Row>
+            <AmountField
+              label={t(`payments:amountLabels.${DOCUMENT_TYPE_RULES[type].partyType}.payment`)}
+              {...keypad.getFieldProps('paid')}
+            />
+          </Row>
+          <Keypad onKeyPress={keypad.pressKey} />
+        </>
+      )}
+      {plan?.original && (
+        <RefundChoice
+          bill={plan.original.document}
+          amountPaise={refundablePaise}
+          value={refundMode}
+          onChange={setRefundMode}
+        />
+      )}
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,2 @@
+export { LowStockOrderScreen, SavedDraftScreen } from './draft/draft-screens';
+export * from './new-document-screen';

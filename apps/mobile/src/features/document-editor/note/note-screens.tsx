@@ -1,0 +1,54 @@
+import { getActiveDocument, listActiveNotes } from '@pos/database';
+import { getBillType, getNotePermission, type NoteType } from '@pos/domain';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDatabaseQuery } from '../../../data';
+import { ActionBar, AppBar, QueryScreen, Screen, SearchField } from '../../../ui';
+import { DocumentList, NoDocuments } from '../../documents';
+import { PermissionGate } from '../../lock';
+import { NoteForm } from './note-form';
+
+function BillPicker({ type }: { type: NoteType }) {
+  const { t } = useTranslation(['documents', 'documentEditor']);
+  const [searchText, setSearchText] = useState('');
+  const footer = (
+    <ActionBar>
+      <SearchField flex={1} placeholder={t('searchPlaceholder')} value={searchText} onChangeText={setSearchText} />
+    </ActionBar>
+  );
+  return (
+    <Screen
+      header={<AppBar title={t(`types.${type}`)} subtitle={t('documentEditor:note.chooseBill')} navigation="close" />}
+      footer={footer}
+    >
+      <DocumentList
+        filter={{ type: getBillType(type), searchText }}
+        emptyState={<NoDocuments searchText={searchText} onClear={() => setSearchText('')} />}
+        onSelect={(billId) => router.setParams({ billId })}
+      />
+    </Screen>
+  );
+}
+
+function NoteEditor({ type, billId }: { type: NoteType; billId: string }) {
+  const { t } = useTranslation('documents');
+  const query = useDatabaseQuery(['documents', 'returnable', type, billId], async (executor) => ({
+    bill: (await getActiveDocument(executor, billId, [getBillType(type)])).document,
+    earlierNotes: await listActiveNotes(executor, billId),
+  }));
+  return (
+    <QueryScreen title={t(`types.${type}`)} query={query}>
+      {(data) => <NoteForm type={type} {...data} />}
+    </QueryScreen>
+  );
+}
+
+export function NewNoteScreen({ type, billId }: { type: NoteType; billId: string | undefined }) {
+  const { t } = useTranslation('documents');
+  return (
+    <PermissionGate permission={getNotePermission(type)} screenTitle={t(`types.${type}`)}>
+      {billId ? <NoteEditor type={type} billId={billId} /> : <BillPicker type={type} />}
+    </PermissionGate>
+  );
+}

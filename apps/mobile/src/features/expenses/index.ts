@@ -1,0 +1,3 @@
+export { useFormatExpenseCategory } from './categories';
+export * from './expenses-screen';
+export * from './new-expense-screen';

@@ -1,0 +1,67 @@
+import { getParty, saveParty, type SavePartyInput } from '@pos/database';
+import { DEFAULT_PARTY_FIELDS, type PartyType } from '@pos/domain';
+import { useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useCommand, useDatabaseQuery, useNewId } from '../../../data';
+import {
+  ActionBar,
+  AppBar,
+  Button,
+  FormScreen,
+  QueryScreen,
+  useDiscardGuard,
+  useSnackbar,
+  useZodForm,
+} from '../../../ui';
+import { PermissionGate } from '../../lock';
+import { PartyFormFields } from './party-fields';
+import { getPartyFormValues, partyFormSchema, splitSearchText } from './party-form';
+
+function PartyEditor({ title, party }: { title: string; party: SavePartyInput }) {
+  const { t } = useTranslation(['parties', 'common']);
+  const { showSuccess } = useSnackbar();
+  const form = useZodForm(partyFormSchema, getPartyFormValues(party));
+  const { confirmationSheet, leaveScreen } = useDiscardGuard(useFormState({ control: form.control }).isDirty);
+  const save = useCommand(saveParty, {
+    isErrorInline: true,
+    onSuccess({ name }) {
+      showSuccess(t('editor.saved', { name }));
+      leaveScreen();
+    },
+  });
+  const footer = (
+    <ActionBar error={save.error}>
+      <Button
+        flex={1}
+        label={t('common:save')}
+        isLoading={save.isPending}
+        onPress={form.handleSubmit((fields) => save.run({ ...fields, id: party.id }))}
+      />
+    </ActionBar>
+  );
+  return (
+    <FormScreen header={<AppBar title={title} navigation="close" />} footer={footer}>
+      <PartyFormFields form={form} type={party.type} />
+      {confirmationSheet}
+    </FormScreen>
+  );
+}
+
+export function NewPartyScreen({ type, searchText }: { type: PartyType; searchText: string }) {
+  const { t } = useTranslation('parties');
+  const party = { ...DEFAULT_PARTY_FIELDS, ...splitSearchText(searchText), id: useNewId(), type };
+  return <PartyEditor title={t(`create.${type}`)} party={party} />;
+}
+
+export function EditPartyScreen({ partyId }: { partyId: string }) {
+  const { t } = useTranslation('parties');
+  const title = t('editor.title');
+  const query = useDatabaseQuery(['parties', 'detail', partyId], (executor) => getParty(executor, partyId));
+  return (
+    <PermissionGate permission="manageParties" screenTitle={title}>
+      <QueryScreen title={title} query={query}>
+        {(party) => <PartyEditor title={title} party={party} />}
+      </QueryScreen>
+    </PermissionGate>
+  );
+}

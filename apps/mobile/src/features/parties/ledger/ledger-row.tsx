@@ -1,0 +1,75 @@
+import type { LedgerEntry } from '@pos/database';
+import { formatRupees } from '@pos/domain';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Column, FittedText, Row, SectionTitle, SPACING, Text, Touchable } from '../../../ui';
+import { useFormatListDate } from '../../date-range';
+import { useEntryTitle } from '../../payments';
+
+export function LedgerHeader() {
+  const { t } = useTranslation('parties');
+  return (
+    <Row background="background" style={styles.header}>
+      <Column flex={1} style={styles.description}>
+        <SectionTitle title={t('ledger.entry')} />
+      </Column>
+      <Column align="flex-end" style={styles.gaveColumn}>
+        <SectionTitle title={t('ledger.youGave')} />
+      </Column>
+      <Column align="flex-end" style={styles.gotColumn}>
+        <SectionTitle title={t('ledger.youGot')} />
+      </Column>
+    </Row>
+  );
+}
+
+export function LedgerRow({ entry, onPress }: { entry: LedgerEntry; onPress: () => void }) {
+  const { t } = useTranslation('parties');
+  const formatListDate = useFormatListDate();
+  const title = useEntryTitle(entry);
+  const isGiven = entry.amountPaise >= 0 === (entry.partyType === 'customer');
+  const amountText = formatRupees(Math.abs(entry.amountPaise));
+  const balanceText = t(entry.balancePaise < 0 ? 'ledger.advance' : 'ledger.balance', {
+    amountPaise: Math.abs(entry.balancePaise),
+  });
+  const subtitle = entry.kind === 'opening' ? balanceText : `${formatListDate(entry.date)} · ${balanceText}`;
+  return (
+    <Touchable
+      aria-label={`${title}, ${t(isGiven ? 'ledger.youGave' : 'ledger.youGot')} ${amountText}, ${subtitle}`}
+      feedback="fade"
+      onPress={onPress}
+    >
+      <Row align="stretch">
+        <Column flex={1} gap="xxs" paddingY="md" style={styles.description}>
+          <Text variant="label" numberOfLines={2}>
+            {entry.note ? `${title} · ${entry.note}` : title}
+          </Text>
+          <Text variant="caption" weight="400" color="onSurfaceVariant">
+            {subtitle}
+          </Text>
+        </Column>
+        <Column justify="center" style={styles.gaveColumn}>
+          {isGiven && (
+            <FittedText variant="bodyStrong" align="right">
+              {amountText}
+            </FittedText>
+          )}
+        </Column>
+        <Column justify="center" background="successContainer" style={styles.gotColumn}>
+          {!isGiven && (
+            <FittedText variant="bodyStrong" align="right" color="success">
+              {amountText}
+            </FittedText>
+          )}
+        </Column>
+      </Row>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { minHeight: 36 },
+  description: { paddingLeft: SPACING.lg },
+  gaveColumn: { width: '26%', paddingRight: SPACING.md },
+  gotColumn: { width: '27%', paddingLeft: SPACING.xs, paddingRight: SPACING.md },
+});

@@ -1,0 +1,72 @@
+import type { PaymentKind } from '@pos/domain';
+import CalendarIcon from 'lucide-react-native/icons/calendar';
+import Check from 'lucide-react-native/icons/check';
+import QrCode from 'lucide-react-native/icons/qr-code';
+import { useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useShop } from '../../data';
+import { useDisclosure } from '../../lib/use-disclosure';
+import { BottomSheet, Button, Keypad, Row, SPACING } from '../../ui';
+import { AmountFields, DetailFields } from './payment-fields';
+import { PaymentModeTiles } from './payment-mode-tiles';
+import { UpiQrOverlay } from './upi-collection';
+import { usePaymentForm, type PaymentTarget } from './use-payment-form';
+
+/** Records a payment, refund, write-off or amount-only charge, and then closes. */
+export function PaymentSheet({
+  kind,
+  target,
+  onClose,
+}: {
+  kind: PaymentKind;
+  target: PaymentTarget;
+  onClose: () => void;
+}) {
+  const { t } = useTranslation(['payments', 'common']);
+  const { upiId } = useShop();
+  const form = usePaymentForm(kind, target, 'cash', onClose);
+  const { isDirty } = useFormState({ control: form.control });
+  const qrOverlay = useDisclosure();
+  const { partyType, duePaise } = target;
+  const name = target.party?.name ?? t('common:walkInCustomer');
+  const dueText = duePaise > 0 ? t(`owes.${partyType}`, { name, duePaise }) : name;
+  const offersQr = upiId !== null && form.mode === 'upi' && kind === 'payment' && partyType === 'customer';
+
+  return (
+    <>
+      <BottomSheet
+        title={t(`titles.${partyType}.${kind}`)}
+        subtitle={target.bill ? `${dueText} · ${target.bill.number}` : dueText}
+        footer={<Button icon={Check} {...form.saveButton} />}
+        error={form.error}
+        hasUnsavedChanges={isDirty}
+        onClose={onClose}
+      >
+        {form.mode !== null && <PaymentModeTiles value={form.mode} onChange={form.setMode} />}
+        <AmountFields kind={kind} target={target} form={form} />
+        {form.detailFields.isOpen ? (
+          <DetailFields kind={kind} form={form} />
+        ) : (
+          <Keypad onKeyPress={form.keypad.pressKey} />
+        )}
+        <Row justify="space-between" style={{ marginTop: -SPACING.sm }}>
+          {!form.detailFields.isOpen && (
+            <Button variant="text" icon={CalendarIcon} label={t('showDetails')} onPress={form.detailFields.open} />
+          )}
+          {offersQr && (
+            <Button
+              variant="text"
+              icon={QrCode}
+              label={t('showQr')}
+              isDisabled={form.amountPaise === 0}
+              onPress={qrOverlay.open}
+            />
+          )}
+        </Row>
+      </BottomSheet>
+      {offersQr && qrOverlay.isOpen && (
+        <UpiQrOverlay upiId={upiId} target={target} form={form} onClose={qrOverlay.close} />
+      )}
+    </>
+  );
+}

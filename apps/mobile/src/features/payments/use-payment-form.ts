@@ -1,0 +1,85 @@
+import { recordPayment } from '@pos/database';
+import {
+  allowBlank,
+  businessDateSchema,
+  codeSchema,
+  getDraftDates,
+  getPaymentDirection,
+  noteSchema,
+  type PartyType,
+  type PaymentKind,
+  type PaymentMode,
+} from '@pos/domain';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { useCommand, useNewId, useToday } from '../../data';
+import { useDisclosure } from '../../lib/use-disclosure';
+import { useServices } from '../../services';
+import { useKeypadFields, useSnackbar, useZodForm } from '../../ui';
+
+const detailsSchema = z.object({
+  date: businessDateSchema,
+  dueDate: businessDateSchema,
+  reference: allowBlank(codeSchema),
+  note: noteSchema,
+});
+
+/** The account or bill that an entry is recorded for. */
+export interface PaymentTarget {
+  partyType: PartyType;
+  /** Null for a walk-in. */
+  party: { id: string; name: string } | null;
+  bill?: { id: string; number: string };
+  /** The bill's outstanding amount, else the party's balance. */
+  duePaise: number;
+  overduePaise?: number;
+}
+
+export function usePaymentForm(
+  kind: PaymentKind,
+  target: PaymentTarget,
+  initialMode: PaymentMode,
+  onSaved: () => void,
+) {
+  const { t } = useTranslation('payments');
+  const { showSuccess } = useSnackbar();
+  const { haptics } = useServices();
+  const id = useNewId();
+  const today = useToday();
+  const [selectedMode, setMode] = useState(initialMode);
+  const mode = kind === 'payment' || kind === 'refund' ? selectedMode : null;
+  const fullPaise = kind === 'charge' ? 0 : Math.max(0, kind === 'refund' ? -target.duePaise : target.duePaise);
+  const keypad = useKeypadFields({ amount: { kind: 'amount', initialValue: fullPaise } }, 'amount');
+  const amountPaise = keypad.getValue('amount');
+  const detailFields = useDisclosure();
+  const { control, handleSubmit } = useZodForm(detailsSchema, {
+    ...getDraftDates({ date: null, dueDate: null }, today),
+    reference: '',
+    note: '',
+  });
+
+  const save = useCommand(recordPayment, {
+    isErrorInline: true,
+    onSuccess() {
+      haptics.playEffect('success');
+      showSuccess(t('saved', { amountPaise }));
+      onSaved();
+    },
+  });
+  const targetIds = { partyId: target.party?.id ?? null, documentId: target.bill?.id ?? null };
+  const direction = mode === null ? 'none' : getPaymentDirection(kind, target.partyType);
+  const saveButton = {
+    label: t(`saveLabels.${direction}`, { amountPaise }),
+    isDisabled: amountPaise === 0,
+    isLoading: save.isPending,
+    onPress: () =>
+      void handleSubmit(
+        (details) => save.run({ ...details, ...targetIds, id, kind, mode, amountPaise }),
+        detailFields.open,
+      )(),
+  };
+  return { mode, setMode, keypad, amountPaise, fullPaise, control, detailFields, saveButton, error: save.error };
+}
+
+export type PaymentForm = ReturnType<typeof usePaymentForm>;

@@ -1,0 +1,102 @@
+import { test } from '../preview-page';
+
+test.beforeEach(async ({ app }) => {
+  await app.openSampleShop();
+  await app.openTab('Parties');
+});
+
+test('the ledger', async ({ app }) => {
+  await app.captureScreen('ledger/1-customers');
+  await app.press(/^Imran Qureshi/);
+  await app.press(/late$/);
+  await app.captureScreen('ledger/2-overdue-bills');
+  await app.press('Close');
+  await app.press(/^Collect/);
+  await app.pressKeys('1000');
+  await app.press('UPI', 'radio');
+  await app.captureScreen('ledger/3-collect');
+  await app.press('Date and note');
+  await app.fillFields({ 'Reference or cheque number': '4021 7788' });
+  await app.captureScreen('ledger/4-date-and-note');
+  await app.press('Save ₹1,000 received');
+  await app.captureScreen('ledger/5-ledger');
+  await app.press(/^UPI received/);
+  await app.captureScreen('ledger/6-payment');
+  await app.press('Cancel this entry');
+  await app.captureScreen('ledger/7-cancel-payment');
+  await app.press('Keep it');
+  await app.press('Close');
+  await app.press('You gave');
+  await app.pressKeys('250');
+  await app.captureScreen('ledger/8-you-gave');
+});
+
+test('suppliers, the editor and archiving', async ({ app }) => {
+  await app.openTab('Suppliers');
+  await app.press(/^Malwa/);
+  await app.press('More actions');
+  await app.captureScreen('parties/1-supplier-menu');
+  await app.press('Archive');
+  await app.getText('Keep in list').waitFor();
+  await app.press('Archive');
+  await app.captureScreen('parties/2-archive-refused');
+  await app.press('Keep in list');
+  await app.press('Back');
+  await app.openTab('Customers');
+  await app.press('Add');
+  await app.fillFields({ Name: 'Kavita Rathore', 'GSTIN (optional)': '23ABCPT' });
+  await app.press('Save');
+  await app.captureScreen('parties/3-editor');
+  await app.fillFields({ 'GSTIN (optional)': '' });
+  await app.press('Save');
+  await app.fillFields({ 'Name or phone': 'Kavita' });
+  await app.press(/^Kavita/);
+  await app.captureScreen('parties/4-empty-ledger');
+  await app.page.goto('/collect');
+  await app.unlock();
+  await app.captureScreen('parties/5-collect');
+});
+
+test('a long name and crores on a small dark screen in Hindi', async ({ app, page }) => {
+  await app.press('Add');
+  await app.fillFields({
+    Name: 'Shree Mahakaleshwar Provision and General Stores Private Limited',
+    'Phone (optional)': '9000000009',
+    'Opening balance': '12,34,56,789.50',
+    'Credit limit (optional)': '10,00,00,000',
+  });
+  await app.press('Save');
+  await app.openTab('More');
+  await app.press(/^Language/);
+  await app.press('हिन्दी');
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await page.setViewportSize({ width: 320, height: 640 });
+  await app.getText(/saved$/).waitFor({ state: 'hidden' });
+  await app.openTab('खाते');
+  await app.captureScreen('ledger-small/1-customers');
+  await app.fillFields({ 'नाम या फ़ोन': 'Shree' });
+  await app.press(/^Shree/);
+  await app.captureScreen('ledger-small/2-ledger');
+  await app.press(/ लें$/);
+  await app.captureScreen('ledger-small/3-collect');
+  await app.press('बंद करें');
+  await app.press('और विकल्प');
+  await app.press('नया बिल');
+  await app.press('सामान जोड़ें');
+  await app.press('अन्य सामान');
+  await app.pressKeys('10000000');
+  await app.press(/^जोड़ें ·/);
+  await app.captureScreen('ledger-small/4-editor');
+  await app.press(/पक्का करें$/);
+  await app.captureScreen('ledger-small/5-over-limit');
+  await app.press('बिल सेव करें');
+  await app.captureScreen('ledger-small/6-invoice');
+  await app.press('और विकल्प');
+  await app.press('वापसी');
+  await app.captureScreen('ledger-small/7-return');
+  await app.press('बंद करें');
+  await app.press('वापस');
+  await app.press('वापस');
+  await app.openTab('बिल');
+  await app.captureScreen('ledger-small/8-documents');
+});
