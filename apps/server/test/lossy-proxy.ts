@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { createServer, request } from 'node:http';
-import { createSeededRandom } from '@pos/domain/testing';
+import { createSeededRandom } from '../../../dev/tools/seeded-random.ts';
 
 /** Forwards to `targetUrl`, dropping the fraction `lossRate` of the requests and the same fraction of the replies. */
 export async function startLossyProxy(targetUrl: string, seed: number) {

@@ -3,12 +3,12 @@ import { createBackendClient } from '@pos/api-clients';
 import * as database from '@pos/database';
 import * as testing from '@pos/database/testing';
 import { DomainError, getImagePath, RECORD_TYPES } from '@pos/domain';
-import { createSeededRandom } from '@pos/domain/testing';
+import { createSeededRandom } from '../../../dev/tools/seeded-random.ts';
 import { createFakeSecureStore } from '../../../dev/fakes/cloud/fake-secure-store.ts';
 import { createFakeFileStore } from '../../../dev/fakes/files/fake-file-store.ts';
 import { createNodeSqlDriver } from '@pos/database/node';
 
-export async function createPhoneActions({ baseUrl, seed = 1, clockSkewSeconds = 0 }) {
+export async function createActions({ baseUrl, seed = 1, clockSkewSeconds = 0 }) {
   const random = createSeededRandom(seed);
   const driver = testing.observeDriver(createNodeSqlDriver(':memory:'));
   const device = await testing.openTestDevice({ driver });

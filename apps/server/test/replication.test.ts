@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, afterEach, before, describe, test } from 'node:test';
+import { startChildActor } from '../../../dev/tools/child-actor.ts';
 import { startInProcessBackend } from './in-process-backend.ts';
 import { startLossyProxy } from './lossy-proxy.ts';
-import { startSimulatedPhone } from './simulated-phone.ts';
 
 const backend = await startInProcessBackend();
 const proxy = await startLossyProxy(backend.server.url, 8);
@@ -20,7 +20,7 @@ after(async () => {
 async function startShop(clockSkews = [0, 0], productCount = 1) {
   const email = `${randomUUID()}@example.com`;
   const phones = clockSkews.map((clockSkewSeconds, seed) =>
-    startSimulatedPhone({ baseUrl: proxy.url, seed, clockSkewSeconds }),
+    startChildActor(import.meta.resolve('./phone-actions.ts'), { baseUrl: proxy.url, seed, clockSkewSeconds }),
   );
   runningPhones.push(...phones);
   for (const phone of phones) {

@@ -6,7 +6,10 @@ import type { PartyErrorDetails } from './parties/error-details.ts';
 import type { ProductErrorDetails } from './products/error-details.ts';
 
 export type GeneralErrorDetails =
-  { code: 'invalidInput'; description: string } | { code: 'recordNotFound'; recordType: string; id: string };
+  | { code: 'storageFull' }
+  | { code: 'databaseCorrupt' }
+  | { code: 'invalidInput'; description: string }
+  | { code: 'recordNotFound'; recordType: string; id: string };
 
 export type DomainErrorDetails =
   | GeneralErrorDetails

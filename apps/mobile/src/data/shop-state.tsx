@@ -1,7 +1,7 @@
 import {
   DEVICE_SETTING,
   findShop,
-  getShopLicenseState,
+  getLicenseDates,
   LICENSE_SETTING,
   listStaff,
   parseSetting,
@@ -9,7 +9,7 @@ import {
   type Setting,
   type StaffMember,
 } from '@pos/database';
-import type { BusinessDate, LicenseState, Shop } from '@pos/domain';
+import { getLicenseState, type BusinessDate, type LicenseState, type Shop } from '@pos/domain';
 import { createContext, useMemo, type ReactNode } from 'react';
 import { useRequiredContext } from '../lib/use-required-context';
 import { useCurrentDate } from './use-current-date';
@@ -73,5 +73,5 @@ export function useSetting<Value>(setting: Setting<Value>): Value {
 }
 
 export function useLicense(): LicenseState {
-  return getShopLicenseState(useShop(), useSetting(LICENSE_SETTING), useToday());
+  return getLicenseState(getLicenseDates(useShop(), useSetting(LICENSE_SETTING), useToday()));
 }

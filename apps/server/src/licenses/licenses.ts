@@ -47,7 +47,7 @@ export function redeemVoucher(
   const today = getBusinessDate(timestamp);
   // The phone reports its trial, so no more than a whole trial is believed.
   const { trial_until: trialUntil = today } = request;
-  const trialEndDate = trialUntil < getTrialEndDate(today) ? trialUntil : getTrialEndDate(today);
+  const trialEndDate = trialUntil < getTrialEndDate(timestamp) ? trialUntil : getTrialEndDate(timestamp);
 
   return database.transaction().execute(async (transaction) => {
     // The account's lock makes two of its vouchers add up; the voucher's lock admits one redemption.

@@ -2,18 +2,18 @@ import {
   DomainError,
   getBusinessDate,
   hasPermission,
+  isLicenseExpired,
   type Approval,
   type BusinessDate,
   type Permission,
   type Shop,
   type Staff,
 } from '@pos/domain';
-import { sql } from 'kysely';
 import type { Transaction } from '../database.ts';
-import { getShopLicenseState, LICENSE_SETTING } from '../license/license-cache.ts';
+import { getLicenseDates, LICENSE_SETTING } from '../license/license-cache.ts';
 import { findRecords, parseRecord } from '../records/read-records.ts';
 import { DEVICE_SETTING, parseSetting, type Device } from '../settings/index.ts';
-import type { Executor } from '../sql/index.ts';
+import { executeSql, type Executor } from '../sql/index.ts';
 import type { CommandContext } from './command-context.ts';
 import { createRecordWriter, type RecordWriter } from './record-writer.ts';
 
@@ -32,12 +32,15 @@ export interface Command extends RecordWriter, Pick<Transaction, 'executor' | 'p
 }
 
 async function readCommandState(executor: Executor, staffId: string) {
-  const { rows } = await sql<Record<'shop' | 'staff' | 'device' | 'license', string | null>>`SELECT
-    (SELECT data FROM shopRecords) AS shop,
-    (SELECT data FROM staffRecords WHERE id = ${staffId}) AS staff,
-    (SELECT value FROM settings WHERE key = ${DEVICE_SETTING.key}) AS device,
-    (SELECT value FROM settings WHERE key = ${LICENSE_SETTING.key}) AS license`.execute(executor);
-  const [row] = rows;
+  const [row] = await executeSql<Record<'shop' | 'staff' | 'device' | 'license', string | null>>(
+    executor,
+    `SELECT
+      (SELECT data FROM shopRecords) AS shop,
+      (SELECT data FROM staffRecords WHERE id = ?) AS staff,
+      (SELECT value FROM settings WHERE key = ?) AS device,
+      (SELECT value FROM settings WHERE key = ?) AS license`,
+    [staffId, DEVICE_SETTING.key, LICENSE_SETTING.key],
+  );
   const device = parseSetting(DEVICE_SETTING, row?.device);
   if (!row?.shop || !device) throw new Error('A command cannot run before setUpShop');
 
@@ -75,8 +78,8 @@ export function runCommand<Result>(
     }
 
     function assertLicense() {
-      const { status } = getShopLicenseState(shop, licenseCache, today);
-      if (status === 'expired') throw new DomainError({ code: 'licenseExpired' });
+      if (isLicenseExpired(getLicenseDates(shop, licenseCache, today)))
+        throw new DomainError({ code: 'licenseExpired' });
     }
 
     if (permission) assertPermission(permission);

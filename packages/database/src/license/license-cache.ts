@@ -1,12 +1,4 @@
-import {
-  businessDateSchema,
-  getBusinessDate,
-  getLicenseState,
-  updateClockHistory,
-  type BusinessDate,
-  type LicenseState,
-  type Shop,
-} from '@pos/domain';
+import { businessDateSchema, updateClockHistory, type BusinessDate, type LicenseDates, type Shop } from '@pos/domain';
 import { z } from 'zod';
 import type { Database } from '../database.ts';
 import { defineSetting, readSetting, writeSetting } from '../settings/index.ts';
@@ -19,13 +11,13 @@ type LicenseCache = z.infer<typeof licenseCacheSchema>;
 
 export const LICENSE_SETTING = defineSetting('license', licenseCacheSchema, { paidUntil: null, clockHistory: null });
 
-export function getShopLicenseState(shop: Shop, cache: LicenseCache, today: BusinessDate): LicenseState {
-  return getLicenseState({
-    shopCreationDate: getBusinessDate(shop.createdAt),
-    paidUntil: cache.paidUntil,
-    latestTrustedDate: cache.clockHistory?.latestTrustedDate ?? null,
-    today,
-  });
+export function getLicenseDates(
+  shop: Shop,
+  { paidUntil, clockHistory }: LicenseCache,
+  today: BusinessDate,
+): LicenseDates {
+  const trustedDate = clockHistory?.latestTrustedDate ?? today;
+  return { shopCreatedAt: shop.createdAt, paidUntil, effectiveDate: trustedDate > today ? trustedDate : today };
 }
 
 /** Call at launch and whenever the date changes, so that setting the clock back gains no license days. */

@@ -1,6 +1,5 @@
 import {
   codeSchema,
-  getBusinessDate,
   getErrorDetails,
   getTrialEndDate,
   normalizeRandomCode,
@@ -19,7 +18,7 @@ export async function redeemVoucher(
   const request = await runCommand(context, null, async ({ shop, device }) => ({
     code,
     deviceId: device.id,
-    trialEndDate: getTrialEndDate(getBusinessDate(shop.createdAt)),
+    trialEndDate: getTrialEndDate(shop.createdAt),
   }));
 
   try {

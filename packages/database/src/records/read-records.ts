@@ -1,5 +1,5 @@
 import { DomainError, type RecordByType, type RecordType } from '@pos/domain';
-import { createValueList, type Executor } from '../sql/index.ts';
+import { executeSql, type Executor } from '../sql/index.ts';
 import { getRecordTableName } from './tables.ts';
 
 const RECORD_BATCH_SIZE = 500;
@@ -19,7 +19,11 @@ export async function findRecords<Type extends RecordType>(
   recordType: Type,
   ids: readonly string[],
 ) {
-  const rows = await selectRecordRows(executor, recordType).where('id', 'in', createValueList(ids)).execute();
+  const rows = await executeSql<{ data: string }>(
+    executor,
+    `SELECT data FROM ${getRecordTableName(recordType)} WHERE id IN (SELECT value FROM json_each(?))`,
+    [JSON.stringify(ids)],
+  );
   return rows.map((row) => parseRecord<Type>(row.data));
 }
 
@@ -28,7 +32,11 @@ export async function findRecord<Type extends RecordType>(
   recordType: Type,
   id: string,
 ): Promise<RecordByType[Type] | null> {
-  const row = await selectRecordRows(executor, recordType).where('id', '=', id).executeTakeFirst();
+  const [row] = await executeSql<{ data: string }>(
+    executor,
+    `SELECT data FROM ${getRecordTableName(recordType)} WHERE id = ?`,
+    [id],
+  );
   return row ? parseRecord<Type>(row.data) : null;
 }
 

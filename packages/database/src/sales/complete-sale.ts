@@ -30,23 +30,25 @@ const checkoutPaymentSchema = z.object({
 });
 export type CheckoutPayment = z.infer<typeof checkoutPaymentSchema>;
 
-const inputSchema = z
-  .object({
-    cart: cartSchema,
-    /** The total that the customer was shown. */
-    expectedTotalPaise: amountSchema,
-    /** The money kept. A sum below the total leaves credit; a sum above it pays old dues. */
-    payments: z.array(checkoutPaymentSchema),
-    cashTenderedPaise: amountSchema.nullable().default(null),
-    /** Applies to credit, which is due in seven days by default. */
-    dueDate: businessDateSchema.nullable().default(null),
-  })
-  .refine(
-    ({ payments, cashTenderedPaise }) =>
-      cashTenderedPaise === null ||
-      cashTenderedPaise >= sumBy(payments, ({ mode, amountPaise }) => (mode === 'cash' ? amountPaise : 0)),
-    'cashTenderedPaise is below the sum of the cash payments',
-  );
+const inputSchema = z.compile(
+  z
+    .object({
+      cart: cartSchema,
+      /** The total that the customer was shown. */
+      expectedTotalPaise: amountSchema,
+      /** The money kept. A sum below the total leaves credit; a sum above it pays old dues. */
+      payments: z.array(checkoutPaymentSchema),
+      cashTenderedPaise: amountSchema.nullable().default(null),
+      /** Applies to credit, which is due in seven days by default. */
+      dueDate: businessDateSchema.nullable().default(null),
+    })
+    .refine(
+      ({ payments, cashTenderedPaise }) =>
+        cashTenderedPaise === null ||
+        cashTenderedPaise >= sumBy(payments, ({ mode, amountPaise }) => (mode === 'cash' ? amountPaise : 0)),
+      'cashTenderedPaise is below the sum of the cash payments',
+    ),
+);
 export type CompleteSaleInput = z.input<typeof inputSchema>;
 
 /** Cites the invoice up to its total. The remainder cites nothing, and so settles the customer's oldest dues. */

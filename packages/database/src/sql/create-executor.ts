@@ -7,6 +7,7 @@ import {
   type DatabaseConnection,
 } from 'kysely';
 import type { Tables } from '../schema/tables.ts';
+import { classifySqlError } from './classify-sql-error.ts';
 import type { SqlDriver, SqlValue } from './sql-driver.ts';
 
 /** Runs queries, either on the database or inside one transaction. */
@@ -14,9 +15,17 @@ export type Executor = Kysely<Tables>;
 
 /** Kysely serializes statements and transactions on the single connection with its own mutex. */
 export function createExecutor(driver: SqlDriver): Executor {
+  async function executeQuery(statement: string, parameters: readonly unknown[] = []) {
+    try {
+      return await driver.executeQuery(statement, parameters as SqlValue[]);
+    } catch (error) {
+      throw classifySqlError(error);
+    }
+  }
+
   const connection: DatabaseConnection = {
     async executeQuery<Row>(query: CompiledQuery) {
-      return { rows: (await driver.executeQuery(query.sql, query.parameters as SqlValue[])) as Row[] };
+      return { rows: (await executeQuery(query.sql, query.parameters)) as Row[] };
     },
     streamQuery() {
       throw new Error('streamQuery is not supported; use keyset pagination');
@@ -24,7 +33,7 @@ export function createExecutor(driver: SqlDriver): Executor {
   };
 
   async function executeStatement(statement: string) {
-    await driver.executeQuery(statement, []);
+    await executeQuery(statement);
   }
 
   return new Kysely<Tables>({

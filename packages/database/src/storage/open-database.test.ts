@@ -41,6 +41,6 @@ test('a corrupt file is refused and left unchanged', async () => {
   const expectedBytes = Buffer.alloc(8192, 'not a database');
   writeFileSync(path, expectedBytes);
 
-  await assert.rejects(openFile(), /not a database/);
+  await assert.rejects(openFile(), { code: 'databaseCorrupt' });
   assert.deepEqual(readFileSync(path), expectedBytes);
 });

@@ -9,13 +9,15 @@ import { createExecutor, type SqlDriver } from '../sql/index.ts';
 import { openRecordCollections } from './record-collections.ts';
 import { createTransactionRunner } from './run-transaction.ts';
 
+// Android has no directory for SQLite's temporary files. The cache size is in KiB.
+const PRAGMAS = ['journal_mode = WAL', 'synchronous = FULL', 'temp_store = MEMORY', 'cache_size = -16000'];
+
 /** Takes ownership of `driver`, and closes it on failure. A failure never erases or recreates the file. */
 export async function openDatabase(driver: SqlDriver, cryptography: Cryptography): Promise<Database> {
   const executor = createExecutor(driver);
   try {
     const schemaVersion = await getSupportedSchemaVersion(executor);
-    await sql`PRAGMA journal_mode = WAL`.execute(executor);
-    await sql`PRAGMA synchronous = FULL`.execute(executor);
+    for (const pragma of PRAGMAS) await sql.raw(`PRAGMA ${pragma}`).execute(executor);
     await migrateDatabase(executor, schemaVersion);
 
     const rxDatabase = await openRecordCollections(executor, cryptography);

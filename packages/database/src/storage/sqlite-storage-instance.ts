@@ -16,7 +16,7 @@ import {
 } from 'rxdb/plugins/core';
 import { Subject } from 'rxjs';
 import { getRecordTableName } from '../records/tables.ts';
-import { createValueList, type Executor } from '../sql/index.ts';
+import { createValueList, executeSql, type Executor } from '../sql/index.ts';
 
 /** The commit order. RxDB's default wall-clock checkpoint skips writes after the clock is set back. */
 interface Checkpoint {
@@ -58,7 +58,7 @@ export class SqliteStorageInstance<Data> implements RxStorageInstance<Data, obje
 
   async createTable() {
     await sql`CREATE TABLE IF NOT EXISTS ${this.table} (
-      sequence INTEGER PRIMARY KEY AUTOINCREMENT, id TEXT NOT NULL UNIQUE, metadata TEXT NOT NULL, data TEXT NOT NULL
+      sequence INTEGER PRIMARY KEY, id TEXT NOT NULL UNIQUE, metadata TEXT NOT NULL, data TEXT NOT NULL
     ) STRICT`.execute(this.executor);
   }
 
@@ -94,22 +94,21 @@ export class SqliteStorageInstance<Data> implements RxStorageInstance<Data, obje
     const documents = [...bulkInsertDocs, ...bulkUpdateDocs].map((row) => row.document);
     if (documents.length === 0) return { errors, emitEvents: () => {} };
 
-    if (bulkUpdateDocs.length > 0) {
-      // An updated document is inserted again, so that it takes a new sequence.
-      const updatedIds = bulkUpdateDocs.map((row) => this.getId(row.document));
-      await sql`DELETE FROM ${this.table} WHERE id IN ${createValueList(updatedIds)}`.execute(transaction);
-    }
     const values = documents.map((document) => {
       const { _rev, _meta, _deleted, _attachments, ...data } = document;
       return [this.getId(document), { _rev, _meta, _deleted, _attachments }, data];
     });
-    const inserted = await sql<Checkpoint>`
-      INSERT INTO ${this.table} (id, metadata, data)
-      SELECT value ->> 0, value ->> 1, value ->> 2 FROM json_each(${JSON.stringify(values)})
-      RETURNING sequence`.execute(transaction);
+    // A replaced row takes a new sequence, because SQLite assigns it before it deletes the old row.
+    const verb = bulkUpdateDocs.length > 0 ? 'REPLACE' : 'INSERT';
+    const writtenRows = await executeSql<Checkpoint>(
+      transaction,
+      `${verb} INTO "${getRecordTableName(this.collectionName)}" (id, metadata, data)
+      SELECT value ->> 0, value ->> 1, value ->> 2 FROM jsonb_each(?) RETURNING sequence`,
+      [JSON.stringify(values)],
+    );
     await this.onWrite(transaction, this.collectionName, documents);
 
-    const sequence = inserted.rows.reduce((maximum, row) => Math.max(maximum, row.sequence), 0);
+    const sequence = writtenRows.reduce((maximum, row) => Math.max(maximum, row.sequence), 0);
     return { errors, emitEvents: () => this.changes.next({ ...eventBulk, checkpoint: { sequence } }) };
   }
 

@@ -19,3 +19,8 @@ export function updateClockHistory(history: ClockHistory | null, today: Business
   const isTrusted = elapsedDayCount <= MAX_TRUSTED_JUMP_DAY_COUNT && today > history.latestTrustedDate;
   return { lastObservedDate: today, latestTrustedDate: isTrusted ? today : history.latestTrustedDate };
 }
+
+/** Returns whether `today` is before the latest trusted date, or too far after it to be trusted. */
+export function isClockSuspect(history: ClockHistory | null, today: BusinessDate): boolean {
+  return updateClockHistory(history, today).latestTrustedDate !== today;
+}

@@ -1,37 +1,43 @@
-import { addToDate, countDaysBetween, type BusinessDate } from '../dates/index.ts';
+import { countDaysBetween, getBusinessDate, type BusinessDate } from '../dates/index.ts';
 
-export const TRIAL_DAY_COUNT = 30;
+const TRIAL_DAY_COUNT = 30;
+const DAY_MS = 86_400_000;
 
 export interface LicenseDates {
-  shopCreationDate: BusinessDate;
+  shopCreatedAt: number;
   /** The last valid date that the backend confirmed, or null before the first voucher. */
   paidUntil: BusinessDate | null;
-  today: BusinessDate;
-  /** See `ClockHistory`. */
-  latestTrustedDate: BusinessDate | null;
+  /** The later of the clock's date and the trusted date of `ClockHistory`. */
+  effectiveDate: BusinessDate;
 }
 
 export interface LicenseState {
   status: 'trial' | 'active' | 'expired';
-  /** The last date on which a document can be created. */
   validUntil: BusinessDate;
   /** Counts today, and is 0 once expired. */
   remainingDayCount: number;
 }
 
-export function getTrialEndDate(shopCreationDate: BusinessDate): BusinessDate {
-  return addToDate(shopCreationDate, { days: TRIAL_DAY_COUNT - 1 });
+export function getTrialEndDate(shopCreatedAt: number): BusinessDate {
+  return getBusinessDate(shopCreatedAt + (TRIAL_DAY_COUNT - 1) * DAY_MS);
 }
 
-export function getLicenseState({ shopCreationDate, paidUntil, today, latestTrustedDate }: LicenseDates): LicenseState {
-  const trialEndDate = getTrialEndDate(shopCreationDate);
-  const isPaid = paidUntil !== null && paidUntil > trialEndDate;
-  const validUntil = isPaid ? paidUntil : trialEndDate;
-  const effectiveDate = latestTrustedDate !== null && latestTrustedDate > today ? latestTrustedDate : today;
-  if (effectiveDate > validUntil) return { status: 'expired', validUntil, remainingDayCount: 0 };
+/** Returns the last date on which a document can be created. */
+function getValidUntil({ shopCreatedAt, paidUntil }: LicenseDates): BusinessDate {
+  const trialEndDate = getTrialEndDate(shopCreatedAt);
+  return paidUntil !== null && paidUntil > trialEndDate ? paidUntil : trialEndDate;
+}
+
+export function isLicenseExpired(dates: LicenseDates): boolean {
+  return dates.effectiveDate > getValidUntil(dates);
+}
+
+export function getLicenseState(dates: LicenseDates): LicenseState {
+  const validUntil = getValidUntil(dates);
+  if (isLicenseExpired(dates)) return { status: 'expired', validUntil, remainingDayCount: 0 };
   return {
-    status: isPaid ? 'active' : 'trial',
+    status: validUntil === dates.paidUntil ? 'active' : 'trial',
     validUntil,
-    remainingDayCount: countDaysBetween(effectiveDate, validUntil) + 1,
+    remainingDayCount: countDaysBetween(dates.effectiveDate, validUntil) + 1,
   };
 }

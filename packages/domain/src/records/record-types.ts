@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import { z } from 'zod';
 import { cancellationSchema } from './cancellation.ts';
 import { documentSchema } from './document.ts';
 import { eventSchema } from './event.ts';
@@ -14,12 +14,12 @@ const MUTABLE_SCHEMAS = {
   staff: staffSchema,
   credential: credentialSchema,
   category: categorySchema,
-  product: productSchema,
+  product: z.compile(productSchema),
   party: partySchema,
 };
 
 const IMMUTABLE_SCHEMAS = {
-  document: documentSchema,
+  document: z.compile(documentSchema),
   payment: paymentSchema,
   stockAdjustment: stockAdjustmentSchema,
   expense: expenseSchema,

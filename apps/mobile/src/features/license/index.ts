@@ -1,3 +1,4 @@
+export * from './clock-warning';
 export * from './license-prompt';
 export * from './license-row';
 export * from './license-screen';

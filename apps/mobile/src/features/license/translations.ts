@@ -7,6 +7,10 @@ export const en = {
   validUntil: 'Valid until {{validUntil, date}}',
   endedOn: 'Ended on {{validUntil, date}}',
   extend: 'Extend',
+  clock: {
+    title: 'Is today {{today, date}}?',
+    message: 'If not, correct the date in the phone’s settings. New bills carry this date.',
+  },
   warning_one: 'Your license ends today.',
   warning_other: 'Your license ends in {{count}} days.',
   expiredTitle: 'Your license has ended',
@@ -30,6 +34,10 @@ export const hi: typeof en = {
   validUntil: '{{validUntil, date}} तक मान्य',
   endedOn: '{{validUntil, date}} को खत्म हुआ',
   extend: 'बढ़ाएँ',
+  clock: {
+    title: 'क्या आज {{today, date}} है?',
+    message: 'नहीं, तो फ़ोन की सेटिंग में तारीख ठीक करें। नए बिलों पर यही तारीख जाएगी।',
+  },
   warning_one: 'आपका लाइसेंस आज खत्म हो रहा है।',
   warning_other: 'आपका लाइसेंस {{count}} दिन में खत्म होगा।',
   expiredTitle: 'आपका लाइसेंस खत्म हो गया है',

@@ -16,7 +16,7 @@ import {
   useHasLargeText,
   type HeaderFigureProps,
 } from '../../ui';
-import { LicenseWarning } from '../license';
+import { ClockWarning, LicenseWarning } from '../license';
 import { useHomeFigures } from './use-home-figures';
 
 // Average character widths, and the width of the paddings, dividers and chevron, in dp.
@@ -70,6 +70,7 @@ export function DailySummaryBar() {
           <Icon icon={ChevronRight} color="onHeader" />
         </Row>
       </Touchable>
+      <ClockWarning />
       <LicenseWarning />
     </>
   );

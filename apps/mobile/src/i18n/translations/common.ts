@@ -42,6 +42,7 @@ export const en = {
     nothingErased: 'Nothing has been erased. Do not uninstall the app: that would delete your bills.',
   },
   notFound: { title: 'This page does not exist', message: 'The link may be old or mistyped.' },
+  crash: { title: 'This screen stopped working', message: 'Your saved bills and the current bill are safe.' },
   backToPos: 'Back to POS',
 };
 
@@ -89,5 +90,6 @@ export const hi: typeof en = {
     nothingErased: 'कुछ भी मिटा नहीं है। ऐप अनइंस्टॉल न करें, उससे आपके बिल मिट जाएँगे।',
   },
   notFound: { title: 'यह पेज मौजूद नहीं है', message: 'लिंक पुराना या गलत हो सकता है।' },
+  crash: { title: 'यह स्क्रीन रुक गई', message: 'आपके सेव किए बिल और अभी का बिल सुरक्षित हैं।' },
   backToPos: 'बिक्री पर लौटें',
 };
