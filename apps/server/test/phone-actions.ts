@@ -8,15 +8,23 @@ import { createFakeSecureStore } from '../../../dev/fakes/cloud/fake-secure-stor
 import { createFakeFileStore } from '../../../dev/fakes/files/fake-file-store.ts';
 import { createNodeSqlDriver } from '@pos/database/node';
 
-export async function createActions({ baseUrl, seed = 1, clockSkewSeconds = 0 }) {
+/** To restart a phone, pass its `databasePath` and the `secretEntries` that `getSecretEntries` returned. */
+export async function openPhone({
+  baseUrl,
+  seed = 1,
+  clockSkewSeconds = 0,
+  databasePath = ':memory:',
+  secretEntries = [],
+}) {
   const random = createSeededRandom(seed);
-  const driver = testing.observeDriver(createNodeSqlDriver(':memory:'));
+  const secrets = new Map(secretEntries);
+  const driver = testing.observeDriver(createNodeSqlDriver(databasePath));
   const device = await testing.openTestDevice({ driver });
   const phone = {
     ...device,
-    ...createBackendClient({ baseUrl, secureStore: createFakeSecureStore() }),
+    ...createBackendClient({ baseUrl, secureStore: createFakeSecureStore(secrets) }),
     fileStore: createFakeFileStore(),
-    staffId: '',
+    staffId: (await database.listStaff(device.executor))[0]?.id,
   };
   const { executor } = phone;
   phone.clock.advanceTime({ seconds: clockSkewSeconds });
@@ -50,8 +58,9 @@ export async function createActions({ baseUrl, seed = 1, clockSkewSeconds = 0 })
       testing.addProduct(phone, { ...(await pickRecord('product')), ...fields }),
   };
 
-  return {
+  const actions = {
     ...operations,
+    getSecretEntries: () => [...secrets],
     async createShop(signInInput, productCount) {
       phone.staffId = (await testing.setUpTestShop(phone)).id;
       for (let index = 0; index < productCount; index++)
@@ -104,4 +113,9 @@ export async function createActions({ baseUrl, seed = 1, clockSkewSeconds = 0 })
       projections: await testing.dumpProjections(executor),
     }),
   };
+  return { phone, actions };
+}
+
+export async function createActions(options) {
+  return (await openPhone(options)).actions;
 }

@@ -1,5 +1,4 @@
-export function createFakeSecureStore() {
-  const secrets = new Map<string, string>();
+export function createFakeSecureStore(secrets = new Map<string, string>()) {
   return {
     getSecret: async (key: string) => secrets.get(key) ?? null,
     setSecret: async (key: string, value: string) => void secrets.set(key, value),
