@@ -36,11 +36,16 @@ test('product list and editor', async ({ app }) => {
   await app.fillFields({ 'pcs in 1 carton': '20', 'Wholesale price': '54', 'Price of 1 carton': '1100' });
   await app.captureScreen('products/6-units');
   await app.press('Save product');
+  await expect(app.getText(/^\d+ cartons/)).toBeVisible();
   await app.captureScreen('products/7-saved');
   await app.press('Services');
   await app.captureScreen('products/8-no-results');
   await app.press('More options');
   await app.captureScreen('products/9-menu');
+  await app.press('Close');
+  await app.openTab('POS');
+  await expect(app.getLabelled('Besan 500 g, ₹58').locator('img')).toBeVisible();
+  await app.captureScreen('products/10-tile-photo');
 });
 
 test('categories and the archive', async ({ app }) => {
@@ -72,6 +77,7 @@ test('categories and the archive', async ({ app }) => {
 
 test('stock', async ({ app }) => {
   await app.press('Stock entry');
+  await expect(app.page.getByRole('button', { name: /^Besan 500.g ₹/ }).last()).toBeVisible();
   await app.captureScreen('stock/1-products');
   await app.press(/^Besan 500.g ₹/);
   await app.press('Remove', 'radio');

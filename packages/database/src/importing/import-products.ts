@@ -70,7 +70,7 @@ export function importProducts(
 ): Promise<ProductImportPlan> {
   return runCommand(context, 'manageProducts', async (command) => {
     const catalogue = await readCatalogue(command.executor);
-    const plan = planProductImport(rows, catalogue, options);
+    const plan = await planProductImport(rows, catalogue, options);
     const correctsStock = plan.changes.some(
       ({ previous, stockMilli }) => (previous?.stockMilli ?? stockMilli) !== stockMilli,
     );

@@ -60,6 +60,16 @@ describe('search', () => {
     assert.deepEqual(await listNames({ searchText: 'dal' }), ['Dalia', 'Toor Dal', 'Sandal Soap']);
   });
 
+  test('a half-typed word finds a name in the other script', async () => {
+    await addNames(['चावल']);
+    assert.deepEqual(await listNames({ searchText: 'chawa' }), ['चावल']);
+  });
+
+  test('a word that only starts with a similar sound does not match', async () => {
+    await addNames(['Thermal Flask', 'Tender Coconut']);
+    assert.deepEqual(await listNames({ searchText: 'tea' }), []);
+  });
+
   test('the pages of a search hold each match once', async () => {
     const names = ['Dal', 'Toor Dal', 'Sandal'].flatMap((name) =>
       Array.from({ length: 35 }, (_, index) => `${name} ${index}`),

@@ -80,7 +80,7 @@ export function getSections(searchText: string, pinnedIds: readonly string[]): S
   return [
     ...sections,
     createIndexSection(
-      terms.map((term) => [term.word, term.phoneticWord]),
+      terms.map((term) => [term.word, term.phoneticPrefix]),
       sql`${hasOtherPrefix} AND NOT ${hasWordStarts} AND ${containsSearchWords(searchText)}`,
     ),
   ];

@@ -23,7 +23,7 @@ function joinWithAnd(conditions: RawBuilder<unknown>[]) {
 export function containsSearchWords(searchText: string) {
   return joinWithAnd(
     getSearchTerms(searchText).map(
-      ({ word, phoneticWord }) => sql`(instr(searchText, ${word}) OR instr(searchText, ${phoneticWord}))`,
+      ({ word, phoneticPrefix }) => sql`(instr(searchText, ${word}) OR instr(searchText, ${phoneticPrefix}))`,
     ),
   );
 }

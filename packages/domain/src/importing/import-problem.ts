@@ -29,6 +29,7 @@ export const IMPORT_PROBLEM_EFFECTS = {
   balanceLocked: 'cellIgnored',
   hsnZeroRestored: 'imported',
   priceAboveMrp: 'imported',
+  lowConvertedPrice: 'imported',
   renamed: 'imported',
 } as const;
 

@@ -2,6 +2,7 @@ import type { GstRegistration } from '../gst/index.ts';
 import { calculateUnitPriceAmounts, getBarcodeKey, getSaleGstRate, type StockedProduct } from '../products/index.ts';
 import type { Category, ProductFields } from '../records/index.ts';
 import { getSortKey } from '../search/index.ts';
+import { processInChunks } from './chunks.ts';
 import { hasChangedFields, type ImportPlan } from './import-plan.ts';
 import type { ProductImportRow } from './import-rows.ts';
 import { matchProducts } from './match-products.ts';
@@ -33,11 +34,11 @@ function isAboveMrp(fields: ProductFields, registration: GstRegistration): boole
   return calculateUnitPriceAmounts({ unitPricePaise, gstRateBasisPoints, taxInclusive }).totalPaise > mrpPaise;
 }
 
-export function planProductImport(
+export async function planProductImport(
   rows: readonly ProductImportRow[],
   { products, categories, registration }: Catalogue,
   options: ProductImportOptions,
-): ProductImportPlan {
+): Promise<ProductImportPlan> {
   const plan: ProductImportPlan = { changes: [], unchangedCount: 0, problems: [] };
   const matches = matchProducts(rows, products);
   const categoryIds = new Map(categories.map(({ id, name }) => [getSortKey(name), id]));
@@ -45,15 +46,14 @@ export function planProductImport(
     products.map((product) => [product.barcode && getBarcodeKey(product.barcode), product]),
   );
 
-  for (const [rowIndex, row] of rows.entries()) {
+  function planRow(row: ProductImportRow, previous: StockedProduct | null) {
     const { rowNumber, categoryName } = row;
-    const previous = matches[rowIndex] ?? null;
     const fields = mergeProductRow(row, previous, registration, options);
 
     // The row's prices and stock are in its own unit, so none of it can be used.
     if (previous && previous.stockMilli !== null && fields.unit !== previous.unit) {
       plan.problems.push({ rowNumber, field: 'unit', code: 'stockUnitLocked' });
-      continue;
+      return;
     }
     const barcodeOwner = fields.barcode && barcodeOwners.get(getBarcodeKey(fields.barcode));
     if (barcodeOwner && barcodeOwner !== previous && fields.barcode !== previous?.barcode) {
@@ -75,5 +75,9 @@ export function planProductImport(
     if (isChanged) plan.changes.push({ previous, fields, newCategoryName, stockMilli });
     else plan.unchangedCount++;
   }
+
+  await processInChunks([...rows.entries()], {}, (entries) => {
+    for (const [rowIndex, row] of entries) planRow(row, matches[rowIndex] ?? null);
+  });
   return plan;
 }

@@ -21,6 +21,7 @@ for (const spellings of [
   'सौंफ saunf sonf',
   'चाय chai chay',
   'घी ghee ghi',
+  'मैगी maggi',
 ]) {
   test(`${spellings} have one key`, () => assert.equal(countKeys(spellings), 1));
 }

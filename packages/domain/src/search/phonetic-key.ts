@@ -5,6 +5,7 @@ const SPELLING_RULES: [pattern: RegExp, replacement: string][] = [
   [/ee|\By/g, 'i'],
   [/oo/g, 'u'],
   [/[ao]u/g, 'o'],
+  [/ai(?=[^aeiou])/g, 'a'],
   [/ph/g, 'f'],
   [/w/g, 'v'],
   [/z/g, 'j'],
@@ -19,7 +20,10 @@ const SPELLING_RULES: [pattern: RegExp, replacement: string][] = [
 export function getPhoneticKey(word: string): string {
   let spelling = transliterateDevanagari(word);
   for (const [pattern, replacement] of SPELLING_RULES) spelling = spelling.replace(pattern, replacement);
-  // After the first syllable, Hindi writes "a" sounds that it does not speak: नमकीन is "namkeen", not "namakeena".
+  // Between later consonants, Hindi writes "a" sounds that it does not speak: नमकीन is "namkeen", not "namakeen".
   const firstSyllableLength = spelling.search(/[aeiou]/) + 1;
-  return spelling.slice(0, firstSyllableLength) + spelling.slice(firstSyllableLength).replaceAll('a', '');
+  return (
+    spelling.slice(0, firstSyllableLength) +
+    spelling.slice(firstSyllableLength).replace(/([^aeiou])a(?=[^aeiou])/g, '$1')
+  );
 }

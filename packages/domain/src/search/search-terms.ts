@@ -5,12 +5,14 @@ import { getPhoneticKey } from './phonetic-key.ts';
 const MIN_PHONETIC_KEY_LENGTH = 2;
 const MAX_CACHED_WORD_COUNT = 10_000;
 
-/** One word of a query. It matches a `createSearchText` that contains either of its forms. */
+/** One word of a query. It matches a `createSearchText` that contains one of its forms. */
 export interface SearchTerm {
   /** Matches any part of a word. */
   word: string;
   /** Matches the start of a word that sounds the same. Equals `word` for a number or a single sound. */
   phoneticWord: string;
+  /** `phoneticWord` without a last "a", which a longer word's key drops: "chawa" is on its way to "chawal". */
+  phoneticPrefix: string;
 }
 
 // A catalogue repeats a few thousand words, so an import finds most of them here.
@@ -29,7 +31,10 @@ function getPhoneticWord(word: string): string {
 }
 
 export function getSearchTerms(text: string): SearchTerm[] {
-  return getSearchWords(text).map((word) => ({ word, phoneticWord: getPhoneticWord(word) }));
+  return getSearchWords(text).map((word) => {
+    const phoneticWord = getPhoneticWord(word);
+    return { word, phoneticWord, phoneticPrefix: phoneticWord.replace(/([AEIOU][^AEIOU]+)A$/, '$1') };
+  });
 }
 
 /** Returns the text to index: "Chakki Atta 5 kg" → "chakki atta 5 kg ~CAKI ~AT ~KG". */

@@ -9,11 +9,12 @@ const CONSONANTS = createTable(
 const VOWEL_SIGNS = createTable('ाa िi ीi ुu ूu ृri ॅe ॆe ेe ैai ॉo ॊo ोo ौau ्');
 const OTHER_LETTERS = createTable('अa आa इi ईi उu ऊu ऋri ऍe एe ऐai ऑo ओo औau ँn ंn ःh');
 
-/** "चावल" → "chavala". Other scripts are returned unchanged. */
+/** "चावल" → "chaval": the inherent "a" of the last consonant is silent. Other scripts are returned unchanged. */
 export function transliterateDevanagari(word: string): string {
   return word.replace(/[\u0900-\u097F]/g, (letter, index: number) => {
     const consonant = CONSONANTS.get(letter);
     if (consonant === undefined) return VOWEL_SIGNS.get(letter) ?? OTHER_LETTERS.get(letter) ?? letter;
-    return VOWEL_SIGNS.has(word.charAt(index + 1)) ? consonant : `${consonant}a`;
+    const nextLetter = word.charAt(index + 1);
+    return nextLetter === '' || VOWEL_SIGNS.has(nextLetter) ? consonant : `${consonant}a`;
   });
 }

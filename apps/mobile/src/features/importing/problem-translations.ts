@@ -30,6 +30,7 @@ export const en: Record<ImportProblemCode, string> = {
   balanceLocked: 'This account already has entries in the app, so its balance stays.',
   hsnZeroRestored: 'A spreadsheet seems to have dropped the first 0 of this HSN. It was put back.',
   priceAboveMrp: 'The price with GST is above the MRP. Correct one of them before you sell it.',
+  lowConvertedPrice: 'The file gives this price for the larger unit, so the smaller one costs under ₹1. Check it.',
   renamed: 'You already have its code or phone number under another name. That name will change.',
 };
 
@@ -38,7 +39,7 @@ export const hi: typeof en = {
   nameTooLong: 'नाम बहुत लंबा है।',
   duplicateRow: 'यह पंक्ति ऊपर आ चुकी है।',
   inactive: 'यह फ़ाइल में बंद लिखा है।',
-  extraCells: 'इस पंक्ति में शीर्षकों से ज़्यादा खाने हैं। कोई फ़ालतू कॉमा देखें।',
+  extraCells: 'इस पंक्ति में शीर्षकों से ज़्यादा कॉलम हैं। कोई फ़ालतू कॉमा देखें।',
   footerRow: 'यह तालिका के नीचे लिखा नोट लगता है।',
   notANumber: 'यह संख्या नहीं है।',
   negative: 'यह शून्य से कम नहीं हो सकता।',
@@ -63,5 +64,6 @@ export const hi: typeof en = {
   balanceLocked: 'इस खाते में ऐप में एंट्री हो चुकी हैं, इसलिए बकाया नहीं बदलेगा।',
   hsnZeroRestored: 'लगता है स्प्रेडशीट ने इस HSN का पहला 0 हटा दिया था। वह वापस लगाया गया।',
   priceAboveMrp: 'GST के साथ दाम MRP से ज़्यादा है। बेचने से पहले इसे ठीक करें।',
+  lowConvertedPrice: 'फ़ाइल में यह दाम बड़ी यूनिट का है, इसलिए छोटी यूनिट ₹1 से कम की होगी। जाँच लें।',
   renamed: 'इसका कोड या फ़ोन नंबर पहले से दूसरे नाम से है। वह नाम बदल जाएगा।',
 };

@@ -70,7 +70,7 @@ export const en = {
 export const hi: typeof en = {
   fields: fields.hi,
   problems: problems.hi,
-  effects: { rowSkipped: 'पंक्ति छोड़ी', cellIgnored: 'खाना छोड़ा', imported: 'जाँच लें' },
+  effects: { rowSkipped: 'पंक्ति छोड़ी', cellIgnored: 'वैल्यू छोड़ी', imported: 'जाँच लें' },
   counts: { new: 'नए', updated: 'बदले', unchanged: 'वैसे ही', skipped: 'छोड़े' },
   start: {
     sources: 'Vyapar, myBillBook, Zoho या Loyverse की, या अपनी बनाई Excel (.xlsx) या CSV फ़ाइल चुनें।',

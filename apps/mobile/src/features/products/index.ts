@@ -1,6 +1,7 @@
 export * from './categories/categories-screen';
 export * from './editor/draft-recovery';
 export * from './editor/product-screens';
+export * from './editor/save-photo';
 export * from './empty-states';
 export * from './gst-rate-control';
 export * from './gst-rates-screen';

@@ -48,6 +48,7 @@ export function StockEntrySheet({ product, onClose }: { product: StockedProduct;
   const submitForm = handleSubmit(save.run);
 
   function selectMode(newMode: EntryMode) {
+    save.clearError();
     mode.onChange(newMode);
     reason.onChange(getReasons(newMode, product)[0]);
   }
@@ -80,6 +81,7 @@ export function StockEntrySheet({ product, onClose }: { product: StockedProduct;
             flex={1}
             control={control}
             name="bulkQuantityMilli"
+            onValueChange={save.clearError}
             label={getQuantityLabel(product.bulkUnit.unit)}
             kind="decimal"
             autoFocus
@@ -89,6 +91,7 @@ export function StockEntrySheet({ product, onClose }: { product: StockedProduct;
           flex={1}
           control={control}
           name="quantityMilli"
+          onValueChange={save.clearError}
           label={getQuantityLabel(product.unit)}
           kind="decimal"
           autoFocus={!product.bulkUnit}

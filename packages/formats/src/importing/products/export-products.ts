@@ -1,4 +1,4 @@
-import { formatPackSize, getUnitLabel, MILLI_PER_UNIT, type Category, type StockedProduct } from '@pos/domain';
+import { formatQuantity, getUnitLabel, MILLI_PER_UNIT, type Category, type StockedProduct } from '@pos/domain';
 import type { SpreadsheetCell } from '../../spreadsheet/sheet.ts';
 import { createExportRows, createRupeesCell, createYesOrNoCell, type ExportColumns } from '../export-columns.ts';
 
@@ -21,7 +21,8 @@ export function createProductExportRows(
   const categoryNames = new Map<string | null, string>(categories.map(({ id, name }) => [id, name]));
   const columns: ExportColumns<StockedProduct> = {
     Name: (product) => product.name,
-    'Pack size': ({ packSize }) => packSize && formatPackSize(packSize, 'en'),
+    'Pack size': ({ packSize }) =>
+      packSize && `${formatQuantity(packSize.quantityMilli)} ${getUnitLabel(packSize.unit, 'en', 0)}`,
     Category: (product) => categoryNames.get(product.categoryId),
     'Sale price': (product) => createRupeesCell(product.salePricePaise),
     MRP: (product) => createRupeesCell(product.mrpPaise),

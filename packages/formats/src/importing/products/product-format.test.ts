@@ -114,6 +114,17 @@ describe('other apps', () => {
     });
   });
 
+  test('a box price that makes a piece cost less than a rupee gets a note', async () => {
+    const product = await parseProduct({
+      Name: 'Wafer',
+      Price: '10',
+      Unit: 'BOX',
+      'Secondary Unit': 'PCS',
+      'Conversion Rate': '24',
+    });
+    assert.deepEqual(product.problemCodes, ['lowConvertedPrice']);
+  });
+
   test('Vyapar’s price of 0 is no price', async () => {
     assert.equal((await parseProduct({ 'Item name*': 'Pen', 'Sale price': '0' })).salePricePaise, undefined);
   });

@@ -2,6 +2,7 @@ import {
   bulkConversionFactorSchema,
   MAX_QUANTITY_MILLI,
   MILLI_PER_UNIT,
+  PAISE_PER_RUPEE,
   type ProductImportRow,
   type Unit,
 } from '@pos/domain';
@@ -62,6 +63,10 @@ export function readSecondUnit(reader: RowReader<ProductImportField>, row: Produ
   if (Math.max(Math.abs(row.stockMilli ?? 0), reorderLevelMilli) * conversionFactor > MAX_QUANTITY_MILLI) {
     reader.reportProblem('conversionFactor', 'tooLarge');
     return row;
+  }
+  // Shops often enter the price of one piece against the box.
+  if ((row.fields.salePricePaise ?? Infinity) / conversionFactor < PAISE_PER_RUPEE) {
+    reader.reportProblem('salePrice', 'lowConvertedPrice');
   }
   return convertToSmallerUnit(row, unit, secondUnit, conversionFactor);
 }

@@ -29,6 +29,7 @@ import {
 } from '../../../ui';
 import { ProductPhoto } from '../../products';
 import { useCart } from '../cart/cart-provider';
+import { TilePrice } from './tile-price';
 
 export function ProductTile({
   product,
@@ -86,12 +87,10 @@ export function ProductTile({
           )}
         </Column>
         <Row align="baseline" justify="space-between" style={styles.priceRow}>
-          <Text variant="bodyLarge" weight="700">
-            {priceText}
-            {isLoose && salePricePaise !== null && (
-              <Text variant="caption" color="onSurfaceVariant">{`/${getUnitLabel(unit, language)}`}</Text>
-            )}
-          </Text>
+          <TilePrice
+            text={priceText}
+            suffix={isLoose && salePricePaise !== null ? `/${getUnitLabel(unit, language)}` : ''}
+          />
           {(stockStatus === 'low' || stockStatus === 'outOfStock') && (
             <Text variant="caption" weight="600" color={stockStatus === 'low' ? 'warning' : 'error'}>
               {t('stockLeft', { stockMilli })}
