@@ -73,3 +73,21 @@ export async function buildSaleInput(
 export async function sellItems(context: CommandContext, options: SaleOptions) {
   return completeSale(context, await buildSaleInput(context, options));
 }
+
+/** Stores a copy of `document` in series B, as replication would after a second phone did the same offline. */
+export function repeatOnOtherPhone(context: CommandContext, document) {
+  const id = context.generateId();
+  const settlementId = document.citedDocument?.id ?? id;
+  const payments = document.payments.map((payment) => ({ ...payment, id: context.generateId(), settlementId }));
+  const copy = {
+    ...document,
+    id,
+    settlementId,
+    payments,
+    seriesLetter: 'B',
+    number: document.number.replace('-', '-B-'),
+  };
+  return context.database.runTransaction(
+    async (transaction) => (await transaction.insertRecords('document', [copy]))[0],
+  );
+}

@@ -1,3 +1,5 @@
+import { recordClockDate } from '@pos/database';
+import { addToDate, getBusinessDate } from '@pos/domain';
 import { expectText, fillFields, openShop, press, setAirplaneMode, signInByEmail } from '../../../test';
 
 const openLicenseScreen = () => openShop(undefined, { url: '/settings/license' });
@@ -33,4 +35,11 @@ test('a voucher entered offline asks to try again online', async () => {
 test('the POS warns in the last week of the license', async () => {
   await openShop(async (shop) => shop.clock.advanceTime({ days: 23 }));
   await expectText('Your license ends in 7 days.');
+});
+
+test("the POS warns when the phone's date has gone back", async () => {
+  await openShop((shop) =>
+    recordClockDate(shop.database, addToDate(getBusinessDate(shop.clock.getTimestamp()), { days: 3 })),
+  );
+  await expectText(/^Is today/);
 });

@@ -1,4 +1,5 @@
 export * from './devices-screen';
+export * from './exceeded-limits-card';
 export * from './join-shop-screen';
 export * from './rejected-records-screen';
 export * from './sync-indicators';

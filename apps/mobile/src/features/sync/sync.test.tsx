@@ -1,4 +1,4 @@
-import { addProduct } from '@pos/database/testing';
+import { addProduct, repeatOnOtherPhone, sellItems } from '@pos/database/testing';
 import {
   createTestPhone,
   expectText,
@@ -59,4 +59,15 @@ test('a second phone joins from the first screen and bills in its own series', a
   await press('Pay ₹100');
   await press('Complete sale');
   await expectText('INV-B-0001');
+});
+
+test('Today lists a product that two phones oversold', async () => {
+  await openShop(
+    async (shop) => {
+      const product = await addProduct(shop, { openingStockMilli: 1000 });
+      await repeatOnOtherPhone(shop, await sellItems(shop, { items: [{ product }] }));
+    },
+    { url: '/today' },
+  );
+  await expectText(/^Assam Tea has a stock of .1$/);
 });

@@ -11,6 +11,7 @@ import { useDatabaseQuery, useSession, useShop, useToday } from '../../data';
 import { useLanguage } from '../../i18n/use-language';
 import { AppBar, Column, CONTENT_STYLE, IconTile, ListRow, QueryContent, RowCard, Screen } from '../../ui';
 import { LicenseRow } from '../license';
+import { ExceededLimitsCard } from '../sync';
 import { QuickActions } from './quick-actions';
 import { SalesPanel } from './sales-panel';
 import { SummaryCards } from './summary-cards';
@@ -76,6 +77,7 @@ export function TodayScreen() {
             <SalesPanel figures={figures} />
             <Column style={CONTENT_STYLE}>
               <SummaryCards figures={figures} />
+              <ExceededLimitsCard />
               <NoticeCard figures={figures} />
               <QuickActions />
             </Column>
