@@ -6,7 +6,8 @@ import type { RasterTextStyle, TextImage, TextRasterizer } from './text-rasteriz
 /** The width of a character in the printer's own font. */
 export const DOTS_PER_COLUMN = 12;
 
-const ROW_HEIGHT = 34;
+// Kannada and Telugu stack consonants far below the baseline.
+const ROW_HEIGHT = 36;
 const BASELINE = 24;
 // Noto Sans Mono is 0.6 em wide, so its digits line up with the printer's.
 const MONO_FONT_SIZE = 20;

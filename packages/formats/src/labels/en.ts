@@ -51,6 +51,7 @@ export const en = {
   refund: 'Refund',
   adjusted: 'Other payments and credits',
   balanceDue: 'Balance due',
+  dueOnBill: 'Due on this bill',
   originalCopy: 'Original for recipient',
   billTo: 'Bill to',
   shipTo: 'Ship to',

@@ -53,6 +53,7 @@ export const hi: typeof en = {
   refund: 'पैसे वापस',
   adjusted: 'अन्य जमा और क्रेडिट',
   balanceDue: 'बाकी रकम',
+  dueOnBill: 'इस बिल का बाकी',
   originalCopy: 'ग्राहक की मूल प्रति',
   billTo: 'ग्राहक',
   shipTo: 'डिलीवरी का पता',

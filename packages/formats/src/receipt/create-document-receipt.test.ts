@@ -70,7 +70,7 @@ test('a credit receipt shows the previous and the new balance', () => {
 });
 
 test('a reprint asks only for what is still unpaid', () => {
-  assert.match(getText(buildDocument(), { outstandingPaise: 40_00 }), /Balance due Rs 40.00/);
+  assert.match(getText(buildDocument(), { outstandingPaise: 40_00 }), /Due on this bill 40.00/);
 });
 
 test('a cancelled invoice is marked', () => {

@@ -34,7 +34,7 @@ export function addUpiRequest({ builder, document, labels }: SectionContext, out
   const upiLink = createInvoiceUpiLink(document, outstandingPaise);
   if (!upiLink) return;
   builder.addRule();
-  builder.addValue(labels.balanceDue, `Rs ${formatAmount(outstandingPaise)}`, { emphasis: 'bold' });
+  builder.addValue(labels.dueOnBill, formatAmount(outstandingPaise), { emphasis: 'bold' });
   builder.addQrCode(upiLink);
   builder.addCenteredText(labels.scanToPay, 'bold');
   builder.addCenteredText(document.shop.upiId ?? '');

@@ -11,6 +11,9 @@ import { useIsPrinting, usePrintJob } from '../printing';
 import { usePrintPdf, useSharePdf } from '../sharing';
 import { MAX_LABEL_COUNT, type LabelItem } from './use-label-selection';
 
+/** Receipts wait while a roll of labels prints. */
+const MAX_ROLL_LABEL_COUNT = 100;
+
 function CreateBarcodesBar({ productIds }: { productIds: string[] }) {
   const { t } = useTranslation('barcodeLabels');
   const assign = useCommand(assignBarcodes, { isErrorInline: true });
@@ -44,7 +47,8 @@ export function LabelActions({ items, startIndex }: { items: LabelItem[]; startI
   const requests = items.flatMap(({ label, copyCount }) => (label ? { label, copyCount } : []));
   const count = sumBy(items, (item) => item.copyCount);
   const hasLongCode = items.some((item) => item.isTooLong);
-  const isDisabled = hasLongCode || count > MAX_LABEL_COUNT;
+  const maxCount = paper === 'roll' ? MAX_ROLL_LABEL_COUNT : MAX_LABEL_COUNT;
+  const isDisabled = hasLongCode || count > maxCount;
   // The larger sheet holds every code that fits a roll.
   const labelsPerSheet = paper === 'roll' ? 24 : paper;
   const createPage = () => createLabelPage(requests, { title, labelsPerSheet, startIndex, offset });
@@ -61,11 +65,7 @@ export function LabelActions({ items, startIndex }: { items: LabelItem[]; startI
   return (
     <ActionBar isStacked>
       {isDisabled && (
-        <Banner
-          tone="warning"
-          icon={Info}
-          message={hasLongCode ? t('tooLongHint') : t('tooManyHint', { maxCount: MAX_LABEL_COUNT })}
-        />
+        <Banner tone="warning" icon={Info} message={hasLongCode ? t('tooLongHint') : t('tooManyHint', { maxCount })} />
       )}
       <Row gap="sm" align="stretch">
         {paper !== 'roll' && (

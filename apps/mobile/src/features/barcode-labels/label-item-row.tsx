@@ -2,7 +2,7 @@ import { convertToLatinDigits } from '@pos/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDisclosure } from '../../lib/use-disclosure';
-import { BottomSheet, Button, ListRow, QuantityStepper, TextField } from '../../ui';
+import { BottomSheet, Button, Column, QuantityStepper, Row, Text, TextField } from '../../ui';
 import { ItemName } from '../products';
 import { MAX_LABEL_COUNT, type LabelItem } from './use-label-selection';
 
@@ -58,12 +58,15 @@ export function LabelItemRow({ item, onChangeCount }: LabelItemProps) {
   );
   return (
     <>
-      <ListRow
-        title={<ItemName item={product} />}
-        subtitle={isTooLong ? t('barcodeTooLong') : (product.barcode ?? t('noBarcode'))}
-        subtitleColor={isTooLong || !product.barcode ? 'warning' : 'onSurfaceVariant'}
-        trailing={stepper}
-      />
+      <Row gap="xs" paddingX="md" paddingY="sm">
+        <Column flex={1} gap="xxs">
+          <ItemName item={product} />
+          <Text variant="bodySmall" color={isTooLong || !product.barcode ? 'warning' : 'onSurfaceVariant'}>
+            {isTooLong ? t('barcodeTooLong') : (product.barcode ?? t('noBarcode'))}
+          </Text>
+        </Column>
+        {stepper}
+      </Row>
       {countSheet.isOpen && <CopyCountSheet item={item} onChangeCount={onChangeCount} onClose={countSheet.close} />}
     </>
   );

@@ -22,7 +22,7 @@ export const en = {
   },
   steps: {
     checkPower: 'Switch it on and check the paper roll.',
-    checkRange: 'Keep it close, and free of other phones.',
+    checkRange: 'Keep it close. Disconnect other phones.',
   },
   setup: {
     title: 'Printer',
@@ -31,7 +31,7 @@ export const en = {
     find: 'Find printers',
     forget: 'Forget this printer',
     paperWidth: 'Paper width',
-    paperWidthHint: 'A 2-inch roll is 58 mm, and a 3-inch roll is 80 mm.',
+    paperWidthHint: '2-inch rolls are 58 mm; 3-inch, 80 mm.',
     autoPrint: 'Print after every sale',
     autoPrintHint: 'The receipt prints as soon as the sale is saved.',
   },

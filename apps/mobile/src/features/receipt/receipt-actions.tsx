@@ -25,7 +25,7 @@ export function ReceiptActions({ printable, isNewSale }: { printable: PrintableD
   return (
     <>
       {isPhoneMissing && <MissingPhoneBanner partyName={recipient.name} />}
-      <Row gap="sm">
+      <Row gap="xs">
         <OptionTile
           layout="stacked"
           icon={OUTPUT_ICONS.printReceipt}

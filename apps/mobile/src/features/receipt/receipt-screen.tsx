@@ -1,4 +1,5 @@
 import { PAPER_WIDTH_SETTING, type PrintableDocument } from '@pos/database';
+import { isSaleType } from '@pos/domain';
 import { createDocumentReceipt, PAPER_WIDTHS } from '@pos/formats';
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
@@ -6,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { useSaveSetting, useSetting } from '../../data';
 import { ActionBar, AppBar, Button, Chip, QueryScreen, ReceiptPreview, Row, Screen, SPACING, Text } from '../../ui';
+import { PermissionGate } from '../lock';
 import { useBillLanguage } from '../sharing';
 import { ReceiptActions } from './receipt-actions';
 import { SaleSavedHeader } from './sale-saved-header';
@@ -38,28 +40,39 @@ function ReceiptBody({ printable: { document, isCancelled, outstandingPaise } }:
   );
 }
 
+function ReceiptContent({ printable, isNewSale }: { printable: PrintableDocument; isNewSale: boolean }) {
+  const { t } = useTranslation('receipt');
+  const { document } = printable;
+  const footer = (
+    <ActionBar isStacked>
+      <ReceiptActions printable={printable} isNewSale={isNewSale} />
+      {isNewSale && <Button icon={Plus} label={t('newSale')} onPress={() => router.dismissTo('/')} />}
+    </ActionBar>
+  );
+  const screen = (
+    <Screen
+      header={isNewSale ? <SaleSavedHeader invoice={document} /> : <AppBar title={document.number} />}
+      headerColor={isNewSale ? 'success' : 'surface'}
+      background="outlineVariant"
+      footer={footer}
+    >
+      <ReceiptBody printable={printable} />
+    </Screen>
+  );
+  if (isSaleType(document.type)) return screen;
+  return (
+    <PermissionGate permission="managePurchases" screenTitle={document.number}>
+      {screen}
+    </PermissionGate>
+  );
+}
+
 /** With `isNewSale`, it confirms the sale and shows the change until it is dismissed. */
 export function ReceiptScreen({ documentId, isNewSale }: { documentId: string; isNewSale: boolean }) {
   const { t } = useTranslation('receipt');
   return (
     <QueryScreen title={t('title')} query={usePrintableDocument(documentId)}>
-      {(printable) => (
-        <Screen
-          header={
-            isNewSale ? <SaleSavedHeader invoice={printable.document} /> : <AppBar title={printable.document.number} />
-          }
-          headerColor={isNewSale ? 'success' : 'surface'}
-          background="outlineVariant"
-          footer={
-            <ActionBar isStacked>
-              <ReceiptActions printable={printable} isNewSale={isNewSale} />
-              {isNewSale && <Button icon={Plus} label={t('newSale')} onPress={() => router.dismissTo('/')} />}
-            </ActionBar>
-          }
-        >
-          <ReceiptBody printable={printable} />
-        </Screen>
-      )}
+      {(printable) => <ReceiptContent key={documentId} printable={printable} isNewSale={isNewSale} />}
     </QueryScreen>
   );
 }

@@ -1,5 +1,5 @@
-import { addParty, addProduct, sellItems } from '@pos/database/testing';
-import { expectText, openShop, press } from '../../../test';
+import { addParty, addProduct, addStaff, OWNER_PIN, sellItems, STAFF_PIN } from '@pos/database/testing';
+import { expectText, openShop, press, pressKeys } from '../../../test';
 
 const CUSTOMERS = [
   { name: 'Asha', phone: '9000000001' },
@@ -36,11 +36,26 @@ test('a skipped customer gets no message', async () => {
   expect(listMessagedPhones(services)).toEqual(['919000000003']);
 });
 
-test('a reminder is still recorded after the sheet closes', async () => {
+test('an opened reminder is recorded', async () => {
   await openShop(addOverdueInvoices, { url: '/reminders' });
   await press(/Chetan/);
   await press('SMS', 'radio');
   await press('Open SMS');
 
   await expectText('1 of 2 reminded today');
+});
+
+test("a cashier's reminder opens only after an approval", async () => {
+  async function seedShop(shop) {
+    await addParty(shop, { id: 'meena', phone: '9000000001', openingBalancePaise: 500_00 });
+    await addStaff(shop, 'cashier');
+  }
+  const { services } = await openShop(seedShop, { url: '/party/meena', staffName: /Arjun/, pin: STAFF_PIN });
+  await press('Remind');
+  await press('Open WhatsApp');
+  expect(listMessagedPhones(services)).toEqual([]);
+  await pressKeys(OWNER_PIN);
+  await expectText('Reminder opened for Meena Joshi');
+
+  expect(listMessagedPhones(services)).toEqual(['919000000001']);
 });

@@ -48,7 +48,7 @@ function useStatement(partyId: string, period: DateRange) {
   );
 }
 
-export function StatementSheet({ partyId, onClose }: { partyId: string; onClose: () => void }) {
+function StatementSheet({ partyId, onClose }: { partyId: string; onClose: () => void }) {
   const { t } = useTranslation(['sharing', 'labels']);
   const { fileStore } = useServices();
   const shop = useShop();

@@ -89,3 +89,15 @@ test('a new bill has the logo, terms and language of the bill design', async () 
 
   expect(services.pdfRenderer.printedBodies).toEqual([expect.stringMatching(/<img.*शर्तें.*No returns/s)]);
 });
+
+test("a statement goes to WhatsApp as a PDF with today's balance", async () => {
+  const seedShop = (shop) => addParty(shop, { id: 'meena', phone: '9000000001', openingBalancePaise: 500_00 });
+  const { services } = await openShop(seedShop, { url: '/party/meena' });
+  await press('Share statement');
+  await press('Send');
+  await press('Open WhatsApp');
+
+  expect(services.messenger.getState().openedMessages).toMatchObject([
+    { fileName: 'Statement-Meena-Joshi-2027-01-09.pdf', text: expect.stringContaining('Closing balance: ₹500') },
+  ]);
+});

@@ -1,5 +1,6 @@
 import { BAND_PADDING } from '@pos/formats';
-import { createFakes } from '../../../../../../dev/fakes';
+import { createConditionsStore } from '../../../../../../dev/fakes/conditions';
+import { createFakePrintingServices } from '../../../../../../dev/fakes/printing';
 import { BLE_PRINTER, BLE_WATCH, CLASSIC_PRINTER } from '../../../../../../dev/fakes/printing/fake-bluetooth';
 import { PrinterClient } from './printer-client';
 
@@ -9,7 +10,7 @@ let fakes;
 let client;
 beforeEach(() => {
   jest.useFakeTimers();
-  fakes = createFakes();
+  fakes = createFakePrintingServices({ conditions: createConditionsStore() });
   client = new PrinterClient(fakes);
 });
 afterEach(() => jest.useRealTimers());

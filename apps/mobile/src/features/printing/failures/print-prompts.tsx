@@ -31,7 +31,8 @@ export function PrintPrompts() {
 
   function retryJobs() {
     sheet.close();
-    for (const { job } of failures) printJob(job);
+    // With its original route, a second failure cannot open a sheet over the next sale.
+    for (const failure of failures) printJob(failure.job, failure.pathname);
   }
 
   function sharePage(createFailedPage: PageFactory) {

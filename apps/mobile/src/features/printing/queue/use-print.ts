@@ -9,13 +9,13 @@ import type { PrintJob } from './print-queue';
 import { usePrintQueue } from './print-queue-provider';
 
 /** Returns a function that queues a job and returns at once. `PrintPrompts` shows a failure. */
-export function usePrintJob(): (job: PrintJob) => void {
+export function usePrintJob(): (job: PrintJob, pathname?: string) => void {
   const { t } = useTranslation('printing');
   const { haptics } = useServices();
   const { showSuccess } = useSnackbar();
-  const pathname = usePathname();
+  const currentPathname = usePathname();
   const enqueueJob = usePrintQueue((queue) => queue.enqueueJob);
-  return (job) =>
+  return (job, pathname = currentPathname) =>
     void enqueueJob(job, pathname).then((outcome) => {
       if (outcome === 'printed') showSuccess(t('sent', { name: job.name }));
       if (outcome === 'failed') haptics.playEffect('error');

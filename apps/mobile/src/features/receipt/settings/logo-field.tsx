@@ -6,8 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { useAction, useDeviceContext } from '../../../data';
 import { useServices } from '../../../services';
 import { Button, Card, IconButton, IconTile, ListRow, PRINT_COLORS, RADII, Row } from '../../../ui';
+import { savePhoto } from '../../products';
 
-const MAX_LOGO_SIZE_PX = 480;
 const THUMBNAIL_SIZE = 56;
 const THUMBNAIL_STYLE = {
   width: THUMBNAIL_SIZE,
@@ -29,11 +29,7 @@ export function LogoField({ logo, onChange }: LogoFieldProps) {
 
   const pickLogo = useAction(async () => {
     const [photo] = await photoPicker.pickPhotos(1);
-    if (!photo) return;
-    const id = generateId();
-    const length = Math.min(MAX_LOGO_SIZE_PX, Math.max(photo.width, photo.height));
-    const size = photo.width >= photo.height ? { width: length } : { height: length };
-    onChange({ id, ...(await imageEncoder.saveJpeg(photo.uri, getImagePath(id), { size, quality: 0.9 })) });
+    if (photo) onChange(await savePhoto(imageEncoder, generateId(), photo));
   });
 
   const thumbnail = logo ? (
