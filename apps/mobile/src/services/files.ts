@@ -1,4 +1,4 @@
-import type { FileExtension, FilePath, FileStore } from '@pos/domain';
+import type { Archiver, FileExtension, FilePath, FileStore } from '@pos/domain';
 
 export interface PickedFile {
   name: string;
@@ -16,5 +16,6 @@ export interface FileExchange {
 
 export interface FileServices {
   fileStore: FileStore;
+  archiver: Archiver;
   fileExchange: FileExchange;
 }
