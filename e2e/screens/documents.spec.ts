@@ -62,6 +62,7 @@ test('the editor', async ({ app }) => {
   await app.captureScreen('editor/4-freight');
   await app.press(/^Add ·/);
   await app.press(/^Finalise/);
+  await app.getText('Convert to invoice').waitFor();
   await app.captureScreen('editor/5-quotation');
   await app.press('Convert to invoice');
   await app.press('Save draft');
@@ -97,9 +98,11 @@ test('purchases', async ({ app }) => {
   await app.press(/^Finalise/);
   await app.captureScreen('purchases/5-payment');
   await app.press('Save purchase');
+  await app.getText('Balance due').waitFor();
   await app.captureScreen('purchases/6-purchase');
   await app.press('More actions');
   await app.press(/^Correct bill/);
+  await app.getText('Correct PUR-0001').waitFor();
   await app.captureScreen('purchases/7-correction');
 });
 
@@ -107,12 +110,14 @@ test('returns and cancelling', async ({ app }) => {
   await startDocument(app, 'Return');
   await app.captureScreen('returns/1-choose-bill');
   await app.press(/INV-0056/);
-  await app.press('Price adjustment only', 'radio');
+  await app.press('Reason');
+  await app.press(/^Price adjustment only/);
   await app.press('₹0');
   await app.pressKeys('9999');
   await app.captureScreen('returns/2-amount-too-large');
   await app.press('Close');
-  await app.press('Goods returned', 'radio');
+  await app.press('Reason');
+  await app.press(/^Goods returned/);
   await app.press('Everything');
   await app.captureScreen('returns/3-lines');
   await app.press(/^Save ·/);
@@ -128,6 +133,7 @@ test('returns and cancelling', async ({ app }) => {
   await app.fillFields({ Reason: 'Billed twice' });
   await app.captureScreen('returns/7-cancel');
   await app.press('Cancel INV-0055');
+  await app.getText('Cancelled').waitFor();
   await app.captureScreen('returns/8-cancelled');
 });
 

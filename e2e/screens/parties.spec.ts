@@ -6,6 +6,7 @@ test.beforeEach(async ({ app }) => {
 });
 
 test('the ledger', async ({ app }) => {
+  await app.getText('Imran Qureshi').waitFor();
   await app.captureScreen('ledger/1-customers');
   await app.press(/^Imran Qureshi/);
   await app.press(/late$/);
@@ -90,6 +91,7 @@ test('a long name and crores on a small dark screen in Hindi', async ({ app, pag
   await app.press(/पक्का करें$/);
   await app.captureScreen('ledger-small/5-over-limit');
   await app.press('बिल सेव करें');
+  await app.getText('बाकी रकम').waitFor();
   await app.captureScreen('ledger-small/6-invoice');
   await app.press('और विकल्प');
   await app.press('वापसी');

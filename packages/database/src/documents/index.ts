@@ -1,5 +1,4 @@
 export * from './create-note.ts';
-export { assertCancellable } from './document-checks.ts';
 export * from './document-detail.ts';
 export { getActiveDocument, listActiveNotes, type DocumentSummary } from './get-document.ts';
 export * from './list-documents.ts';

@@ -33,6 +33,7 @@ const CASES = [
   [{ range: { startDate: '2026-12-01', endDate: '2026-12-31' } }, ['INV-0001']],
   [{ searchText: 'meena' }, ['INV-0002', 'INV-0001']],
   [{ searchText: 'neelkamal' }, ['QT-0001', 'INV-0004']],
+  [{ searchText: 'neelkamal', omitsCancelled: true }, ['QT-0001']],
   [{ searchText: '1' }, ['PO-0001', 'QT-0001', 'INV-0001']],
   [{ searchText: 'INV-0001' }, ['INV-0001']],
   [{ searchText: "%' OR 7" }, []],

@@ -24,6 +24,7 @@ export interface DocumentFilter {
   range?: DateRange | null;
   /** Omits the documents of suppliers, which show costs. */
   isSalesOnly?: boolean;
+  omitsCancelled?: boolean;
 }
 
 /** Each condition repeats the literal WHERE clause of its partial index, or SQLite would not use it. */
@@ -47,7 +48,7 @@ function getTypeCondition(type: DocumentType) {
 /** Lists documents from the newest. */
 export async function listDocuments(
   executor: Executor,
-  { searchText = '', type, status, range, isSalesOnly }: DocumentFilter = {},
+  { searchText = '', type, status, range, isSalesOnly, omitsCancelled }: DocumentFilter = {},
   cursor: DocumentCursor | null = null,
 ): Promise<Page<DocumentSummary, DocumentCursor>> {
   const needsBill = BILL_STATUS_FILTERS.some((name) => name === status?.name);
@@ -57,6 +58,7 @@ export async function listDocuments(
   if (searchText.trim() !== '') query = query.where(await createSearchCondition(executor, searchText));
   if (type) query = query.where(getTypeCondition(type));
   if (status) query = query.where(getStatusCondition(status.name, status.today));
+  if (omitsCancelled) query = query.where('isCancelled', '=', 0);
   if (isSalesOnly) query = query.where(sql`+type`, 'in', DOCUMENT_TYPES.filter(isSaleType));
   if (range) query = query.where('date', '>=', range.startDate);
   if (cursor)

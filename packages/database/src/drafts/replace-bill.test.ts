@@ -13,7 +13,7 @@ import {
   openTestShop,
   sellItems,
 } from '../../test/index.ts';
-import { adjustStock, listDailyReceipts, startCorrection, sumAmounts } from '../index.ts';
+import { adjustStock, listDailyReceipts, saveParty, startCorrection, sumAmounts } from '../index.ts';
 
 let shop, product, customer, items;
 beforeEach(async () => {
@@ -73,6 +73,17 @@ test('a credit bill moves to the right customer', async () => {
   const otherCustomer = await addParty(shop);
   await correctBill(shop, await sellItems(shop, { items, customer, payments: [] }), { partyId: otherCustomer.id });
   assert.deepEqual([await getBalance(shop, customer), await getBalance(shop, otherCustomer)], [0, 500_00]);
+});
+
+test('the copy follows the corrected state of the customer', async () => {
+  const original = await sellItems(shop, { items, customer });
+  await saveParty(shop, { ...customer, stateCode: '27' });
+  assert.equal((await correctBill(shop, original)).placeOfSupplyStateCode, '27');
+});
+
+test('the copy keeps a place of supply that was chosen on the bill', async () => {
+  const original = await addDocument(shop, 'invoice', { items, party: customer, partyStateCode: '29' });
+  assert.equal((await correctBill(shop, original)).placeOfSupplyStateCode, '29');
 });
 
 test('a purchase can be corrected after its goods are sold', async () => {

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { afterEach, beforeEach, test } from 'node:test';
 import { addParty, addPayment, openTestShop } from '../../test/index.ts';
-import { getPartyTotals, listAccounts, setPartyArchived } from '../index.ts';
+import { getAccount, getPartyTotals, listAccounts, setPartyArchived } from '../index.ts';
 import { PAGE_SIZE } from '../sql/index.ts';
 
 const FILTER = { type: 'customer', isArchived: false, today: '2027-01-09' } as const;
@@ -41,6 +41,14 @@ test('a customer’s advance counts as payable, and is not netted against dues',
   await addParty(shop, { type: 'supplier', openingBalancePaise: 300_00 });
   const totals = await getPartyTotals(shop.executor, { includesSuppliers: true });
   assert.deepEqual([totals.receivablePaise, totals.payablePaise], [100_00, 320_00]);
+});
+
+test('paying the old dues clears what is overdue, despite an opening balance', async () => {
+  const { id: partyId } = await addParty(shop, { openingBalancePaise: 50_00 });
+  await addPayment(shop, { partyId, kind: 'charge', amountPaise: 10_00, date: '2027-01-01' });
+  const { oldDuesPaise } = await getAccount(shop.executor, partyId, FILTER.today);
+  await addPayment(shop, { partyId, amountPaise: oldDuesPaise });
+  assert.equal((await getAccount(shop.executor, partyId, FILTER.today)).overdue, null);
 });
 
 test('an archived party moves to the archived list', async () => {

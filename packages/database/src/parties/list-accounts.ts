@@ -1,5 +1,6 @@
 import type { BusinessDate, PartyWithBalance } from '@pos/domain';
 import { sql } from 'kysely';
+import { getOpeningEntryId } from '../ledger/create-entries.ts';
 import {
   containsSearchWords,
   createPage,
@@ -22,6 +23,10 @@ export interface Account extends PartyWithBalance {
   /** The sum of the overdue debits, and the earliest of their due dates. */
   overdue: { amountPaise: number; dueDate: BusinessDate } | null;
 }
+export interface AccountDetail extends Account {
+  /** The overdue amount plus the unpaid opening balance, which a lump sum settles first. */
+  oldDuesPaise: number;
+}
 export type SectionedAccount = Account & { section: AccountSection };
 export type AccountCursor = NameCursor & { section: AccountSection };
 
@@ -38,9 +43,15 @@ async function getOverdueByPartyId(executor: Executor, partyIds: string[], today
   return new Map(rows.map(({ partyId, ...overdue }) => [partyId, overdue]));
 }
 
-export async function getAccount(executor: Executor, partyId: string, today: BusinessDate): Promise<Account> {
-  const overdueByPartyId = await getOverdueByPartyId(executor, [partyId], today);
-  return { ...(await getParty(executor, partyId)), overdue: overdueByPartyId.get(partyId) ?? null };
+export async function getAccount(executor: Executor, partyId: string, today: BusinessDate): Promise<AccountDetail> {
+  const party = await getParty(executor, partyId);
+  const overdue = (await getOverdueByPartyId(executor, [partyId], today)).get(partyId) ?? null;
+  const openingDebit = await executor
+    .selectFrom('debits')
+    .select('outstandingPaise')
+    .where('settlementId', '=', getOpeningEntryId(partyId))
+    .executeTakeFirst();
+  return { ...party, overdue, oldDuesPaise: (overdue?.amountPaise ?? 0) + (openingDebit?.outstandingPaise ?? 0) };
 }
 
 function getSectionCondition(section: AccountSection, { type, today }: AccountFilter) {

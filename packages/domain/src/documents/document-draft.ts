@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { Permission } from '../access/index.ts';
 import { addToDate, type BusinessDate } from '../dates/index.ts';
+import { getPlaceOfSupply } from '../gst/index.ts';
 import { DEFAULT_CREDIT_DAY_COUNT } from '../parties/index.ts';
 import type { BusinessDocument } from '../records/index.ts';
 import { cartSchema } from '../sales/index.ts';
@@ -63,11 +64,17 @@ export function getDraftDates(draft: Pick<DocumentDraft, 'date' | 'dueDate'>, to
   return { date, dueDate: draft.dueDate ?? addToDate(date, { days: DEFAULT_CREDIT_DAY_COUNT }) };
 }
 
+/** Returns null for a sale that followed its customer's state, so that the copy follows a corrected state too. */
+function getPartyStateOverride({ type, shop, party, placeOfSupplyStateCode }: BusinessDocument): string | null {
+  if (!isSaleType(type)) return party?.stateCode ?? null;
+  return placeOfSupplyStateCode === getPlaceOfSupply(shop.stateCode, party) ? null : placeOfSupplyStateCode;
+}
+
 function copyToDraft(id: string, type: DraftType, document: BusinessDocument): DocumentDraft {
   return {
     ...createEmptyDraft(id, type),
     partyId: document.party?.id ?? null,
-    partyStateCode: isSaleType(type) ? document.placeOfSupplyStateCode : (document.party?.stateCode ?? null),
+    partyStateCode: getPartyStateOverride(document),
     // Parsing drops the saved amounts of each line.
     lines: documentDraftSchema.shape.lines.parse(document.lines),
     billDiscount: document.billDiscount,

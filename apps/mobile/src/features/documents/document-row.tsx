@@ -3,7 +3,8 @@ import { formatDayAndMonth, formatTime } from '@pos/domain';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '../../data';
 import { useLanguage } from '../../i18n/use-language';
-import { IconTile, ListRow, MoneyText, StatusBadge } from '../../ui';
+import { IconTile, ListRow, MoneyText, Row, StatusBadge } from '../../ui';
+import { UnsyncedDocumentIcon } from '../sync';
 import { DOCUMENT_ICONS, getDisplayStatus, STATUS_TONES } from './document-display';
 
 function useSubtitle({ type, number, status, outstandingPaise, dueDate, createdAt }: DocumentSummary): string {
@@ -27,7 +28,10 @@ export function DocumentRow({ summary, onPress }: { summary: DocumentSummary; on
       trailing={
         <>
           <MoneyText amountPaise={summary.totalPaise} color={summary.isCancelled ? 'onSurfaceVariant' : 'onSurface'} />
-          <StatusBadge label={t(`statuses.${status}`)} tone={STATUS_TONES[status]} />
+          <Row gap="xs">
+            <UnsyncedDocumentIcon documentId={summary.id} />
+            <StatusBadge label={t(`statuses.${status}`)} tone={STATUS_TONES[status]} />
+          </Row>
         </>
       }
       onPress={onPress}

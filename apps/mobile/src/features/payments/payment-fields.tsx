@@ -12,10 +12,10 @@ interface FieldsProps {
 export function AmountFields({ kind, target, form }: FieldsProps & { target: PaymentTarget }) {
   const { t } = useTranslation('payments');
   const { keypad, amountPaise, fullPaise } = form;
-  const { partyType, duePaise, overduePaise = 0 } = target;
+  const { partyType, duePaise, oldDuesPaise = 0 } = target;
   const remainingPaise = duePaise + PAYMENT_BALANCE_SIGNS[kind] * amountPaise;
   const presets = [
-    { key: 'overdueAmount', presetPaise: overduePaise },
+    { key: 'oldDuesAmount', presetPaise: oldDuesPaise },
     { key: 'fullAmount', presetPaise: fullPaise },
   ] as const;
 
@@ -39,7 +39,7 @@ export function AmountFields({ kind, target, form }: FieldsProps & { target: Pay
           text={formatRupees(Math.abs(remainingPaise))}
         />
       </Row>
-      {overduePaise > 0 && overduePaise < fullPaise && (
+      {oldDuesPaise > 0 && oldDuesPaise < fullPaise && (
         <Row gap="sm">
           {presets.map(({ key, presetPaise }) => (
             <OptionTile

@@ -11,7 +11,7 @@ export const en = {
   remaining: { customer: 'Still to get', supplier: 'Still to give' },
   settle: { customer: 'Collect {{amountPaise, rupees}}', supplier: 'Pay {{amountPaise, rupees}}' },
   advance: 'Advance',
-  overdueAmount: 'Overdue {{amountPaise, rupees}}',
+  oldDuesAmount: 'Old dues {{amountPaise, rupees}}',
   fullAmount: 'Full {{amountPaise, rupees}}',
   saveLabels: {
     in: 'Save {{amountPaise, rupees}} received',
@@ -65,7 +65,7 @@ export const hi: typeof en = {
   remaining: { customer: 'लेना बाकी', supplier: 'देना बाकी' },
   settle: { customer: '{{amountPaise, rupees}} लें', supplier: '{{amountPaise, rupees}} दें' },
   advance: 'एडवांस',
-  overdueAmount: 'देरी वाला {{amountPaise, rupees}}',
+  oldDuesAmount: 'पुराना {{amountPaise, rupees}}',
   fullAmount: 'पूरा {{amountPaise, rupees}}',
   saveLabels: {
     in: '{{amountPaise, rupees}} मिले, सेव करें',

@@ -33,7 +33,7 @@ export interface PaymentTarget {
   bill?: { id: string; number: string };
   /** The bill's outstanding amount, else the party's balance. */
   duePaise: number;
-  overduePaise?: number;
+  oldDuesPaise?: number;
 }
 
 export function usePaymentForm(

@@ -91,13 +91,15 @@ export function SupplierBillFields({ editor }: { editor: DraftEditor }) {
           kind="code"
           flex={1}
         />
-        <DateField
-          flex={1}
-          label={t('supplierBillDate')}
-          value={draft.supplierBillDate ?? getDraftDates(draft, today).date}
-          maxDate={today}
-          onChange={(supplierBillDate) => changeDraft({ supplierBillDate })}
-        />
+        {draft.supplierBillNumber.trim() !== '' && (
+          <DateField
+            flex={1}
+            label={t('supplierBillDate')}
+            value={draft.supplierBillDate ?? getDraftDates(draft, today).date}
+            maxDate={today}
+            onChange={(supplierBillDate) => changeDraft({ supplierBillDate })}
+          />
+        )}
       </Row>
       {repeatedPurchase && (
         <Banner

@@ -1,4 +1,5 @@
 import { deleteDraft, saveDraft } from '@pos/database';
+import { getErrorDetails } from '@pos/domain';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { useCommand } from '../../../data';
@@ -60,6 +61,8 @@ export function EditorFooter({ editor }: { editor: DraftEditor }) {
   });
   // A purchase without a supplier is finalized directly, so that the command's refusal is shown at once.
   const needsSettlement = type === 'invoice' || (type === 'purchase' && resolved.party !== null);
+  const isSupplierErrorFixed =
+    resolved.party !== null && getErrorDetails(finalization.error, 'supplierRequired') !== null;
 
   function startFinalization() {
     finalization.clearError();
@@ -68,7 +71,7 @@ export function EditorFooter({ editor }: { editor: DraftEditor }) {
   }
 
   return (
-    <ActionBar error={settlementSheet.isOpen ? null : finalization.error}>
+    <ActionBar error={needsSettlement || isSupplierErrorFixed ? null : finalization.error}>
       <Button variant="tonal" label={t('saveDraft')} isLoading={save.isPending} onPress={() => save.run(draft)} />
       <Button
         flex={1}

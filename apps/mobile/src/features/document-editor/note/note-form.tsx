@@ -1,5 +1,5 @@
 import { createNote, planBillRefund, sumAmounts } from '@pos/database';
-import { documentSchema, type BusinessDocument, type NoteType, type ReturnReason } from '@pos/domain';
+import { documentSchema, type BusinessDocument, type NoteType } from '@pos/domain';
 import { useState } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -17,8 +17,6 @@ import {
   Row,
   RowCard,
   SectionTitle,
-  SegmentedControl,
-  Text,
   useDiscardGuard,
   useZodForm,
 } from '../../../ui';
@@ -26,39 +24,10 @@ import { TotalsSummary } from '../../line-items';
 import { getDefaultRefundMode, RefundChoice } from '../../payments';
 import { useOpenSavedDocument } from '../use-open-saved-document';
 import { NoteLineRow } from './note-line-row';
+import { ReasonField } from './reason-field';
 import { useNoteRequest } from './use-note-request';
 
 const formSchema = documentSchema.pick({ notes: true });
-
-function ReasonControl({
-  type,
-  value,
-  onChange,
-}: {
-  type: NoteType;
-  value: ReturnReason;
-  onChange: (reason: ReturnReason) => void;
-}) {
-  const { t } = useTranslation(['documentEditor', 'documents']);
-  const isPurchaseReturn = type === 'purchaseReturn';
-  const reasons: ReturnReason[] = isPurchaseReturn
-    ? ['returned', 'priceAdjustment']
-    : ['returned', 'damaged', 'priceAdjustment'];
-  const returnedHint = isPurchaseReturn ? 'sentBack' : 'restocked';
-  return (
-    <Column gap="sm">
-      <SegmentedControl
-        label={t('documents:detail.reason')}
-        options={reasons.map((reason) => ({ value: reason, label: t(`documents:reasons.${reason}`) }))}
-        value={value}
-        onChange={onChange}
-      />
-      <Text variant="bodySmall" color="onSurfaceVariant">
-        {t(`note.reasonHints.${value === 'returned' ? returnedHint : value}`)}
-      </Text>
-    </Column>
-  );
-}
 
 export function NoteForm({
   type,
@@ -113,7 +82,7 @@ export function NoteForm({
   );
   return (
     <FormScreen header={header} footer={footer}>
-      <ReasonControl type={type} value={reason} onChange={request.setReason} />
+      <ReasonField type={type} value={reason} onChange={request.setReason} />
       <Column>
         <Row justify="space-between">
           <SectionTitle title={t('note.items')} />

@@ -23,7 +23,7 @@ function BillPicker({ type }: { type: NoteType }) {
       footer={footer}
     >
       <DocumentList
-        filter={{ type: getBillType(type), searchText }}
+        filter={{ type: getBillType(type), searchText, omitsCancelled: true }}
         emptyState={<NoDocuments searchText={searchText} onClear={() => setSearchText('')} />}
         onSelect={(billId) => router.setParams({ billId })}
       />

@@ -7,12 +7,14 @@ import { useToday } from '../../../data';
 import { useLanguage } from '../../../i18n/use-language';
 import { Banner, Column, FittedText, ProgressBar, Row, StatusBadge, Text } from '../../../ui';
 import { getDisplayStatus, STATUS_TONES } from '../document-display';
+import { UpiQrButton } from './payment-buttons';
 
 /** What is due, or the total when nothing is, with the document's status. */
-export function AmountSummary({ detail: { summary, cancellation } }: { detail: DocumentDetail }) {
+export function AmountSummary({ detail }: { detail: DocumentDetail }) {
   const { t } = useTranslation(['documents', 'labels']);
   const language = useLanguage();
   const today = useToday();
+  const { summary, cancellation } = detail;
   const { outstandingPaise, totalPaise, dueDate } = summary;
   const status = getDisplayStatus(summary, today);
   const isDue = outstandingPaise > 0;
@@ -26,14 +28,19 @@ export function AmountSummary({ detail: { summary, cancellation } }: { detail: D
       : t(`statuses.${status}`);
   return (
     <Column gap="sm" paddingX="lg" paddingY="md">
-      <Column accessible aria-label={`${label} ${amountText}, ${statusText}`}>
-        <Row justify="space-between" gap="sm">
+      <Column>
+        <Row aria-hidden justify="space-between" gap="sm">
           <Text color="onSurfaceVariant">{label}</Text>
           <StatusBadge label={statusText} tone={STATUS_TONES[status]} icon={status === 'overdue' ? Clock : undefined} />
         </Row>
-        <FittedText variant="display" color={summary.isCancelled ? 'onSurfaceVariant' : 'onSurface'}>
-          {amountText}
-        </FittedText>
+        <Row gap="sm">
+          <Column accessible aria-label={`${label} ${amountText}, ${statusText}`} flex={1}>
+            <FittedText variant="display" color={summary.isCancelled ? 'onSurfaceVariant' : 'onSurface'}>
+              {amountText}
+            </FittedText>
+          </Column>
+          {isDue && <UpiQrButton detail={detail} />}
+        </Row>
       </Column>
       {isDue && (
         <>

@@ -11,10 +11,11 @@ import { router } from 'expo-router';
 import Ban from 'lucide-react-native/icons/ban';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useTranslation } from 'react-i18next';
 import { useCommand, useShop } from '../../../data';
 import { useDisclosure } from '../../../lib/use-disclosure';
-import { IconButton, OptionSheet, type Option } from '../../../ui';
+import { Column, IconButton, OptionSheet, SPACING, type Option } from '../../../ui';
 import { useLicenseGuard } from '../../license';
 import { DOCUMENT_ICONS } from '../document-display';
 import { useStartDocument } from '../use-start-document';
@@ -39,6 +40,7 @@ export function DocumentMenu({ document }: { document: BusinessDocument }) {
   const correctBill = () => guardLicense(() => correction.run(id));
 
   const options: (Option<() => void> | false)[] = [
+    { icon: ReceiptText, label: t('detail.receipt'), value: () => router.push(`/receipt/${id}`) },
     ...(NOTE_TYPES_BY_BILL_TYPE[type] ?? []).map((noteType) => ({
       icon: DOCUMENT_ICONS[noteType],
       label: t(`types.${noteType}`),
@@ -54,7 +56,9 @@ export function DocumentMenu({ document }: { document: BusinessDocument }) {
   ];
   return (
     <>
-      <IconButton icon={EllipsisVertical} label={t('detail.moreActions')} onPress={menu.open} />
+      <Column style={{ marginHorizontal: -SPACING.sm }}>
+        <IconButton icon={EllipsisVertical} label={t('detail.moreActions')} onPress={menu.open} />
+      </Column>
       {menu.isOpen && (
         <OptionSheet
           title={number}

@@ -1,14 +1,14 @@
 import { getDocumentDetail, type DocumentDetail } from '@pos/database';
-import { formatDate, getDocumentTitle, isSaleType } from '@pos/domain';
-import { router } from 'expo-router';
-import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import { getDocumentTitle, isSaleType } from '@pos/domain';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { useDatabaseQuery } from '../../../data';
-import { useLanguage } from '../../../i18n/use-language';
 import { ActionBar, AppBar, Column, Divider, QueryScreen, Row, Screen } from '../../../ui';
+import { useFormatListDate } from '../../date-range';
 import { TotalsSummary } from '../../line-items';
 import { PermissionGate } from '../../lock';
+import { usePrintAndShareActions } from '../../receipt';
+import { DocumentSyncRow } from '../../sync';
 import { LinesHeader, LineSummary } from '../line-summary';
 import { AmountSummary } from './amount-summary';
 import { DetailsSection, LinkedSection, PartySection, PaymentsSection } from './detail-sections';
@@ -17,18 +17,17 @@ import { MainActions } from './main-actions';
 
 function DocumentView({ detail }: { detail: DocumentDetail }) {
   const { t } = useTranslation(['documents', 'labels']);
-  const language = useLanguage();
+  const formatListDate = useFormatListDate();
   const { document } = detail;
   const isActive = !detail.summary.isCancelled;
+  const { actions, sheets } = usePrintAndShareActions(document.id);
+  const typeText =
+    document.type === 'invoice' ? t(`labels:titles.${getDocumentTitle(document)}`) : t(`types.${document.type}`);
   const header = (
     <AppBar
       title={document.number}
-      subtitle={`${t(`labels:titles.${getDocumentTitle(document)}`)} · ${formatDate(document.date, language)}`}
-      actions={
-        isActive
-          ? [{ icon: ReceiptText, label: t('detail.receipt'), onPress: () => router.push(`/receipt/${document.id}`) }]
-          : []
-      }
+      subtitle={`${formatListDate(document.date)} · ${typeText}`}
+      actions={actions}
       trailing={isActive && <DocumentMenu document={document} />}
     />
   );
@@ -56,7 +55,10 @@ function DocumentView({ detail }: { detail: DocumentDetail }) {
         <PaymentsSection payments={detail.payments} />
         <LinkedSection summaries={detail.linkedDocuments} />
         <DetailsSection document={document} />
+        <Divider />
+        <DocumentSyncRow documentId={document.id} />
       </ScrollView>
+      {sheets}
     </Screen>
   );
 }

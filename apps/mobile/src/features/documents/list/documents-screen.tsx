@@ -6,6 +6,7 @@ import { ScrollView } from 'react-native';
 import { usePermission, useToday } from '../../../data';
 import { useDisclosure } from '../../../lib/use-disclosure';
 import { ActionBar, AppBar, Button, Screen, SearchField } from '../../../ui';
+import { OfflineNote } from '../../sync';
 import { DocumentFigures } from './document-figures';
 import { DocumentList } from './document-list';
 import { DraftRows, useMatchingDrafts } from './draft-rows';
@@ -50,6 +51,7 @@ export function DocumentsScreen({ filter }: { filter: ListFilter }) {
   return (
     <Screen header={header} headerColor="header" footer={footer}>
       <FilterChips filter={filter} isSalesOnly={isSalesOnly} />
+      <OfflineNote />
       {status === 'draft' ? (
         draftsOrEmptyState
       ) : (

@@ -2,7 +2,7 @@ import type { LedgerEntry } from '@pos/database';
 import { formatRupees } from '@pos/domain';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Column, FittedText, Row, SectionTitle, SPACING, Text, Touchable } from '../../../ui';
+import { Column, Row, SectionTitle, SPACING, Text, Touchable } from '../../../ui';
 import { useFormatListDate } from '../../date-range';
 import { useEntryTitle } from '../../payments';
 
@@ -41,25 +41,25 @@ export function LedgerRow({ entry, onPress }: { entry: LedgerEntry; onPress: () 
     >
       <Row align="stretch">
         <Column flex={1} gap="xxs" paddingY="md" style={styles.description}>
-          <Text variant="label" numberOfLines={2}>
-            {entry.note ? `${title} · ${entry.note}` : title}
-          </Text>
+          <Row align="flex-start">
+            <Text variant="label" numberOfLines={2} style={{ flex: 1 }}>
+              {entry.note ? `${title} · ${entry.note}` : title}
+            </Text>
+            {isGiven && (
+              <Text isNumeric variant="bodyStrong" align="right" style={styles.gaveColumn}>
+                {amountText}
+              </Text>
+            )}
+          </Row>
           <Text variant="caption" weight="400" color="onSurfaceVariant">
             {subtitle}
           </Text>
         </Column>
-        <Column justify="center" style={styles.gaveColumn}>
-          {isGiven && (
-            <FittedText variant="bodyStrong" align="right">
-              {amountText}
-            </FittedText>
-          )}
-        </Column>
-        <Column justify="center" background="successContainer" style={styles.gotColumn}>
+        <Column paddingY="md" background="successContainer" style={styles.gotColumn}>
           {!isGiven && (
-            <FittedText variant="bodyStrong" align="right" color="success">
+            <Text isNumeric variant="bodyStrong" align="right" color="success">
               {amountText}
-            </FittedText>
+            </Text>
           )}
         </Column>
       </Row>
@@ -70,6 +70,6 @@ export function LedgerRow({ entry, onPress }: { entry: LedgerEntry; onPress: () 
 const styles = StyleSheet.create({
   header: { minHeight: 36 },
   description: { paddingLeft: SPACING.lg },
-  gaveColumn: { width: '26%', paddingRight: SPACING.md },
-  gotColumn: { width: '27%', paddingLeft: SPACING.xs, paddingRight: SPACING.md },
+  gaveColumn: { minWidth: '26%', paddingLeft: SPACING.xs, paddingRight: SPACING.md },
+  gotColumn: { minWidth: '27%', paddingLeft: SPACING.xs, paddingRight: SPACING.md },
 });

@@ -1,18 +1,21 @@
-import { getAccount, type Account } from '@pos/database';
+import { getAccount, type AccountDetail } from '@pos/database';
 import { formatPhone, type PaymentKind } from '@pos/domain';
 import Phone from 'lucide-react-native/icons/phone';
+import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 import { useAction, useDatabaseQuery, useToday } from '../../../data';
-import { ActionBar, AppBar, Button, QueryScreen, Screen } from '../../../ui';
+import { ActionBar, AppBar, Button, Divider, QueryScreen, Row, Screen } from '../../../ui';
 import { PermissionGate } from '../../lock';
 import { PaymentSheet } from '../../payments';
+import { RemindButton } from '../../reminders';
+import { ShareStatementButton } from '../../sharing';
 import { BalanceCard } from './balance-card';
 import { LedgerList } from './ledger-list';
 import { PartyMenu } from './party-menu';
 
-function Ledger({ account, opensPayment }: { account: Account; opensPayment: boolean }) {
+function Ledger({ account, opensPayment }: { account: AccountDetail; opensPayment: boolean }) {
   const { t } = useTranslation(['parties', 'payments']);
   const [entryKind, setEntryKind] = useState<PaymentKind | null>(opensPayment ? 'payment' : null);
   const { type, phone, balancePaise } = account;
@@ -21,7 +24,7 @@ function Ledger({ account, opensPayment }: { account: Account; opensPayment: boo
     partyType: type,
     party: account,
     duePaise: balancePaise,
-    overduePaise: account.overdue?.amountPaise,
+    oldDuesPaise: account.oldDuesPaise,
   };
 
   const header = (
@@ -35,9 +38,10 @@ function Ledger({ account, opensPayment }: { account: Account; opensPayment: boo
       <BalanceCard account={account} />
     </>
   );
-  const footer = (
+  const isClosed = account.archived && balancePaise === 0;
+  const footer = !isClosed && (
     <ActionBar>
-      <Button variant="tonal" label={t(`payments:titles.${type}.charge`)} onPress={() => setEntryKind('charge')} />
+      {type === 'customer' && balancePaise > 0 && <RemindButton partyId={account.id} />}
       <Button
         flex={1}
         label={
@@ -52,6 +56,18 @@ function Ledger({ account, opensPayment }: { account: Account; opensPayment: boo
   return (
     <Screen header={header} headerColor="header" footer={footer}>
       <LedgerList partyId={account.id} />
+      <Divider />
+      <Row justify="space-between" paddingX="md" style={{ flexWrap: 'wrap' }}>
+        <ShareStatementButton partyId={account.id} />
+        {!isClosed && (
+          <Button
+            variant="text"
+            icon={Plus}
+            label={t(`payments:titles.${type}.charge`)}
+            onPress={() => setEntryKind('charge')}
+          />
+        )}
+      </Row>
       {entryKind && <PaymentSheet kind={entryKind} target={target} onClose={() => setEntryKind(null)} />}
     </Screen>
   );

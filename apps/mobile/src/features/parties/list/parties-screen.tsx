@@ -3,7 +3,9 @@ import type { PartyType } from '@pos/domain';
 import { router } from 'expo-router';
 import Archive from 'lucide-react-native/icons/archive';
 import ArchiveX from 'lucide-react-native/icons/archive-x';
+import Download from 'lucide-react-native/icons/download';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,7 +16,7 @@ import { PartyTotalsCard } from './party-totals-card';
 import { PartyTypeTabs } from './party-type-tabs';
 
 export function PartiesScreen() {
-  const { t } = useTranslation(['parties', 'common']);
+  const { t } = useTranslation(['parties', 'common', 'importing']);
   const [type, setType] = useState<PartyType>('customer');
   const [searchText, setSearchText] = useState('');
   const [isArchived, setIsArchived] = useState(false);
@@ -28,6 +30,10 @@ export function PartiesScreen() {
     label: t(isArchived ? 'archive.hide' : 'archive.show'),
     onPress: () => setIsArchived(!isArchived),
   };
+  const linkActions = [
+    { icon: MessageCircle, label: t('remindAll'), onPress: () => router.navigate('/reminders') },
+    { icon: Download, label: t('importing:parties.title'), onPress: () => router.navigate('/import/parties') },
+  ];
 
   function addParty() {
     router.navigate({ pathname: '/party/new', params: { type, searchText } });
@@ -40,7 +46,7 @@ export function PartiesScreen() {
       <AppBar
         title={t(isArchived ? 'archive.label' : 'common:tabs.parties')}
         navigation="none"
-        actions={isArchived || totals?.archivedCount ? [archiveAction] : []}
+        actions={isArchived || totals?.archivedCount ? [archiveAction, ...linkActions] : linkActions}
       />
       {searchText === '' && <PartyTotalsCard totals={totals} />}
     </>
