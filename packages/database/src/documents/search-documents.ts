@@ -1,11 +1,12 @@
 import { addToDate, DOCUMENT_TYPES, getFinancialYear, getFinancialYearRange, getSearchWords } from '@pos/domain';
 import { sql } from 'kysely';
+import { findMatchingPartyIds } from '../parties/search-parties.ts';
 import { containsSearchWords, createValueList, type Executor } from '../sql/index.ts';
 import { NO_LEDGER_ENTRY_CONDITION } from './tables.ts';
 
 const SERIES_LETTERS = ['', ...'BCDEFGHIJKLMNOPQRSTUVWXYZ'];
 // With more ledger entries than this, matches are dense enough that reading in date order fills a page sooner.
-const MAX_SORTED_ENTRY_COUNT = 2000;
+const MAX_SORTED_ENTRY_COUNT = 500;
 
 async function listFinancialYears(executor: Executor): Promise<string[]> {
   const { rows } = await sql<{ firstDate: string | null; lastDate: string }>`SELECT
@@ -44,17 +45,19 @@ async function findIdsByNumber(executor: Executor, searchText: string): Promise<
 /** Returns a condition on `documents` that matches a number, or a party's current name or phone. */
 export async function createSearchCondition(executor: Executor, searchText: string) {
   const numberIds = createValueList(await findIdsByNumber(executor, searchText));
-  const parties = await executor.selectFrom('parties').select('id').where(containsSearchWords(searchText)).execute();
-  const partyIds = createValueList(parties.map((party) => party.id));
-  const entries = await executor
-    .selectFrom('ledgerEntries')
-    .select('id')
-    .where('partyId', 'in', partyIds)
-    .limit(MAX_SORTED_ENTRY_COUNT)
-    .execute();
+  const matchingPartyIds = await findMatchingPartyIds(executor, searchText);
+  if (!matchingPartyIds) {
+    return sql<boolean>`(id IN ${numberIds}
+      OR EXISTS (SELECT 1 FROM parties WHERE parties.id = partyId AND ${containsSearchWords(searchText)}))`;
+  }
 
-  if (entries.length === MAX_SORTED_ENTRY_COUNT) return sql<boolean>`(partyId IN ${partyIds} OR id IN ${numberIds})`;
+  const partyIds = createValueList(matchingPartyIds);
+  const entryIds = sql`SELECT id FROM ledgerEntries WHERE partyId IN ${partyIds}`;
+  const { rows: excessEntries } = await sql`${entryIds} LIMIT 1 OFFSET ${sql.lit(MAX_SORTED_ENTRY_COUNT)}`.execute(
+    executor,
+  );
+  if (excessEntries.length > 0) return sql<boolean>`(partyId IN ${partyIds} OR id IN ${numberIds})`;
   return sql<boolean>`id IN (
-    SELECT value FROM ${numberIds} UNION ALL SELECT value FROM ${createValueList(entries.map((entry) => entry.id))}
+    SELECT value FROM ${numberIds} UNION ALL ${entryIds}
     UNION ALL SELECT id FROM documents WHERE partyId IN ${partyIds} AND ${sql.raw(NO_LEDGER_ENTRY_CONDITION)})`;
 }

@@ -83,7 +83,7 @@ export const DOCUMENT_TABLES: TableDefinition[] = [
           ELSE 'final'
         END)
       ) STRICT, WITHOUT ROWID`,
-      'CREATE INDEX documents_date ON documents (date, createdAt, id)',
+      'CREATE INDEX documents_date ON documents (date, createdAt, id, partyId)',
       'CREATE INDEX documents_series ON documents (type, seriesLetter, financialYear, sequenceNumber)',
       'CREATE INDEX documents_cited ON documents (citedDocumentId) WHERE citedDocumentId IS NOT NULL',
       'CREATE INDEX documents_source ON documents (sourceDocumentId) WHERE sourceDocumentId IS NOT NULL',

@@ -1,6 +1,5 @@
 import { allocateBalance } from '@pos/domain';
-import { sql } from 'kysely';
-import { createValueList, type Executor } from '../sql/index.ts';
+import { executeSql, type Executor } from '../sql/index.ts';
 import type { LedgerTables } from './tables.ts';
 
 type Debit = Pick<LedgerTables['debits'], 'settlementId' | 'date' | 'amountPaise' | 'outstandingPaise'>;
@@ -10,12 +9,14 @@ type PartyBalance = LedgerTables['partyBalances'];
 const FIRST_PAGE_SIZE = 4;
 const NEXT_PAGE_SIZE = 500;
 
-async function listDebitsBefore(executor: Executor, partyId: string, cursor: Debit | undefined): Promise<Debit[]> {
-  const { rows } = await sql<Debit>`
-    SELECT settlementId, date, amountPaise, outstandingPaise FROM debits
-    WHERE partyId = ${partyId} AND (date, settlementId) < (${cursor?.date ?? '9999-99-99'}, ${cursor?.settlementId ?? ''})
-    ORDER BY date DESC, settlementId DESC LIMIT ${cursor ? NEXT_PAGE_SIZE : FIRST_PAGE_SIZE}`.execute(executor);
-  return rows;
+function listDebitsBefore(executor: Executor, partyId: string, cursor: Debit | undefined): Promise<Debit[]> {
+  return executeSql(
+    executor,
+    `SELECT settlementId, date, amountPaise, outstandingPaise FROM debits
+    WHERE partyId = +? AND (date, settlementId) < (+?, +?)
+    ORDER BY date DESC, settlementId DESC LIMIT ${cursor ? NEXT_PAGE_SIZE : FIRST_PAGE_SIZE}`,
+    [partyId, cursor?.date ?? '9999-99-99', cursor?.settlementId ?? ''],
+  );
 }
 
 /**
@@ -40,8 +41,11 @@ async function settleParty(executor: Executor, balance: PartyBalance, newDebitId
       unvisitedOutstandingPaise -= debit.outstandingPaise;
       if (outstandingPaise !== debit.outstandingPaise) changedAmounts[debit.settlementId] = outstandingPaise;
     }
-    await sql`UPDATE debits SET outstandingPaise = changed.value
-      FROM json_each(${JSON.stringify(changedAmounts)}) AS changed WHERE settlementId = changed.key`.execute(executor);
+    await executeSql(
+      executor,
+      'UPDATE debits SET outstandingPaise = changed.value FROM json_each(?) AS changed WHERE settlementId = changed.key',
+      [JSON.stringify(changedAmounts)],
+    );
   }
 }
 
@@ -51,8 +55,11 @@ export async function settleParties(
   partyIds: readonly string[],
   newDebits: readonly { settlementId: string; partyId: string | null }[],
 ): Promise<void> {
-  const { rows: balances } = await sql<PartyBalance>`
-    SELECT * FROM partyBalances WHERE partyId IN ${createValueList(partyIds)}`.execute(executor);
+  const balances = await executeSql<PartyBalance>(
+    executor,
+    'SELECT partyBalances.* FROM json_each(?) CROSS JOIN partyBalances ON partyId = value',
+    [JSON.stringify(partyIds)],
+  );
   for (const balance of balances) {
     const partyDebits = newDebits.filter((debit) => debit.partyId === balance.partyId);
     await settleParty(executor, balance, new Set(partyDebits.map((debit) => debit.settlementId)));

@@ -1,5 +1,4 @@
-import { sql } from 'kysely';
-import { createValueList, insertRows, type Executor } from '../sql/index.ts';
+import { createValueList, executeSql, insertRows, type Executor } from '../sql/index.ts';
 import { settleParties } from './settle-parties.ts';
 import type { LedgerEntryRow } from './tables.ts';
 
@@ -8,21 +7,26 @@ type EntryKey = Pick<LedgerEntryRow, 'settlementId' | 'partyId'>;
 /** Recreates the debits that `changedEntries` belong to, and settles their parties again. */
 async function refreshDebits(executor: Executor, changedEntries: readonly EntryKey[]): Promise<void> {
   if (changedEntries.length === 0) return;
-  const settlementIds = createValueList([...new Set(changedEntries.map((entry) => entry.settlementId))]);
-  await sql`DELETE FROM debits WHERE settlementId IN ${settlementIds}`.execute(executor);
+  const settlementIds = JSON.stringify([...new Set(changedEntries.map((entry) => entry.settlementId))]);
+  await executeSql(executor, 'DELETE FROM debits WHERE settlementId IN (SELECT value FROM json_each(?))', [
+    settlementIds,
+  ]);
 
   // A walk-in has no other credits, so the whole sum is outstanding. settleParties sets it for a party.
-  const { rows: newDebits } = await sql<EntryKey>`
-    INSERT INTO debits (settlementId, partyId, partyType, date, dueDate, documentId, amountPaise, outstandingPaise)
+  const newDebits = await executeSql<EntryKey>(
+    executor,
+    `INSERT INTO debits (settlementId, partyId, partyType, date, dueDate, documentId, amountPaise, outstandingPaise)
     SELECT settlementId, max(partyId), max(partyType),
       coalesce(max(date) FILTER (WHERE kind IN ('invoice', 'purchase')), min(date)),
       max(dueDate),
       max(documentId) FILTER (WHERE kind IN ('invoice', 'purchase')),
       sum(amountPaise),
       iif(max(partyId) IS NULL, sum(amountPaise), 0)
-    FROM ledgerEntries WHERE settlementId IN ${settlementIds}
+    FROM ledgerEntries WHERE settlementId IN (SELECT value FROM json_each(?))
     GROUP BY settlementId HAVING sum(amountPaise) > 0
-    RETURNING settlementId, partyId`.execute(executor);
+    RETURNING settlementId, partyId`,
+    [settlementIds],
+  );
 
   const partyIds = [...new Set(changedEntries.flatMap((entry) => entry.partyId ?? []))];
   if (partyIds.length > 0) await settleParties(executor, partyIds, newDebits);

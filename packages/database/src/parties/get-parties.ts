@@ -1,15 +1,17 @@
 import { DomainError, type PartyType, type PartyWithBalance } from '@pos/domain';
-import { sql } from 'kysely';
 import { parseRecord } from '../records/read-records.ts';
-import type { Executor } from '../sql/index.ts';
+import { executeSql, type Executor } from '../sql/index.ts';
 
 /** Returns parties, archived ones included, in the order of `ids`. Omits the ids that do not exist. */
 export async function findParties(executor: Executor, ids: readonly string[]): Promise<PartyWithBalance[]> {
-  const { rows } = await sql<{ data: string; balancePaise: number | null }>`
-    SELECT party.data, (SELECT balancePaise FROM partyBalances WHERE partyId = party.id) AS balancePaise
-    FROM json_each(${JSON.stringify(ids)}) AS requested
+  const rows = await executeSql<{ data: string; balancePaise: number | null }>(
+    executor,
+    `SELECT party.data, (SELECT balancePaise FROM partyBalances WHERE partyId = party.id) AS balancePaise
+    FROM json_each(?) AS requested
     JOIN partyRecords AS party ON party.id = requested.value
-    ORDER BY requested.rowid`.execute(executor);
+    ORDER BY requested.rowid`,
+    [JSON.stringify(ids)],
+  );
   return rows.map((row) => ({ ...parseRecord<'party'>(row.data), balancePaise: row.balancePaise ?? 0 }));
 }
 

@@ -2,7 +2,6 @@ import type { BusinessDate, PartyWithBalance } from '@pos/domain';
 import { sql } from 'kysely';
 import { getOpeningEntryId } from '../ledger/create-entries.ts';
 import {
-  containsSearchWords,
   createPage,
   createValueList,
   getNameCursor,
@@ -13,7 +12,7 @@ import {
   type Page,
 } from '../sql/index.ts';
 import { findParties, getParty } from './get-parties.ts';
-import type { PartyFilter } from './list-parties.ts';
+import { createPartyCondition, type PartyFilter } from './search-parties.ts';
 
 /** In the order of the list. A party is in the first section that fits. */
 const ACCOUNT_SECTIONS = ['dueToday', 'overdue', 'other'] as const;
@@ -71,16 +70,15 @@ export async function listAccounts(
   filter: AccountFilter,
   cursor: AccountCursor | null = null,
 ): Promise<Page<SectionedAccount, AccountCursor>> {
+  const condition = await createPartyCondition(executor, filter, filter.isArchived);
   const accounts: SectionedAccount[] = [];
   for (const section of ACCOUNT_SECTIONS.slice(cursor ? ACCOUNT_SECTIONS.indexOf(cursor.section) : 0)) {
     if (accounts.length === PAGE_SIZE) break;
     const rows = await executor
       .selectFrom('parties')
       .select('id')
-      .where('type', '=', filter.type)
-      .where('archived', '=', filter.isArchived ? 1 : 0)
+      .where(condition)
       .where(isAfterNameCursor(cursor?.section === section ? cursor : null))
-      .where(containsSearchWords(filter.searchText ?? ''))
       .where(getSectionCondition(section, filter))
       .orderBy('sortKey')
       .orderBy('id')

@@ -1,6 +1,5 @@
-import type { PartyType, PartyWithBalance } from '@pos/domain';
+import type { PartyWithBalance } from '@pos/domain';
 import {
-  containsSearchWords,
   createPage,
   getNameCursor,
   isAfterNameCursor,
@@ -10,11 +9,7 @@ import {
   type Page,
 } from '../sql/index.ts';
 import { findParties } from './get-parties.ts';
-
-export interface PartyFilter {
-  type: PartyType;
-  searchText?: string;
-}
+import { createPartyCondition, type PartyFilter } from './search-parties.ts';
 
 export async function listParties(
   executor: Executor,
@@ -24,10 +19,8 @@ export async function listParties(
   const rows = await executor
     .selectFrom('parties')
     .select('id')
-    .where('type', '=', filter.type)
-    .where('archived', '=', 0)
+    .where(await createPartyCondition(executor, filter, false))
     .where(isAfterNameCursor(cursor))
-    .where(containsSearchWords(filter.searchText ?? ''))
     .orderBy('sortKey')
     .orderBy('id')
     .limit(PAGE_SIZE)

@@ -1,7 +1,7 @@
 import { createSearchText, getSortKey, type Party } from '@pos/domain';
 import { createOpeningEntry, getOpeningEntryId } from '../ledger/create-entries.ts';
 import { deleteLedgerEntries, insertLedgerEntries } from '../ledger/write-entries.ts';
-import { createValueList, insertRows, type Executor } from '../sql/index.ts';
+import { createValueList, deleteSearchRows, insertRows, insertSearchRows, type Executor } from '../sql/index.ts';
 
 function createPartyRow(party: Party) {
   return {
@@ -16,8 +16,15 @@ function createPartyRow(party: Party) {
 
 export async function projectParties(executor: Executor, parties: Party[]): Promise<void> {
   const partyIds = parties.map((party) => party.id);
-  await executor.deleteFrom('parties').where('id', 'in', createValueList(partyIds)).execute();
-  await insertRows(executor, 'parties', parties.map(createPartyRow));
+  const previousRows = await executor
+    .deleteFrom('parties')
+    .where('id', 'in', createValueList(partyIds))
+    .returning('id')
+    .execute();
+  await deleteSearchRows(executor, 'partySearch', previousRows);
+  const rows = parties.map(createPartyRow);
+  await insertRows(executor, 'parties', rows);
+  await insertSearchRows(executor, 'partySearch', rows);
 
   await deleteLedgerEntries(executor, partyIds.map(getOpeningEntryId));
   await insertLedgerEntries(

@@ -1,5 +1,6 @@
 import type { PartyType } from '@pos/domain';
 import type { SqlBoolean, TableDefinition } from '../schema/table-definition.ts';
+import { defineSearchTable, type SearchRow } from '../sql/index.ts';
 
 export interface PartyTables {
   /** The columns that find and order parties. */
@@ -11,6 +12,7 @@ export interface PartyTables {
     phone: string | null;
     archived: SqlBoolean;
   };
+  partySearch: SearchRow;
 }
 
 export const PARTY_TABLES: TableDefinition[] = [
@@ -29,4 +31,5 @@ export const PARTY_TABLES: TableDefinition[] = [
       'CREATE INDEX parties_phone ON parties (phone, type, archived) WHERE phone IS NOT NULL',
     ],
   },
+  defineSearchTable('partySearch'),
 ];

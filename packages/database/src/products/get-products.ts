@@ -1,8 +1,7 @@
 import { DomainError, getBarcodeKey, type StockedProduct } from '@pos/domain';
-import { sql } from 'kysely';
 import { parseRecord } from '../records/read-records.ts';
-import type { Executor } from '../sql/index.ts';
-import { selectLatestCost } from './unit-cost.ts';
+import { executeSql, type Executor } from '../sql/index.ts';
+import { getLatestCostSql } from './unit-cost.ts';
 
 interface StockedProductRow {
   data: string;
@@ -10,16 +9,16 @@ interface StockedProductRow {
   latestCostPaise: number | null;
 }
 
+const FIND_PRODUCTS_STATEMENT = `
+  SELECT product.data,
+    (SELECT stockMilli FROM productStock WHERE productId = product.id AND stockEntryCount > 0) AS stockMilli,
+    ${getLatestCostSql('product.id')} AS latestCostPaise
+  FROM json_each(?) AS requested JOIN productRecords AS product ON product.id = requested.value
+  ORDER BY requested.rowid`;
+
 /** Returns products, archived ones included, in the order of `ids`. Omits the ids that do not exist. */
 export async function findProducts(executor: Executor, ids: readonly string[]): Promise<StockedProduct[]> {
-  const { rows } = await sql<StockedProductRow>`
-    SELECT product.data,
-      (SELECT stockMilli FROM productStock WHERE productId = product.id AND stockEntryCount > 0) AS stockMilli,
-      ${selectLatestCost('product.id')} AS latestCostPaise
-    FROM json_each(${JSON.stringify(ids)}) AS requested
-    JOIN productRecords AS product ON product.id = requested.value
-    ORDER BY requested.rowid`.execute(executor);
-
+  const rows = await executeSql<StockedProductRow>(executor, FIND_PRODUCTS_STATEMENT, [JSON.stringify(ids)]);
   return rows.map(({ data, stockMilli, latestCostPaise }) => {
     const product = parseRecord<'product'>(data);
     return {

@@ -6,9 +6,9 @@ import {
   containsWordStarts,
   createValueList,
   isAfterNameCursor,
+  matchesSearchIndex,
   type NameCursor,
 } from '../sql/index.ts';
-import { matchesSearchIndex } from './search-index.ts';
 
 const LAST_CHARACTER = '\u{10FFFF}';
 
@@ -49,8 +49,8 @@ function createIndexSection(wordGroups: string[][], sectionCondition: RawBuilder
     isUnordered: true,
     selectRows: (condition, lastRow) => sql`
       SELECT id, sortKey, productSearch.rowid AS position
-      FROM productSearch CROSS JOIN products ON id = productId
-      WHERE ${matchesSearchIndex(wordGroups)} AND productSearch.rowid > CAST(${lastRow?.position ?? 0} AS INTEGER)
+      FROM productSearch CROSS JOIN products ON id = recordId
+      WHERE ${matchesSearchIndex('productSearch', wordGroups)} AND productSearch.rowid > CAST(${lastRow?.position ?? 0} AS INTEGER)
         AND ${sectionCondition} AND ${condition}
       ORDER BY productSearch.rowid`,
   };

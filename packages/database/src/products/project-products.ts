@@ -1,8 +1,7 @@
 import { createSearchText, formatItemName, getBarcodeKey, getSortKey, type Product } from '@pos/domain';
 import { sql } from 'kysely';
-import { createValueList, insertRows, type Executor } from '../sql/index.ts';
+import { createValueList, deleteSearchRows, insertRows, insertSearchRows, type Executor } from '../sql/index.ts';
 import { REFRESH_LOW_STOCK_STATEMENT } from '../stock/tables.ts';
-import { deleteSearchRows, insertSearchRows } from './search-index.ts';
 
 function createNameRow(product: Product) {
   return {
@@ -27,12 +26,12 @@ function createProductRow(product: Product) {
 export async function projectProducts(executor: Executor, products: Product[]): Promise<void> {
   const productIds = createValueList(products.map((product) => product.id));
   const previousRows = await executor.deleteFrom('products').where('id', 'in', productIds).returning('id').execute();
-  await deleteSearchRows(executor, previousRows);
+  await deleteSearchRows(executor, 'productSearch', previousRows);
   await executor.deleteFrom('archivedProducts').where('id', 'in', productIds).execute();
 
   const rows = products.filter((product) => !product.archived).map(createProductRow);
   await insertRows(executor, 'products', rows);
-  await insertSearchRows(executor, rows);
+  await insertSearchRows(executor, 'productSearch', rows);
   await insertRows(executor, 'archivedProducts', products.filter((product) => product.archived).map(createNameRow));
   await sql`${sql.raw(REFRESH_LOW_STOCK_STATEMENT)} AND id IN ${productIds}`.execute(executor);
 }

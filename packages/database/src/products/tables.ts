@@ -1,6 +1,7 @@
 import type { Generated } from 'kysely';
 import { defineRollup } from '../schema/define-rollup.ts';
 import type { SqlBoolean, TableDefinition } from '../schema/table-definition.ts';
+import { defineSearchTable, type SearchRow } from '../sql/index.ts';
 
 export interface ProductTables {
   /** The columns that find and order products. Archived products have no row. */
@@ -17,8 +18,7 @@ export interface ProductTables {
     reorderLevelMilli: number | null;
     isLowStock: Generated<SqlBoolean>;
   };
-  /** See search-index.ts. */
-  productSearch: { productId: string; tokens: string };
+  productSearch: SearchRow;
   archivedProducts: { id: string; sortKey: string; searchText: string };
   /** `categoryId` is empty for the products without a category. */
   categoryTotals: { categoryId: string; lowStockCount: number; missingGstRateCount: number; rowCount: number };
@@ -49,14 +49,7 @@ export const PRODUCT_TABLES: TableDefinition[] = [
       'CREATE INDEX products_service ON products (sortKey, id) WHERE reorderLevelMilli IS NULL',
     ],
   },
-  {
-    name: 'productSearch',
-    statements: [
-      `CREATE VIRTUAL TABLE productSearch USING fts5(
-        productId UNINDEXED, tokens, tokenize = "ascii tokenchars '~#'", prefix = 1, detail = none, columnsize = 0
-      )`,
-    ],
-  },
+  defineSearchTable('productSearch'),
   {
     name: 'archivedProducts',
     statements: [

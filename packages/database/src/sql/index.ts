@@ -3,5 +3,6 @@ export * from './create-caching-driver.ts';
 export * from './create-executor.ts';
 export * from './name-list.ts';
 export * from './page.ts';
+export * from './search-index.ts';
 export type * from './sql-driver.ts';
 export * from './sum-column.ts';

@@ -5,13 +5,11 @@ import Truck from 'lucide-react-native/icons/truck';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { useTranslation } from 'react-i18next';
 import { Column, OptionTile, Row, SectionTitle } from '../../ui';
-import { useLicenseGuard } from '../license';
+import { useStartDocument } from '../documents';
 
 export function QuickActions() {
   const { t } = useTranslation('today');
-  const guardLicense = useLicenseGuard();
-  const startDocument = (type: 'invoice' | 'purchase') =>
-    guardLicense(() => router.navigate(`/document/new?type=${type}`));
+  const startDocument = useStartDocument();
   return (
     <Column gap="sm">
       <SectionTitle title={t('actions.title')} />
@@ -20,7 +18,7 @@ export function QuickActions() {
           layout="stacked"
           icon={FilePlus}
           label={t('actions.invoice')}
-          onPress={() => startDocument('invoice')}
+          onPress={() => startDocument({ type: 'invoice' })}
         />
         <OptionTile
           layout="stacked"
@@ -32,7 +30,7 @@ export function QuickActions() {
           layout="stacked"
           icon={Truck}
           label={t('actions.purchase')}
-          onPress={() => startDocument('purchase')}
+          onPress={() => startDocument({ type: 'purchase' })}
         />
         <OptionTile
           layout="stacked"

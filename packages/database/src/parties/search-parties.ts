@@ -1,0 +1,38 @@
+import { getSearchTerms, type PartyType } from '@pos/domain';
+import { sql } from 'kysely';
+import { containsSearchWords, createValueList, matchesSearchIndex, type Executor } from '../sql/index.ts';
+
+export interface PartyFilter {
+  type: PartyType;
+  searchText?: string;
+}
+
+const MAX_LISTED_MATCH_COUNT = 150;
+
+/**
+ * Returns the ids of the parties that match `searchText`. Returns null when so many match that a list fills a page
+ * sooner by checking its rows in their own order.
+ */
+export async function findMatchingPartyIds(executor: Executor, searchText: string): Promise<string[] | null> {
+  const wordGroups = getSearchTerms(searchText).map((term) => [term.word, term.phoneticPrefix]);
+  if (wordGroups.length === 0) return null;
+  const { rows } = await sql<{ id: string }>`
+    SELECT id FROM partySearch CROSS JOIN parties ON id = recordId
+    WHERE ${matchesSearchIndex('partySearch', wordGroups)} AND ${containsSearchWords(searchText)}
+    LIMIT ${sql.lit(MAX_LISTED_MATCH_COUNT + 1)}`.execute(executor);
+  return rows.length > MAX_LISTED_MATCH_COUNT ? null : rows.map((row) => row.id);
+}
+
+/** Returns a condition on `parties`. */
+export async function createPartyCondition(
+  executor: Executor,
+  { type, searchText = '' }: PartyFilter,
+  isArchived: boolean,
+) {
+  const ids = await findMatchingPartyIds(executor, searchText);
+  const archived = isArchived ? 1 : 0;
+  // The unary plus makes SQLite look up the ids, and not read the whole name index.
+  return ids
+    ? sql<boolean>`id IN ${createValueList(ids)} AND +type = ${type} AND archived = ${archived}`
+    : sql<boolean>`type = ${type} AND archived = ${archived} AND ${containsSearchWords(searchText)}`;
+}
