@@ -42,6 +42,7 @@ function createLineRows(document: BusinessDocument) {
     stockQuantityMilli: getStockQuantity(line),
     stockDeltaMilli: line.stockDeltaMilli,
     gstRateBasisPoints: line.gstRateBasisPoints,
+    zeroRateType: line.gstRateBasisPoints === 0 ? line.zeroRateType : null,
     taxablePaise: line.taxablePaise,
     cgstPaise: line.cgstPaise,
     sgstPaise: line.sgstPaise,

@@ -1,4 +1,4 @@
-import type { BusinessDate, DocumentStatus, DocumentType, TaxAmounts, Unit } from '@pos/domain';
+import type { BusinessDate, DocumentStatus, DocumentType, TaxAmounts, Unit, ZeroRateType } from '@pos/domain';
 import type { Generated, GeneratedAlways } from 'kysely';
 import type { SqlBoolean, TableDefinition } from '../schema/table-definition.ts';
 
@@ -42,6 +42,8 @@ export interface DocumentTables {
     stockQuantityMilli: number;
     stockDeltaMilli: number;
     gstRateBasisPoints: number;
+    /** Null unless the rate is zero. */
+    zeroRateType: ZeroRateType | null;
     costPaise: number | null;
   };
 }
@@ -114,6 +116,7 @@ export const DOCUMENT_TABLES: TableDefinition[] = [
         stockQuantityMilli INTEGER NOT NULL,
         stockDeltaMilli INTEGER NOT NULL,
         gstRateBasisPoints INTEGER NOT NULL,
+        zeroRateType TEXT,
         taxablePaise INTEGER NOT NULL,
         cgstPaise INTEGER NOT NULL,
         sgstPaise INTEGER NOT NULL,
@@ -122,7 +125,9 @@ export const DOCUMENT_TABLES: TableDefinition[] = [
         costPaise INTEGER,
         PRIMARY KEY (documentId, lineIndex)
       ) STRICT, WITHOUT ROWID`,
-      `CREATE INDEX documentLines_purchase ON documentLines (productId, date, createdAt) WHERE documentType = 'purchase'`,
+      `CREATE INDEX documentLines_purchase ON documentLines (
+        productId, date, createdAt, documentId, lineIndex, costPaise, stockQuantityMilli
+      ) WHERE documentType = 'purchase'`,
     ],
   },
 ];

@@ -1,8 +1,9 @@
 import type { BusinessDate, DocumentType, PaymentMode } from '@pos/domain';
 import { defineRollup } from '../schema/define-rollup.ts';
 import type { TableDefinition } from '../schema/table-definition.ts';
+import { SUMMARY_TABLES, type SummaryTables } from './summaries/tables.ts';
 
-export interface ReportTables {
+export interface ReportTables extends SummaryTables {
   dailyDocumentTotals: { date: BusinessDate; type: DocumentType; totalPaise: number; rowCount: number };
   /** The money that customers paid, net of refunds. */
   dailyReceiptTotals: { date: BusinessDate; mode: PaymentMode; amountPaise: number; rowCount: number };
@@ -34,4 +35,5 @@ export const REPORT_TABLES: TableDefinition[] = [
       },
     ],
   }),
+  ...SUMMARY_TABLES,
 ];

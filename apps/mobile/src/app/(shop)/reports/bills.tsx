@@ -1,0 +1,1 @@
+export { MatchingBillsScreen as default } from '../../../features/reports';

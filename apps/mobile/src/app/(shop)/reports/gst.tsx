@@ -1,0 +1,1 @@
+export { GstReturnsScreen as default } from '../../../features/gst-returns';

@@ -1,0 +1,2 @@
+export * from './accountant/accountant-screen';
+export * from './returns/gst-returns-screen';

@@ -1,0 +1,89 @@
+import { getReportDefinition, isAllDates, type ReportRequest } from '@pos/domain';
+import { REPORT_LABELS } from '@pos/formats';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import FileDown from 'lucide-react-native/icons/file-down';
+import Sheet from 'lucide-react-native/icons/sheet';
+import { useTranslation } from 'react-i18next';
+import { useShop } from '../../../data';
+import { ActionBar, Button, Column, EmptyState, PagedList, QueryFallback, Text } from '../../../ui';
+import { useFormatExpenseCategory } from '../../expenses';
+import { openReportLink } from '../report-links';
+import { useReportOverview, useReportRows } from '../report-queries';
+import { useReportFiles, useShareFile } from '../use-report-files';
+import { ReportSummary } from './report-summary';
+import { TableHeader, TableRow, TotalRow } from './report-table';
+
+function ExportBar({ request }: { request: ReportRequest }) {
+  const { t } = useTranslation('reports');
+  const { csv, pdf } = useReportFiles()(request);
+  const sharePdf = useShareFile();
+  const shareCsv = useShareFile();
+  return (
+    <ActionBar>
+      <Button
+        flex={1}
+        variant="tonal"
+        icon={FileDown}
+        label={t('exportPdf')}
+        isLoading={sharePdf.isPending}
+        onPress={() => sharePdf.run(pdf)}
+      />
+      <Button
+        flex={1}
+        icon={Sheet}
+        label={t('exportCsv')}
+        isLoading={shareCsv.isPending}
+        onPress={() => shareCsv.run(csv)}
+      />
+    </ActionBar>
+  );
+}
+
+/** Give it a `key` for each request, so that the rows of one report never stand under the columns of another. */
+export function ReportBody({ request }: { request: ReportRequest }) {
+  const { t } = useTranslation('reports');
+  const { name, range, language } = request;
+  const definition = getReportDefinition(name, useShop().registration);
+  const table = { columns: definition.screenColumns, locale: { language, formatCategory: useFormatExpenseCategory() } };
+  const overviewQuery = useReportOverview(request);
+  const rowsQuery = useReportRows(request);
+  if (!overviewQuery.isSuccess) return <QueryFallback query={overviewQuery} />;
+
+  const emptyState = isAllDates(range) ? (
+    <EmptyState icon={CircleCheck} tone="success" title={t('noDuesTitle')} message={t('noDuesMessage')} />
+  ) : (
+    <EmptyState icon={ChartColumn} title={t('emptyTitle')} message={t('emptyMessage')} />
+  );
+  return (
+    <>
+      <PagedList
+        query={rowsQuery}
+        keyExtractor={(row) => row.key}
+        ListHeaderComponent={
+          <>
+            <ReportSummary request={request} definition={definition} overview={overviewQuery.data} />
+            <TableHeader {...table} />
+          </>
+        }
+        renderItem={({ item: { cells, link } }) => (
+          <TableRow {...table} cells={cells} onPress={link ? () => openReportLink(link, range) : undefined} />
+        )}
+        ListFooterComponent={
+          <Column padding="lg">
+            <Text variant="bodySmall" color="onSurfaceVariant">
+              {REPORT_LABELS[language].notes[name]}
+            </Text>
+          </Column>
+        }
+        emptyState={emptyState}
+      />
+      {rowsQuery.isSuccess && rowsQuery.data.length > 0 && (
+        <>
+          <TotalRow {...table} totals={overviewQuery.data.totals} />
+          <ExportBar request={request} />
+        </>
+      )}
+    </>
+  );
+}

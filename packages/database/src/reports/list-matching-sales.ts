@@ -1,0 +1,60 @@
+import type { BusinessDate, DateRange, SalesLineFilter } from '@pos/domain';
+import { sql } from 'kysely';
+import type { Database } from '../database.ts';
+import type { DocumentCursor } from '../documents/list-documents.ts';
+import { createPage, PAGE_SIZE, type Executor, type Page } from '../sql/index.ts';
+import { selectProductField } from './sources/hsn.ts';
+import { applySalesSign, SALES_BY_PRODUCT, SALES_LINE_CONDITION } from './summaries/line-summaries.ts';
+import { selectSummaryRows } from './summaries/line-summary.ts';
+import { updateSummaries } from './summaries/update-summaries.ts';
+
+export interface MatchingSale {
+  id: string;
+  number: string;
+  date: BusinessDate;
+  createdAt: number;
+  partyName: string | null;
+  /** The total of the matching lines alone. It is negative for a note. */
+  amountPaise: number;
+}
+
+function createLineCondition({ hsn, gstRateBasisPoints, productId }: SalesLineFilter) {
+  const conditions = [sql.raw(SALES_LINE_CONDITION)];
+  if (gstRateBasisPoints !== undefined) conditions.push(sql`line.gstRateBasisPoints = ${gstRateBasisPoints}`);
+  if (productId !== undefined) conditions.push(sql`coalesce(line.productId, '') = ${productId}`);
+  if (hsn !== undefined)
+    conditions.push(sql`coalesce(line.hsn, ${selectProductField('hsn', 'line.productId')}, '') = ${hsn}`);
+  return sql.join(conditions, sql` AND `);
+}
+
+/** When every sale of a product moved stock, the index of stock movements gives the only days worth reading. */
+async function createDateCondition(executor: Executor, range: DateRange, productId: string | undefined) {
+  const isInRange = sql`date BETWEEN ${range.startDate} AND ${range.endDate}`;
+  if (!productId) return isInRange;
+  const { rows } = await sql`
+    SELECT 1 FROM ${selectSummaryRows(SALES_BY_PRODUCT, range)}
+    WHERE productId = ${productId} AND unstockedLineCount > 0 LIMIT 1`.execute(executor);
+  if (rows.length > 0) return isInRange;
+  return sql`date IN (SELECT date FROM documentLines WHERE productId = ${productId} AND stockDeltaMilli != 0 AND ${isInRange})`;
+}
+
+/** Lists the invoices and notes in `range` that have a line matching `filter`, from the newest. */
+export async function listMatchingSales(
+  database: Database,
+  range: DateRange,
+  filter: SalesLineFilter,
+  cursor: DocumentCursor | null = null,
+): Promise<Page<MatchingSale, DocumentCursor>> {
+  await updateSummaries(database);
+  const { executor } = database;
+  const remainingRange = { ...range, endDate: cursor?.date ?? range.endDate };
+  const matchingLines = sql`FROM documentLines AS line WHERE line.documentId = documents.id AND ${createLineCondition(filter)}`;
+  const { rows } = await sql<MatchingSale>`
+    SELECT id, number, date, createdAt, partyName,
+      (SELECT sum(${sql.raw(applySalesSign('line.totalPaise'))}) ${matchingLines}) AS amountPaise
+    FROM documents
+    WHERE ${await createDateCondition(executor, remainingRange, filter.productId)} AND EXISTS (SELECT 1 ${matchingLines})
+      AND ${cursor ? sql`(+date, createdAt, id) < (${cursor.date}, ${cursor.createdAt}, ${cursor.id})` : sql`true`}
+    ORDER BY date DESC, createdAt DESC, id DESC LIMIT ${PAGE_SIZE}`.execute(executor);
+  return createPage(rows, ({ date, createdAt, id }) => ({ date, createdAt, id }));
+}

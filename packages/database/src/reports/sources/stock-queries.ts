@@ -1,0 +1,64 @@
+import { addToDate, getFinancialYearRange, type BusinessDate, type DateRange } from '@pos/domain';
+import { sql, type RawBuilder } from 'kysely';
+import type { Executor } from '../../sql/index.ts';
+import { STOCK_BY_PRODUCT } from '../summaries/line-summaries.ts';
+import { splitSummaryRows } from '../summaries/line-summary.ts';
+
+/** Archived goods are included, so that archiving does not change the stock of a past date. */
+export const ALL_GOODS = sql`(
+  SELECT id, sortKey, purchasePricePaise FROM products WHERE reorderLevelMilli IS NOT NULL
+  UNION ALL
+  SELECT id, sortKey, CAST(data ->> 'purchasePricePaise' AS INTEGER) FROM archivedProducts
+  CROSS JOIN productRecords USING (id) WHERE NOT data ->> 'isService')`;
+
+/**
+ * Describes what documents and stock entries moved in `range`, for a query that has the products as `goods`.
+ * `join` follows that table, and `selectSum` takes an expression of `inMilli` and `outMilli`.
+ */
+export function describeMovements(range: DateRange, productCondition: RawBuilder<unknown>) {
+  const { periodRows, lineRows } = splitSummaryRows(STOCK_BY_PRODUCT, range);
+  return {
+    join: sql`LEFT JOIN (
+      SELECT productId, sum(inMilli) AS inMilli, sum(outMilli) AS outMilli FROM (
+        ${lineRows} AND ${productCondition}
+        UNION ALL
+        SELECT productId, max(0, stockDeltaMilli), max(0, -stockDeltaMilli) FROM stockAdjustments
+        WHERE ${productCondition} AND date BETWEEN ${range.startDate} AND ${range.endDate}
+      ) GROUP BY productId
+    ) AS moved ON moved.productId = goods.id`,
+    selectSum: (expression: string) => sql`(coalesce(${sql.raw(expression)}, 0)
+      + (SELECT total(${sql.raw(expression)}) FROM (${periodRows}) WHERE productId = goods.id))`,
+  };
+}
+
+/** Returns null when nothing is dated after `date`. The range ends with a financial year, to read fewer rows. */
+async function findLaterRange(executor: Executor, date: BusinessDate): Promise<DateRange | null> {
+  const { rows } = await sql<{ lastDate: BusinessDate | null }>`
+    SELECT max(date) AS lastDate FROM (
+      SELECT max(date) AS date FROM documents UNION ALL SELECT max(date) FROM stockAdjustments
+    )`.execute(executor);
+  const lastDate = rows[0]?.lastDate;
+  if (!lastDate || lastDate <= date) return null;
+  return { startDate: addToDate(date, { days: 1 }), endDate: getFinancialYearRange(lastDate).endDate };
+}
+
+/** Selects the stock of `goods` at the end of `date`, and the cost of their latest purchase until then. */
+export async function selectClosingStock(
+  executor: Executor,
+  date: BusinessDate,
+  goods: RawBuilder<unknown>,
+  productCondition: RawBuilder<unknown>,
+) {
+  const laterRange = await findLaterRange(executor, date);
+  const later = laterRange && describeMovements(laterRange, productCondition);
+  return sql`(
+    SELECT goods.id, goods.sortKey, stockMilli - ${later?.selectSum('inMilli - outMilli') ?? 0} AS closingMilli,
+      coalesce((
+        SELECT round(costPaise * 1000.0 / stockQuantityMilli) FROM documentLines
+        WHERE productId = goods.id AND documentType = 'purchase' AND date <= ${date}
+        ORDER BY date DESC, createdAt DESC, documentId DESC, lineIndex DESC LIMIT 1
+      ), purchasePricePaise) AS unitCostPaise
+    FROM ${goods} AS goods
+    CROSS JOIN productStock ON productStock.productId = goods.id AND stockEntryCount > 0
+    ${later?.join ?? sql``})`;
+}
