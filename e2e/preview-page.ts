@@ -2,7 +2,9 @@ import { test as baseTest, expect, type Page } from '@playwright/test';
 
 const WIDE_VIEWPORT = { width: 1200, height: 900 };
 const FIRST_LOAD_TIMEOUT_MS = 180_000;
-const ANIMATION_DURATION_MS = 400;
+const CAPTURE_INTERVAL_MS = 250;
+// A screen with a spinner never stops changing.
+const MAX_CAPTURE_COUNT = 4;
 
 type Role = Parameters<Page['getByRole']>[0];
 
@@ -61,10 +63,16 @@ export class PreviewPage {
     await this.unlock();
   }
 
-  /** Writes e2e/screenshots/`name`.png and returns its bytes. */
+  /** Writes e2e/screenshots/`name`.png once the screen stops changing, and returns its bytes. */
   async captureScreen(name: string) {
-    await this.page.waitForTimeout(ANIMATION_DURATION_MS);
-    return this.page.screenshot({ path: `e2e/screenshots/${name}.png` });
+    let bytes: Buffer;
+    for (let captureCount = 0; captureCount < MAX_CAPTURE_COUNT; captureCount++) {
+      const previousBytes = bytes;
+      await this.page.waitForTimeout(CAPTURE_INTERVAL_MS);
+      bytes = await this.page.screenshot({ path: `e2e/screenshots/${name}.png` });
+      if (previousBytes?.equals(bytes)) break;
+    }
+    return bytes;
   }
 }
 

@@ -18,7 +18,7 @@ export async function openPhone({
 }) {
   const random = createSeededRandom(seed);
   const secrets = new Map(secretEntries);
-  const driver = testing.observeDriver(createNodeSqlDriver(databasePath));
+  const driver = testing.observeDriver(createNodeSqlDriver(databasePath), { recordsStatements: false });
   const device = await testing.openTestDevice({ driver });
   const phone = {
     ...device,
@@ -70,6 +70,9 @@ export async function openPhone({
           openingStockMilli: 1_000_000,
         });
       await testing.addParty(phone);
+      await actions.turnOnReplication(signInInput);
+    },
+    async turnOnReplication(signInInput) {
       await database.linkAccount(phone, signInInput);
       await database.startReplication(phone);
     },
@@ -108,6 +111,13 @@ export async function openPhone({
     replicate: () => database.runReplicationCycle(phone),
     getSyncState: (documentId) => database.getDocumentSyncState(executor, documentId),
     listRecords,
+    countRecords: (recordType) =>
+      executor
+        .selectFrom(`${recordType}Records`)
+        .select(({ fn }) => fn.countAll().as('count'))
+        .executeTakeFirstOrThrow()
+        .then((row) => row.count),
+    getPeakResidentMegabytes: () => Math.round(process.resourceUsage().maxRSS / 1000),
     dumpShop: async () => ({
       records: (await Promise.all(RECORD_TYPES.map(listRecords))).flat(),
       projections: await testing.dumpProjections(executor),

@@ -9,6 +9,8 @@ export interface HttpRequest {
   bytes?: Uint8Array;
   /** Covers the reply's body too. Android's HTTP client has no timeout of its own. */
   timeoutMs: number;
+  /** Aborts the request like a timeout. */
+  signal?: AbortSignal;
 }
 
 export interface HttpReply {
@@ -19,9 +21,19 @@ export interface HttpReply {
 }
 
 /** Returns the reply whatever its status. Throws `serverUnreachable` after a network failure or the timeout. */
-export async function sendRequest({ method, url, headers, json, bytes, timeoutMs }: HttpRequest): Promise<HttpReply> {
+export async function sendRequest({
+  method,
+  url,
+  headers,
+  json,
+  bytes,
+  timeoutMs,
+  signal,
+}: HttpRequest): Promise<HttpReply> {
   const controller = new AbortController();
-  const timeout = setTimeout(() => controller.abort(), timeoutMs);
+  const abortRequest = () => controller.abort();
+  const timeout = setTimeout(abortRequest, timeoutMs);
+  signal?.addEventListener('abort', abortRequest);
   try {
     const response = await fetch(url, {
       method,
@@ -39,6 +51,7 @@ export async function sendRequest({ method, url, headers, json, bytes, timeoutMs
     throw new DomainError({ code: 'serverUnreachable' }, { cause: error });
   } finally {
     clearTimeout(timeout);
+    signal?.removeEventListener('abort', abortRequest);
   }
 }
 

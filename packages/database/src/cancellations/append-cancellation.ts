@@ -17,11 +17,13 @@ export async function appendCancellation(
   command: Command,
   targetType: Cancellation['targetType'],
   { id: targetId, reason }: CancelInput,
+  documentId: string | null = null,
 ): Promise<void> {
   await command.appendRecord('cancellation', {
     id: getCancellationId(targetId),
     targetType,
     targetId,
+    documentId,
     date: command.today,
     reason,
   });

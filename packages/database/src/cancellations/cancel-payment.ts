@@ -20,6 +20,6 @@ export function cancelPayment(context: CommandContext, input: CancelInput): Prom
     if (entry.kind === 'payment' && excessRefundPaise > 0) throw new DomainError({ code: 'paymentRefunded' });
     if (entry.partyId === null && entry.kind === 'refund' && sumAmounts(otherEntries) < 0)
       throw new DomainError({ code: 'walkInRefundRequired' });
-    await appendCancellation(command, 'payment', input);
+    await appendCancellation(command, 'payment', input, entry.documentId);
   });
 }

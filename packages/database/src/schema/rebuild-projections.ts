@@ -9,7 +9,7 @@ import { PROJECTION_TABLES } from './tables.ts';
 /** Recreates every derived table from the records alone. */
 export function rebuildProjections(database: Database): Promise<void> {
   return database.runTransaction(async ({ executor, publishChange }) => {
-    for (const { name } of PROJECTION_TABLES) await executor.schema.dropTable(name).execute();
+    for (const { name } of PROJECTION_TABLES) await executor.schema.dropTable(name).ifExists().execute();
     await createProjectionTables(executor);
     for (const recordType of RECORD_TYPES) {
       for await (const records of readRecordBatches(executor, recordType)) {

@@ -11,6 +11,8 @@ export const cancellationSchema = immutableRecordSchema.extend({
   targetType: z.enum(['document', 'payment', 'expense']),
   /** For a payment, this may be the id of an entry embedded in a document. */
   targetId: idSchema,
+  /** The document that embeds the cancelled payment, when there is one. */
+  documentId: idSchema.nullish(),
   date: businessDateSchema,
   reason: noteSchema.min(1, withIssue('required')),
 });

@@ -17,7 +17,9 @@ export const DATE_PRESETS = [
   'thisMonth',
   'lastMonth',
   'thisQuarter',
+  'lastQuarter',
   'thisFinancialYear',
+  'lastFinancialYear',
 ] as const;
 export type DatePreset = (typeof DATE_PRESETS)[number];
 
@@ -27,7 +29,9 @@ const PRESET_RANGES: Record<DatePreset, (today: BusinessDate) => DateRange> = {
   thisMonth: (today) => getPeriodRange(today, 'month'),
   lastMonth: (today) => getPeriodRange(addToDate(today, { months: -1 }), 'month'),
   thisQuarter: (today) => getPeriodRange(today, 'quarter'),
+  lastQuarter: (today) => getPeriodRange(addToDate(today, { months: -3 }), 'quarter'),
   thisFinancialYear: getFinancialYearRange,
+  lastFinancialYear: (today) => getFinancialYearRange(addToDate(today, { years: -1 })),
 };
 
 export function getPresetRange(preset: DatePreset, today: BusinessDate): DateRange {

@@ -12,6 +12,8 @@ const PALETTES = {
 export interface Bar {
   label: string;
   value: number;
+  /** The part of `value` that is drawn on top, in the lighter colour. */
+  secondaryValue?: number;
   valueText: string;
   isHighlighted?: boolean;
 }
@@ -28,7 +30,7 @@ export function BarChart({ bars, background = 'surface', maxBarHeight = 68 }: Ba
   const maxValue = Math.max(1, ...bars.map((bar) => bar.value));
   return (
     <Row align="flex-end">
-      {bars.map(({ label, value, valueText, isHighlighted }, index) => {
+      {bars.map(({ label, value, secondaryValue = 0, valueText, isHighlighted }, index) => {
         const textProps = {
           variant: 'caption',
           weight: isHighlighted ? '700' : '500',
@@ -40,10 +42,11 @@ export function BarChart({ bars, background = 'surface', maxBarHeight = 68 }: Ba
         return (
           <Column key={index} accessible aria-label={`${label} ${valueText}`} flex={1} align="center" gap="xs">
             <Text {...textProps}>{valueText}</Text>
-            <Column
-              background={isHighlighted ? palette.highlightedBar : palette.bar}
-              style={[styles.bar, { height }]}
-            />
+            <Column background={isHighlighted ? palette.highlightedBar : palette.bar} style={[styles.bar, { height }]}>
+              {secondaryValue > 0 && value > 0 && (
+                <Column background={palette.bar} style={{ height: (secondaryValue / value) * height }} />
+              )}
+            </Column>
             <Text {...textProps}>{label}</Text>
           </Column>
         );
@@ -53,5 +56,11 @@ export function BarChart({ bars, background = 'surface', maxBarHeight = 68 }: Ba
 }
 
 const styles = StyleSheet.create({
-  bar: { width: '72%', maxWidth: 48, borderTopLeftRadius: RADII.badge, borderTopRightRadius: RADII.badge },
+  bar: {
+    width: '72%',
+    maxWidth: 48,
+    overflow: 'hidden',
+    borderTopLeftRadius: RADII.badge,
+    borderTopRightRadius: RADII.badge,
+  },
 });

@@ -1,6 +1,6 @@
-import { createContext, useEffect, useState, type ReactNode } from 'react';
+import { createContext, useEffect, useLayoutEffect, useState, type ReactNode } from 'react';
 import { useStore, type StoreApi } from 'zustand';
-import { useDeviceContext } from '../../../data';
+import { useDeviceContext, useSession } from '../../../data';
 import { useRequiredContext } from '../../../lib/use-required-context';
 import { useServices } from '../../../services';
 import { createPrintQueue, type PrintQueue } from './print-queue';
@@ -13,6 +13,11 @@ export function PrintQueueProvider({ children }: { children: ReactNode }) {
   const { executor } = useDeviceContext().database;
   const [queue] = useState(() => createPrintQueue(services, executor));
   useEffect(() => () => void queue.getState().disconnect(), [queue]);
+
+  // A failed job offers its PDF, which the next user may not be allowed to see.
+  const staffId = useSession((session) => session.staffId);
+  useLayoutEffect(() => queue.getState().dismissFailures(), [queue, staffId]);
+
   return <PrintQueueContext value={queue}>{children}</PrintQueueContext>;
 }
 
