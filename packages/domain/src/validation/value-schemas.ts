@@ -21,11 +21,17 @@ export const timestampSchema = z.int().nonnegative();
 export const businessDateSchema = z.iso.date(withIssue('required'));
 export const monthSchema = z.string().regex(/^\d{4}-(0[1-9]|1[0-2])$/);
 
-export const nameSchema = z.string().trim().min(1, withIssue('required')).max(MAX_NAME_LENGTH, withIssue('tooLong'));
+// Half of a surrogate pair, left where an emoji was cut, cannot be encoded in a URL or in UTF-8.
+const textSchema = z
+  .string()
+  .overwrite((text) => text.replace(/\p{Cs}/gu, ''))
+  .trim();
+
+export const nameSchema = textSchema.min(1, withIssue('required')).max(MAX_NAME_LENGTH, withIssue('tooLong'));
 /** Free text that may be empty: an address, a note or terms. */
-export const noteSchema = z.string().trim().max(MAX_NOTE_LENGTH, withIssue('tooLong'));
+export const noteSchema = textSchema.max(MAX_NOTE_LENGTH, withIssue('tooLong'));
 /** A SKU, a payment reference or another short identifier. */
-export const codeSchema = z.string().trim().min(1, withIssue('required')).max(MAX_CODE_LENGTH, withIssue('tooLong'));
+export const codeSchema = textSchema.min(1, withIssue('required')).max(MAX_CODE_LENGTH, withIssue('tooLong'));
 export const barcodeSchema = codeSchema.regex(/^[ -~]+$/, withIssue('asciiOnly'));
 
 function createBoundedIntegerSchema(maxMagnitude: number, issueCode: IssueCode) {

@@ -5,7 +5,7 @@ import { isBlankRow } from './sheet.ts';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const SAMPLE_LENGTH = 20_000;
-const FORMULA_ESCAPE_PATTERN = /^'(?=[=+\-@])/;
+const FORMULA_ESCAPE_PATTERN = /^'(?='*[=+\-@])/;
 const DECIMAL_COMMA_PATTERN = /^-?[\d.]+,\d{1,2}$/;
 const EUROPEAN_NUMBER_PATTERN = /^-?(\d+|\d{1,3}(\.\d{3})+)(,\d+)?$/;
 

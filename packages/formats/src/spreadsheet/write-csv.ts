@@ -4,8 +4,8 @@ import type { SpreadsheetCell } from './sheet.ts';
 /** Starts a CSV file. Without it, Excel does not read the file as UTF-8. */
 export const CSV_BYTE_ORDER_MARK = '\uFEFF';
 const LINE_BREAK = '\r\n';
-// Papa's own pattern misses a formula that has a line break in it.
-const FORMULA_PATTERN = /^[=+\-@\t\r]/;
+// Papa's own pattern misses a formula that has a line break in it. Text that already looks escaped is escaped again.
+const FORMULA_PATTERN = /^'*[=+\-@\t\r]/;
 
 /** Returns complete lines, so the results of several calls can be appended. Formula text gets a leading apostrophe. */
 export function formatCsvRows(rows: SpreadsheetCell[][]): string {
