@@ -9,7 +9,7 @@ import {
 import type { LedgerEntryRow } from './tables.ts';
 
 /** Earlier than any document, so that an opening balance is listed and settled first. */
-export const OPENING_ENTRY_DATE = '0001-01-01';
+const OPENING_ENTRY_DATE = '0001-01-01';
 
 export function getOpeningEntryId(partyId: string): string {
   return `opening:${partyId}`;

@@ -1,6 +1,6 @@
 import { isValidStateCode } from './states.ts';
 
-export const GSTIN_LENGTH = 15;
+const GSTIN_LENGTH = 15;
 export type GstinError = 'length' | 'format' | 'checksum';
 
 const REGULAR_GSTIN_PATTERN = /^[0-9]{2}[A-Z]{5}[0-9]{4}[A-Z][1-9A-Z][Z1-9ABD-J][0-9A-Z]$/;

@@ -2,7 +2,7 @@ import { calculateDocumentTotals, calculateLineTotals, type PricedLine } from '.
 import { BASIS_POINTS_PER_WHOLE, multiplyAndDivide, sumBy } from '../numbers/index.ts';
 import type { BillDiscount } from '../records/index.ts';
 
-export const LARGE_DISCOUNT_BASIS_POINTS = 1000;
+const LARGE_DISCOUNT_BASIS_POINTS = 1000;
 // Rounding a line's net amount, its two taxes and its share of the bill discount moves its total this much at most.
 const ROUNDING_TOLERANCE_PAISE = 3;
 
@@ -17,7 +17,7 @@ export function sumLineTotals(lines: readonly PricedLine[], isIntraState: boolea
   return sumBy(lines, (line) => calculateLineTotals(line, isIntraState).totalPaise);
 }
 
-export function getBillDiscountPaise({ lines, billDiscount }: PricedDraft, isIntraState: boolean): number {
+function getBillDiscountPaise({ lines, billDiscount }: PricedDraft, isIntraState: boolean): number {
   if (!billDiscount) return 0;
   if (billDiscount.type === 'amount') return billDiscount.amountPaise;
   return multiplyAndDivide([sumLineTotals(lines, isIntraState), billDiscount.basisPoints], BASIS_POINTS_PER_WHOLE);

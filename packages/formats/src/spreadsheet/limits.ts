@@ -1,8 +1,8 @@
 import { DomainError, groupDigits } from '@pos/domain';
 
-export const BYTES_PER_MEGABYTE = 1024 * 1024;
-export const MAX_SPREADSHEET_MEGABYTE_COUNT = 20;
-export const MAX_SPREADSHEET_ROW_COUNT = 50_000;
+const BYTES_PER_MEGABYTE = 1024 * 1024;
+const MAX_SPREADSHEET_MEGABYTE_COUNT = 20;
+const MAX_SPREADSHEET_ROW_COUNT = 50_000;
 /** The rows that a title, the headings and totals can add to a sheet's data. */
 export const MAX_SURROUNDING_ROW_COUNT = 50;
 

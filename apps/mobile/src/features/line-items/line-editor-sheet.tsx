@@ -23,8 +23,8 @@ import { useLineEditor } from './use-line-editor';
 interface LineEditorSheetProps {
   line: DraftLine;
   product: Product | undefined;
-  /** Adds the supplier's GST rate and "Price includes GST". */
-  isPurchase?: boolean;
+  /** For a line whose price and GST do not come from the catalogue. Adds the GST fields. */
+  hasOwnTerms?: boolean;
   onSave: (line: DraftLine) => void;
   /** Omit it for a line that is being added, which then needs a price above zero. */
   onRemove?: () => void;
@@ -37,7 +37,7 @@ interface LineEditorSheetProps {
 export function LineEditorSheet({
   line,
   product,
-  isPurchase = false,
+  hasOwnTerms = false,
   onSave,
   onRemove,
   onClose,
@@ -46,12 +46,12 @@ export function LineEditorSheet({
   const { t } = useTranslation(['lineItems', 'common', 'products']);
   const canOverridePrices = usePermission('overridePrices');
   const canGiveLargeDiscounts = usePermission('giveLargeDiscounts');
-  const { editedLine, keypad, discountType, ...editor } = useLineEditor(line, product, isPurchase);
+  const { editedLine, keypad, discountType, ...editor } = useLineEditor(line, product, hasOwnTerms);
   const { gstRateBasisPoints, taxInclusive } = editedLine;
   const { grossPaise, totalPaise } = calculateLineTotals(editedLine, true);
   const isDiscountTooLarge = editedLine.discountPaise > grossPaise;
   const isIncomplete = editedLine.quantityMilli === 0 || (editedLine.unitPricePaise === 0 && !onRemove);
-  const mayNeedApproval = !isPurchase && line.listPricePaise !== null && !(canOverridePrices && canGiveLargeDiscounts);
+  const mayNeedApproval = !hasOwnTerms && line.listPricePaise !== null && !(canOverridePrices && canGiveLargeDiscounts);
   const rateText = formatPercent(gstRateBasisPoints);
 
   const footer = (
@@ -80,7 +80,7 @@ export function LineEditorSheet({
         <AmountField label={t('discount')} {...keypad.getFieldProps(discountType)} />
       </Row>
       <DiscountTypeControl value={discountType} onChange={editor.selectDiscountType} />
-      {isPurchase && (
+      {hasOwnTerms && (
         <>
           <GstRateControl
             value={gstRateBasisPoints}

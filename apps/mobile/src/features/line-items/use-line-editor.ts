@@ -4,12 +4,12 @@ import { useKeypadFields } from '../../ui';
 import type { DiscountType } from './discount-type-control';
 
 /** Holds what the user has entered for `initialLine`, and returns the result as `editedLine`. */
-export function useLineEditor(initialLine: DraftLine, product: Product | undefined, isPurchase: boolean) {
+export function useLineEditor(initialLine: DraftLine, product: Product | undefined, hasOwnTerms: boolean) {
   // Stays in the unit in which its price was entered, so that switching the unit back and forth rounds nothing.
   const [pricedLine, setPricedLine] = useState(initialLine);
   const [isBulk, setIsBulk] = useState(isBulkLine(initialLine));
   const [discountType, setDiscountType] = useState<DiscountType>(initialLine.discountPaise > 0 ? 'amount' : 'percent');
-  const convertLine = isPurchase ? setLineUnit : setSaleLineUnit;
+  const convertLine = hasOwnTerms ? setLineUnit : setSaleLineUnit;
   const line = product ? convertLine(pricedLine, product, isBulk) : pricedLine;
   const keypad = useKeypadFields(
     {

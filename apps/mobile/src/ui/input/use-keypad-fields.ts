@@ -79,5 +79,3 @@ export function useKeypadFields<Field extends string>(
 
   return { activeField, selectField, getValue, getText, setValue, pressKey, getFieldProps };
 }
-
-export type KeypadFields<Field extends string> = ReturnType<typeof useKeypadFields<Field>>;

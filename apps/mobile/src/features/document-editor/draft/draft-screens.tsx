@@ -70,21 +70,23 @@ export function LowStockOrderScreen() {
     queryFn: () => createLowStockDraft(database.executor, generateId),
   });
   return (
-    <QueryScreen title={title} query={query}>
-      {(draft) =>
-        draft.lines.length > 0 ? (
-          <DraftScreen initialDraft={draft} />
-        ) : (
-          <Screen header={<AppBar title={title} />}>
-            <EmptyState
-              icon={PackageCheck}
-              tone="success"
-              title={t('lowStock.emptyTitle')}
-              message={t('lowStock.emptyMessage')}
-            />
-          </Screen>
-        )
-      }
-    </QueryScreen>
+    <PermissionGate permission="managePurchases" screenTitle={title}>
+      <QueryScreen title={title} query={query}>
+        {(draft) =>
+          draft.lines.length > 0 ? (
+            <DraftScreen initialDraft={draft} />
+          ) : (
+            <Screen header={<AppBar title={title} />}>
+              <EmptyState
+                icon={PackageCheck}
+                tone="success"
+                title={t('lowStock.emptyTitle')}
+                message={t('lowStock.emptyMessage')}
+              />
+            </Screen>
+          )
+        }
+      </QueryScreen>
+    </PermissionGate>
   );
 }

@@ -22,7 +22,7 @@ export function LineSheet({
   } = editor;
   const isNew = !draft.lines.some(({ id }) => id === line.id);
   // A sale takes its rates from the catalogue, which has none for freight or a custom item.
-  const hasOwnGstRate = !isSaleType(draft.type) || (line.productId === null && pricing.registration === 'regular');
+  const hasOwnTerms = !isSaleType(draft.type) || (line.productId === null && pricing.registration === 'regular');
 
   function finishEditing(change: (lines: DraftLine[]) => DraftLine[]) {
     onClose();
@@ -33,7 +33,7 @@ export function LineSheet({
     <LineEditorSheet
       line={line}
       product={product}
-      isPurchase={hasOwnGstRate}
+      hasOwnTerms={hasOwnTerms}
       onSave={(editedLine) =>
         finishEditing((lines) => (isNew ? [...lines, editedLine] : replaceLine(lines, editedLine)))
       }
