@@ -1,10 +1,11 @@
-import { getFileName, MIME_TYPES, type FileStore } from '@pos/domain';
+import { getFileName, MIME_TYPES, type FilePath, type FileStore } from '@pos/domain';
 import type { FileExchange } from '@pos/mobile/src/services';
 import { createPickedFile } from '../fakes/files/fake-file-exchange';
-import { createFakeFileStore } from '../fakes/files/fake-file-store';
+import { createFakeFileStore, createMemoryStorage, type ByteStorage } from '../fakes/files/fake-file-store';
+import { sqliteStorage } from './sqlite-worker-client';
 
-/** Returns a file store that is mirrored to the browser's cache storage `name`, so that it survives a reload. */
-export async function openBrowserFileStore(name: string) {
+/** Returns files in memory that are mirrored to the browser's cache storage `name`, so that they survive a reload. */
+export async function openCacheStorage(name: string) {
   const cache = await caches.open(name);
   const files = new Map<string, Uint8Array>();
   for (const request of await cache.keys()) {
@@ -12,17 +13,34 @@ export async function openBrowserFileStore(name: string) {
     if (response) files.set(decodeURIComponent(new URL(request.url).pathname.slice(1)), await response.bytes());
   }
 
-  function mirrorFile(path: string, bytes: Uint8Array | null) {
-    const url = `/${encodeURIComponent(path)}`;
-    return bytes ? cache.put(url, new Response(bytes.slice())) : cache.delete(url);
-  }
+  const memoryStorage = createMemoryStorage(files);
+  const storage: ByteStorage = {
+    ...memoryStorage,
+    async setBytes(path, bytes) {
+      await memoryStorage.setBytes(path, bytes);
+      const url = `/${encodeURIComponent(path)}`;
+      return bytes ? cache.put(url, new Response(bytes.slice())) : cache.delete(url);
+    },
+  };
+  return { files, storage };
+}
 
+/** Presents SQLite's files and all others as one file system, as on a phone. */
+export async function openBrowserFileStore() {
+  const { files, storage: cacheStorage } = await openCacheStorage('files');
+  const selectStorage = (path: string) => (/\.db(-journal|-wal)?$/.test(path) ? sqliteStorage : cacheStorage);
+  const storage: ByteStorage = {
+    listPaths: async () => [...(await cacheStorage.listPaths()), ...(await sqliteStorage.listPaths())],
+    findBytes: (path) => selectStorage(path).findBytes(path),
+    setBytes: (path, bytes) => selectStorage(path).setBytes(path, bytes),
+  };
+
+  /** Every database connection must be closed first. */
   async function deleteAllFiles() {
-    await Promise.all([...files.keys()].map((path) => mirrorFile(path, null)));
-    files.clear();
+    for (const path of await storage.listPaths()) await storage.setBytes(path, null);
   }
 
-  return { ...createFakeFileStore(files, mirrorFile), deleteAllFiles };
+  return { ...createFakeFileStore(files, storage), deleteAllFiles };
 }
 
 /** Returns undefined when the dialog is cancelled. */
@@ -34,13 +52,19 @@ export function openFileDialog(acceptedTypes = ''): Promise<File | undefined> {
   });
 }
 
-/** A shared file downloads, and the picker is the browser's file dialog. */
+/** A shared or saved file downloads, and the picker is the browser's file dialog. */
 export function createBrowserFileExchange(fileStore: FileStore): FileExchange {
+  async function downloadFile(path: FilePath, mimeType?: string) {
+    const bytes = await fileStore.readBytes(path);
+    const href = URL.createObjectURL(new Blob([bytes.slice()], { type: mimeType }));
+    Object.assign(document.createElement('a'), { href, download: getFileName(path) }).click();
+  }
+
   return {
-    async shareFile(path, extension) {
-      const bytes = await fileStore.readBytes(path);
-      const href = URL.createObjectURL(new Blob([bytes.slice()], { type: MIME_TYPES[extension] }));
-      Object.assign(document.createElement('a'), { href, download: getFileName(path) }).click();
+    shareFile: (path, extension) => downloadFile(path, MIME_TYPES[extension]),
+    async saveFile(path) {
+      await downloadFile(path);
+      return true;
     },
     async pickFile() {
       const file = await openFileDialog();

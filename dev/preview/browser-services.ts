@@ -1,4 +1,5 @@
 import { formatHex, type Cryptography } from '@pos/database';
+import type { FilePath } from '@pos/domain';
 import type { Services } from '@pos/mobile/src/services';
 import { createStore } from 'zustand';
 import { createFakes } from '../fakes';
@@ -6,6 +7,7 @@ import { createBrowserFileExchange, openBrowserFileStore } from './browser-files
 import { createBrowserCatalogueServices } from './catalogue';
 import { createBrowserPrintingServices } from './printing';
 import { browserSecureStore } from './browser-secure-store';
+import { createBrowserBackupServices } from './backup';
 import { openWasmSqlDriver } from './sqlite-worker-client';
 
 const DAY_MS = 86_400_000;
@@ -22,7 +24,7 @@ const webCryptography: Cryptography = {
 };
 
 export async function createBrowserServices() {
-  const fileStore = await openBrowserFileStore('files');
+  const fileStore = await openBrowserFileStore();
   const clockOffset = createStore(() => ({ dayCount: 0 }));
   const clock = { getTimestamp: () => Date.now() + clockOffset.getState().dayCount * DAY_MS };
   const fakes = createFakes({ clock, fileStore, secureStore: browserSecureStore });
@@ -30,13 +32,15 @@ export async function createBrowserServices() {
     ...fakes,
     ...createBrowserCatalogueServices(fakes),
     ...createBrowserPrintingServices(fakes),
+    ...(await createBrowserBackupServices(fakes)),
     fileStore,
     fileExchange: createBrowserFileExchange(fileStore),
     clockOffset,
     secureStore: browserSecureStore,
     cryptography: webCryptography,
     getDeviceLanguageCode: () => navigator.language.slice(0, 2),
-    openSqlDriver: () => openWasmSqlDriver('/shop.db'),
+    openSqlDriver: (path: FilePath = 'documents/databases/shop-1.db') =>
+      openWasmSqlDriver(fileStore.getSystemPath(path)),
   };
   return services satisfies Services;
 }

@@ -1,12 +1,13 @@
 import { useStore } from 'zustand';
 import { connectFakeWebApi } from '../fakes/cloud/connect-fake-web-api';
-import { createSampleShop, SAMPLE_OWNER_PIN } from '../sample-shop/create-sample-shop';
+import { createSampleShop, SAMPLE_OWNER_PIN, SAMPLE_STAFF_PIN } from '../sample-shop/create-sample-shop';
 import type { BrowserServices } from './browser-services';
 import { CataloguePanel } from './catalogue';
 import { PrintingPanel } from './printing';
 import { CloudPanel } from './cloud';
+import { BackupPanel } from './backup';
+import { BiometricsPanel } from './biometrics';
 import { PanelCheckbox, PanelSection } from './panel-controls';
-import { deleteAllDatabaseFiles } from './sqlite-worker-client';
 
 interface DevPanelProps {
   services: BrowserServices;
@@ -19,7 +20,6 @@ export function DevPanel({ services, restartApp }: DevPanelProps) {
   const { dayCount } = useStore(services.clockOffset);
 
   async function eraseAppData() {
-    await deleteAllDatabaseFiles();
     await services.fileStore.deleteAllFiles();
     services.secureStore.deleteAllSecrets();
     await connectFakeWebApi(services);
@@ -34,7 +34,9 @@ export function DevPanel({ services, restartApp }: DevPanelProps) {
     <>
       <PanelSection title="Data">
         <button onClick={() => restartApp(loadSampleShop)}>Load sample shop</button>
-        <small>Replaces the preview’s data. The owner’s PIN is {SAMPLE_OWNER_PIN}.</small>
+        <small>
+          Replaces the preview’s data. The owner’s PIN is {SAMPLE_OWNER_PIN}, and the staff’s {SAMPLE_STAFF_PIN}.
+        </small>
         <button onClick={() => restartApp(eraseAppData)}>Reinstall</button>
       </PanelSection>
       <PanelSection title="Phone">
@@ -61,6 +63,8 @@ export function DevPanel({ services, restartApp }: DevPanelProps) {
       <CataloguePanel services={services} />
       <PrintingPanel services={services} />
       <CloudPanel services={services} />
+      <BackupPanel services={services} />
+      <BiometricsPanel services={services} />
     </>
   );
 }

@@ -1,4 +1,5 @@
 import type { SqlDriver } from '@pos/database';
+import type { ByteStorage } from '../fakes/files/fake-file-store';
 
 let worker: Worker | undefined;
 
@@ -26,7 +27,9 @@ export async function openWasmSqlDriver(path: string): Promise<SqlDriver> {
   };
 }
 
-/** Every connection must be closed first. */
-export function deleteAllDatabaseFiles(): Promise<void> {
-  return callWorker('deleteAllFiles');
-}
+/** The files of sqlite-wasm, whose own paths start with a slash. */
+export const sqliteStorage: ByteStorage = {
+  listPaths: async () => (await callWorker<string[]>('listFiles')).map((path) => path.slice(1)),
+  findBytes: (path) => callWorker('readFile', `/${path}`),
+  setBytes: (path, bytes) => callWorker(bytes ? 'writeFile' : 'deleteFile', `/${path}`, bytes),
+};

@@ -8,7 +8,10 @@ const METHODS = {
   execute: (pool, connectionId, sql, parameters) =>
     connections[connectionId].selectObjects(sql, parameters.length > 0 ? parameters : undefined),
   close: (pool, connectionId) => connections[connectionId].close(),
-  deleteAllFiles: (pool) => pool.wipeFiles(),
+  listFiles: (pool) => pool.getFileNames(),
+  readFile: (pool, path) => (pool.getFileNames().includes(path) ? pool.exportFile(path) : undefined),
+  writeFile: (pool, path, bytes) => pool.importDb(path, bytes),
+  deleteFile: (pool, path) => pool.unlink(path),
 };
 
 self.onmessage = async ({ data: { method, parameters }, ports: [port] }) => {

@@ -1,14 +1,14 @@
-import { mkdtempSync, rmSync } from 'node:fs';
+import { mkdtempSync, readdirSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { createNodeSqlDriver, nodeCryptography } from '@pos/database/node';
+import { INITIAL_DATABASE_PATH, openShopDriver } from '@pos/database';
+import { createNodeStorage, nodeCryptography } from '@pos/database/node';
 import { createTestClock, openTestDevice, openTestShop, OWNER_PIN, type TestShop } from '@pos/database/testing';
 import type { ShopProfile } from '@pos/domain';
 import { cleanup } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import { createFakes } from '../../../dev/fakes';
 import { createFakeSecureStore } from '../../../dev/fakes/cloud/fake-secure-store';
-import { createFakeFileStore } from '../../../dev/fakes/files/fake-file-store';
 import { ServicesContext, type Services } from '../src/services';
 import { waitUntilDatabaseClosed } from '../src/shell/database-provider';
 import { unlockApp } from './user-actions';
@@ -30,26 +30,26 @@ afterEach(async () => {
   for (const directory of temporaryDirectories.splice(0)) rmSync(directory, { recursive: true });
 });
 
-/** A fresh install: a real SQLite file, a test clock, and fakes for hardware and outside services. */
+/** A fresh install: real files and SQLite, a test clock, and fakes for hardware and outside services. */
 export function createTestPhone(overrides: Partial<Services> = {}) {
   const directory = mkdtempSync(join(tmpdir(), 'phone-'));
   temporaryDirectories.push(directory);
-  const databasePath = join(directory, 'shop.db');
+  const { fileStore, openSqlDriver } = createNodeStorage(directory);
   const clock = createTestClock();
   const secureStore = createFakeSecureStore();
   const services = {
-    ...createFakes({ clock, fileStore: createFakeFileStore(), secureStore }),
+    ...createFakes({ clock, fileStore, secureStore }),
     secureStore,
     clock,
     cryptography: nodeCryptography,
     getDeviceLanguageCode: () => 'en',
-    openSqlDriver: async () => createNodeSqlDriver(databasePath),
+    openSqlDriver,
     ...overrides,
   };
 
   async function withDatabase(openContext, callback) {
     await closeApp();
-    const context = await openContext({ driver: createNodeSqlDriver(databasePath), clock });
+    const context = await openContext({ driver: await openShopDriver({ fileStore, openSqlDriver }), clock });
     try {
       return await callback(context);
     } finally {
@@ -59,7 +59,14 @@ export function createTestPhone(overrides: Partial<Services> = {}) {
 
   return {
     services,
-    databasePath,
+    /** The database file until the first restore. */
+    databasePath: fileStore.getSystemPath(INITIAL_DATABASE_PATH),
+    /** Erases the app's files and its secure storage. */
+    async uninstallApp() {
+      await closeApp();
+      for (const name of readdirSync(directory)) rmSync(join(directory, name), { recursive: true });
+      secureStore.deleteAllSecrets();
+    },
     /** Sets up the shop through the commands, and runs `seedShop` as its owner. */
     createShop: (seedShop?: (shop: TestShop) => Promise<unknown>, profile?: Partial<ShopProfile>) =>
       withDatabase(

@@ -10,15 +10,21 @@ export function createPickedFile(fileStore: FileStore, { name, bytes }: NamedFil
   return { name, byteCount: bytes.length, copyTo: (path) => fileStore.writeBytes(path, bytes) };
 }
 
-/** Records what is shared. The picker returns the first of `filesToPick`, and is cancelled when there is none. */
+/** Records what is shared or saved. The picker returns the first of `filesToPick`, and is cancelled when there is none. */
 export function createFakeFileExchange(fileStore: FileStore) {
   const sharedFiles: NamedFile[] = [];
+  const savedFiles: NamedFile[] = [];
   const filesToPick: NamedFile[] = [];
   return {
     sharedFiles,
+    savedFiles,
     filesToPick,
     async shareFile(path: FilePath) {
       sharedFiles.push({ name: getFileName(path), bytes: await fileStore.readBytes(path) });
+    },
+    async saveFile(path: FilePath) {
+      savedFiles.push({ name: getFileName(path), bytes: await fileStore.readBytes(path) });
+      return true;
     },
     async pickFile() {
       const file = filesToPick.shift();

@@ -1,12 +1,13 @@
 import { createCachingDriver, type SqlDriver } from '@pos/database';
+import type { FilePath } from '@pos/domain';
 import { openDatabaseAsync } from 'expo-sqlite';
+import { getSystemPath, prepareFile } from './files/native-file-store';
 
-export const DATABASE_FILE_NAME = 'shop.db';
-
-export async function openExpoSqlDriver(fileName: string, directory?: string): Promise<SqlDriver> {
+export async function openExpoSqlDriver(path: FilePath): Promise<SqlDriver> {
+  const file = prepareFile(path);
   // The driver finalizes its own statements. expo-sqlite would also finalize those that FTS5 owns, and crash.
   const options = { useNewConnection: true, finalizeUnusedStatementsBeforeClosing: false };
-  const connection = await openDatabaseAsync(fileName, options, directory);
+  const connection = await openDatabaseAsync(file.name, options, getSystemPath(file.parentDirectory));
   return createCachingDriver({
     async prepare(sql) {
       const statement = await connection.prepareAsync(sql);

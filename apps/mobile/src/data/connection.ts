@@ -1,4 +1,11 @@
-import { openDatabase, type DeviceContext } from '@pos/database';
+import {
+  createBackupRunner,
+  deleteLeftoverFiles,
+  openDatabase,
+  openShopDriver,
+  type BackupRunner,
+  type DeviceContext,
+} from '@pos/database';
 import { createIdGenerator } from '@pos/domain';
 import { QueryClient } from '@tanstack/react-query';
 import { createContext } from 'react';
@@ -14,19 +21,26 @@ export interface Connection {
   deviceContext: AppContext;
   queryClient: QueryClient;
   sessionStore: SessionStore;
+  backupRunner: BackupRunner;
   close(): Promise<void>;
 }
 
-export async function openConnection(services: Services): Promise<Connection> {
-  const { openSqlDriver, clock, cryptography } = services;
-  const database = await openDatabase(await openSqlDriver(), cryptography);
-  const queryClient = new QueryClient({
+export function createQueryClient(): QueryClient {
+  return new QueryClient({
     defaultOptions: {
       // With gcTime 0, a screen never opens on a result from before the last change.
       queries: { networkMode: 'always', retry: false, staleTime: Infinity, gcTime: 0 },
       mutations: { networkMode: 'always', gcTime: 0 },
     },
   });
+}
+
+export async function openConnection(services: Services): Promise<Connection> {
+  const { fileStore, clock, cryptography } = services;
+  const database = await openDatabase(await openShopDriver(services), cryptography);
+  await deleteLeftoverFiles(fileStore).catch(console.warn);
+  const backupRunner = createBackupRunner({ ...services, database });
+  const queryClient = createQueryClient();
 
   async function refetchTopic(topic: string) {
     // Invalidation alone would let a first fetch finish with the rows that it read before the commit.
@@ -39,9 +53,11 @@ export async function openConnection(services: Services): Promise<Connection> {
     deviceContext: { ...services, database, generateId: createIdGenerator(clock, cryptography.getRandomBytes) },
     queryClient,
     sessionStore: createSessionStore(),
+    backupRunner,
     async close() {
       unsubscribe();
       queryClient.clear();
+      await backupRunner.stopJobs();
       await database.close();
     },
   };

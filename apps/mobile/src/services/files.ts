@@ -10,6 +10,8 @@ export interface PickedFile {
 export interface FileExchange {
   /** Opens the system's share sheet. */
   shareFile(path: FilePath, extension: FileExtension): Promise<void>;
+  /** Copies the file into a directory that the user chooses. Returns false when the user cancels. */
+  saveFile(path: FilePath): Promise<boolean>;
   /** Returns null when the user cancels. */
   pickFile(): Promise<PickedFile | null>;
 }

@@ -1,6 +1,8 @@
+import { restoreBackup } from '@pos/database';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState, type ReactNode } from 'react';
 import { ConnectionContext, openConnection, ShopStateProvider, type Connection } from '../data';
+import { RestoreStatusScreen, StartRestoreContext, type RestoreRequest, type RestoreStatus } from '../features/backup';
 import { useServices } from '../services';
 import { AppearanceProvider } from './appearance-provider';
 import { DatabaseFailureScreen } from './database-failure-screen';
@@ -15,7 +17,7 @@ export function waitUntilDatabaseClosed(): Promise<unknown> {
 }
 
 /** Opens the database, and shows a failure with a retry. Nothing here erases or recreates the file. */
-export function DatabaseProvider({ children }: { children: ReactNode }) {
+function ConnectionProvider({ children }: { children: ReactNode }) {
   const services = useServices();
   const [attemptCount, setAttemptCount] = useState(0);
   const [result, setResult] = useState<OpenResult | null>(null);
@@ -50,5 +52,43 @@ export function DatabaseProvider({ children }: { children: ReactNode }) {
         <ShopStateProvider renderError={renderError}>{children}</ShopStateProvider>
       </QueryClientProvider>
     </ConnectionContext>
+  );
+}
+
+/** Runs the restore once the database has closed. The next connection waits for it in turn. */
+function RestoreTask({ request, onFinish }: { request: RestoreRequest; onFinish: () => void }) {
+  const services = useServices();
+  const [status, setStatus] = useState<RestoreStatus>({ phase: 'running', step: 'savingCurrentData' });
+
+  useEffect(() => {
+    previousClose = previousClose
+      .then(() =>
+        restoreBackup(services, {
+          ...request,
+          syncServices: services,
+          onStep: (step) => setStatus({ phase: 'running', step }),
+        }),
+      )
+      .then(
+        () => setStatus({ phase: 'done' }),
+        (error: unknown) => setStatus({ phase: 'failed', error }),
+      );
+  }, [services, request]);
+
+  return (
+    <AppearanceProvider theme={request.theme} language={request.language}>
+      <RestoreStatusScreen backup={request.backup} status={status} onContinue={onFinish} />
+    </AppearanceProvider>
+  );
+}
+
+/** Gives `children` an open database, and unmounts them while a restore replaces it. */
+export function DatabaseProvider({ children }: { children: ReactNode }) {
+  const [restoreRequest, setRestoreRequest] = useState<RestoreRequest | null>(null);
+  if (restoreRequest) return <RestoreTask request={restoreRequest} onFinish={() => setRestoreRequest(null)} />;
+  return (
+    <StartRestoreContext value={setRestoreRequest}>
+      <ConnectionProvider>{children}</ConnectionProvider>
+    </StartRestoreContext>
   );
 }

@@ -1,2 +1,3 @@
 export * from './node-cryptography.ts';
 export * from './node-sql-driver.ts';
+export * from './node-storage.ts';

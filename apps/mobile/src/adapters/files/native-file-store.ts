@@ -1,5 +1,5 @@
 import type { FilePath, FileStore } from '@pos/domain';
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import BlobUtil from 'react-native-blob-util';
 
 function splitPath(path: FilePath) {
@@ -27,19 +27,37 @@ export function getSystemPath(entry: File | Directory): string {
   return decodeURIComponent(entry.uri.replace('file://', ''));
 }
 
+function listEntries(path: FilePath): (File | Directory)[] {
+  const directory = getDirectory(path);
+  return directory.exists ? directory.list() : [];
+}
+
 export const nativeFileStore: FileStore = {
   getUri: (path) => getFile(path).uri,
+  getSystemPath: (path) => getSystemPath(getFile(path)),
   async getFileSize(path) {
     const file = getFile(path);
     return file.exists ? file.size : null;
   },
-  async listFileNames(path) {
-    const directory = getDirectory(path);
-    return directory.exists ? directory.list().flatMap((entry) => (entry instanceof File ? entry.name : [])) : [];
-  },
+  getFreeByteCount: async () => Paths.availableDiskSpace,
+  getDigest: (path, algorithm) => getFile(path).digest(algorithm),
+  listFileNames: async (path) => listEntries(path).flatMap((entry) => (entry instanceof File ? entry.name : [])),
+  listDirectoryNames: async (path) =>
+    listEntries(path).flatMap((entry) => (entry instanceof Directory ? entry.name : [])),
   readBytes: (path) => getFile(path).bytes(),
+  async readRange(path, offset, byteCount) {
+    const handle = getFile(path).open(FileMode.ReadOnly);
+    try {
+      handle.offset = offset;
+      return await handle.readBytes(byteCount);
+    } finally {
+      handle.close();
+    }
+  },
+  createDirectory: async (path) => getDirectory(path).create({ intermediates: true, idempotent: true }),
   writeBytes: (path, bytes) => prepareFile(path).write(bytes),
   writeText: (path, text) => BlobUtil.fs.writeFile(getSystemPath(prepareFile(path)), text, 'utf8'),
+  appendBytes: (path, bytes) => prepareFile(path).write(bytes, { append: true }),
   async appendText(path, text) {
     await BlobUtil.fs.appendFile(getSystemPath(prepareFile(path)), text, 'utf8');
   },

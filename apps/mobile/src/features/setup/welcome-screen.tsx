@@ -19,7 +19,7 @@ import {
 } from '../../ui';
 
 export function WelcomeScreen() {
-  const { t } = useTranslation(['setup', 'sync']);
+  const { t } = useTranslation(['setup', 'sync', 'backup']);
   const isJoining = useSetting(REPLICATION_SETTING) !== null;
   const language = useLanguage();
   const saveLanguage = useSaveSetting(LANGUAGE_SETTING);
@@ -58,6 +58,12 @@ export function WelcomeScreen() {
               variant={isJoining ? 'filled' : 'text'}
               label={t('sync:join.title')}
               onPress={() => router.navigate('/welcome/join')}
+            />
+            <Button
+              variant="text"
+              isCompact
+              label={t('backup:restore.title')}
+              onPress={() => router.navigate('/welcome/restore')}
             />
           </Column>
         </Column>

@@ -1,0 +1,1 @@
+export { ShopRestoreScreen as default } from '../../../../features/backup';

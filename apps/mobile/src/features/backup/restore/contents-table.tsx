@@ -1,0 +1,64 @@
+import type { RestoreComparison, StagedBackup } from '@pos/database';
+import { groupDigits } from '@pos/domain';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Card, Column, Row, Text } from '../../../ui';
+import { useBackupText } from '../use-backup-text';
+
+const LISTED_RECORD_TYPES = ['document', 'product', 'party'] as const;
+
+/** What the backup holds, beside what the phone holds when there is a `comparison`. */
+export function ContentsTable({ backup, comparison }: { backup: StagedBackup; comparison: RestoreComparison | null }) {
+  const { t } = useTranslation('backup');
+  const { formatBackupTime } = useBackupText();
+  return (
+    <Card>
+      <Row background="background" align="flex-end" paddingX="lg" paddingY="sm">
+        <Column flex={1}>
+          <Text variant="label" numberOfLines={2}>
+            {backup.shopName}
+          </Text>
+          <Text variant="caption" color="onSurfaceVariant">
+            {formatBackupTime(backup.createdAt)}
+          </Text>
+        </Column>
+        {comparison &&
+          [t('confirm.now'), t('confirm.after')].map((heading) => (
+            <Text
+              key={heading}
+              variant="caption"
+              weight="600"
+              color="onSurfaceVariant"
+              align="right"
+              style={styles.figure}
+            >
+              {heading}
+            </Text>
+          ))}
+      </Row>
+      {LISTED_RECORD_TYPES.map((type) => {
+        const name = t(`records.${type}`);
+        const restoredCount = groupDigits(String(backup.counts[type]));
+        const currentCount = comparison && groupDigits(String(comparison.currentCounts[type]));
+        const label = comparison
+          ? t('confirm.comparisonLabel', { name, currentCount, restoredCount })
+          : `${name} ${restoredCount}`;
+        return (
+          <Row key={type} accessible aria-label={label} paddingX="lg" paddingY="sm">
+            <Text style={styles.name}>{name}</Text>
+            {comparison && (
+              <Text color="onSurfaceVariant" align="right" isNumeric style={styles.figure}>
+                {currentCount}
+              </Text>
+            )}
+            <Text weight="700" align="right" isNumeric style={styles.figure}>
+              {restoredCount}
+            </Text>
+          </Row>
+        );
+      })}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ name: { flex: 1 }, figure: { minWidth: 72, flexShrink: 0 } });

@@ -1,0 +1,32 @@
+import { BACKUP_LOG_SETTING, type BackupProgress } from '@pos/database';
+import { getErrorDetails, type BackupFile, type BackupLogEntry } from '@pos/domain';
+import { useSyncExternalStore } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAction, useConnection, useSetting, useShop } from '../../../data';
+import { useSnackbar } from '../../../ui';
+
+/** Returns null while no backup runs. */
+export function useBackupProgress(): BackupProgress | null {
+  const { backupRunner } = useConnection();
+  return useSyncExternalStore(backupRunner.subscribeToProgress, backupRunner.getProgress);
+}
+
+/** The log without the entries of a shop that a restore has replaced. */
+export function useShopBackupLog(): BackupLogEntry[] {
+  const shop = useShop();
+  return useSetting(BACKUP_LOG_SETTING).filter((entry) => entry.shopId === shop.id);
+}
+
+/** Makes a new backup, or uploads the given one. */
+export function useBackupAction() {
+  const { t } = useTranslation('backup');
+  const { showSuccess, showError } = useSnackbar();
+  const { backupRunner } = useConnection();
+  return useAction((file: BackupFile | null) => (file ? backupRunner.uploadBackup(file) : backupRunner.backUpNow()), {
+    isErrorInline: true,
+    onSuccess: () => showSuccess(t('backedUp')),
+    onError(error) {
+      if (!getErrorDetails(error, 'backupStopped')) showError(error);
+    },
+  });
+}

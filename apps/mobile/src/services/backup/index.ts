@@ -1,0 +1,5 @@
+import type { DriveService } from '@pos/domain';
+
+export interface BackupServices {
+  driveService: DriveService;
+}

@@ -1,0 +1,158 @@
+import { expect, test, type PreviewPage } from '../preview-page';
+
+const toggleCondition = (app: PreviewPage, name: string) => app.withDevPanel(() => app.press(name, 'checkbox'));
+
+async function openBackupScreen(app: PreviewPage) {
+  await app.openTab('More');
+  await app.press(/^Backup/);
+}
+
+/** Makes the preview's SQLite answer the next statement that contains `sql` with `error`, after a delay. */
+async function failNextStatement(app: PreviewPage, sql: string, error: string) {
+  await app.page.evaluate(
+    (fault) => {
+      const { postMessage } = Worker.prototype;
+      Worker.prototype.postMessage = function (message, ports) {
+        if (!String(message.parameters[1]).includes(fault.sql)) return postMessage.call(this, message, ports);
+        Worker.prototype.postMessage = postMessage;
+        setTimeout(() => ports[0].postMessage({ error: fault.error }), 2000);
+      };
+    },
+    { sql, error },
+  );
+}
+
+test('backing up', async ({ app }) => {
+  await app.openSampleShop();
+  await openBackupScreen(app);
+  await app.captureScreen('backup/01-empty');
+  await app.press('Off', 'radio');
+  await failNextStatement(app, 'VACUUM', 'database or disk is full');
+  await app.press('Back up now');
+  await expect(app.getText('The last backup did not finish')).toBeVisible();
+  await app.captureScreen('backup/02-failed');
+  await app.page.waitForTimeout(1000);
+  await app.press('Back up now');
+  await expect(app.getText('Last backup')).toBeVisible();
+  await app.captureScreen('backup/03-phone-only');
+
+  await toggleCondition(app, 'Drive is full');
+  await app.press('Connect Google Drive');
+  await app.press('Back up now');
+  await expect(app.getText('Not uploaded to Google Drive')).toBeVisible();
+  await app.captureScreen('backup/04-drive-failed');
+  await toggleCondition(app, 'Drive is full');
+  await app.press(/Drive failed/);
+  await app.captureScreen('backup/05-menu');
+  await toggleCondition(app, 'Slow transfers');
+  await app.press('Upload to Google Drive');
+  await expect(app.getText('94%')).toBeVisible({ timeout: 15_000 });
+  await app.captureScreen('backup/06-progress');
+  await app.press('Change');
+  await app.captureScreen('backup/07-account');
+});
+
+test('restoring over the shop', async ({ app, page }) => {
+  await app.openSampleShop();
+  await openBackupScreen(app);
+  await app.press('Connect Google Drive');
+  await expect(app.getText(/^Google Drive · /)).toBeVisible();
+  await app.press('Back');
+  await app.openTab('POS');
+  await app.press(/^Chakki Atta/);
+  await app.press(/^Pay/);
+  await app.press('Complete sale');
+  await app.press('New sale');
+  await openBackupScreen(app);
+  await app.press(/^Restore from a backup/);
+  await app.captureScreen('restore/01-sources');
+
+  const [fileChooser] = await Promise.all([page.waitForEvent('filechooser'), app.press('Choose a backup file')]);
+  await fileChooser.setFiles({ name: 'backup.zip', mimeType: 'application/zip', buffer: Buffer.from('PK, truncated') });
+  await expect(app.getText('The backup did not open')).toBeVisible();
+  await app.captureScreen('restore/02-refused');
+  await app.press('Choose again');
+
+  await toggleCondition(app, 'Slow transfers');
+  await app.press(/Tulsi Kirana Store · /);
+  await page.waitForTimeout(2500);
+  await app.captureScreen('restore/03-downloading');
+  await app.press('Cancel');
+  await app.press(/Backup · /);
+  await expect(app.getText('Replace all data?')).toBeVisible();
+  await app.captureScreen('restore/04-confirmation');
+  await failNextStatement(app, 'VACUUM', 'database or disk is full');
+  await app.press('Replace and restore');
+  await app.captureScreen('restore/05-running');
+  await expect(app.getText('The restore did not finish')).toBeVisible();
+  await app.captureScreen('restore/06-failed');
+
+  await failNextStatement(app, 'user_version', 'file is not a database');
+  await app.press('Back');
+  await expect(app.getText('Your shop’s data did not open')).toBeVisible();
+  await app.captureScreen('restore/07-damaged-database');
+  await toggleCondition(app, 'Airplane mode');
+  await app.press('Restore from a backup');
+  await app.captureScreen('restore/08-offline');
+});
+
+test('restoring on a new phone', async ({ app }) => {
+  await app.press('Restore from a backup');
+  await app.captureScreen('restore-new-phone/02-sources');
+  await app.press('Connect Google Drive');
+  await app.captureScreen('restore-new-phone/03-empty-drive');
+
+  await app.openSampleShop();
+  await openBackupScreen(app);
+  await app.press('Connect Google Drive');
+  await expect(app.getText(/^Google Drive · /)).toBeVisible();
+  await app.withDevPanel(() => app.press('Reinstall'));
+  await expect(app.getText('Set up my shop')).toBeVisible();
+  await app.captureScreen('restore-new-phone/01-welcome');
+  await app.press('Restore from a backup');
+  await app.press('Connect Google Drive');
+  await app.press(/Tulsi Kirana Store/);
+  await expect(app.getText('Restore this shop?')).toBeVisible();
+  await app.captureScreen('restore-new-phone/04-confirmation');
+  await app.press('Restore this shop');
+  await expect(app.getText('Your shop is back')).toBeVisible();
+  await app.captureScreen('restore-new-phone/05-done');
+  await app.press('Open my shop');
+  await app.unlock();
+  await app.captureScreen('restore-new-phone/06-numbering');
+  await app.press('Yes, it does', 'radio');
+  await app.captureScreen('restore-new-phone/07-new-series');
+  await app.press('Start billing');
+  await app.press(/^Sales today/);
+  await app.getText(/backup|backed up|Backing up/).scrollIntoViewIfNeeded();
+  await app.captureScreen('restore-new-phone/08-today');
+});
+
+test('in Hindi and dark on a small phone', async ({ app, page }) => {
+  await page.setViewportSize({ width: 320, height: 640 });
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await app.openSampleShop();
+  await app.openTab('More');
+  await app.press(/^Language/);
+  await app.press('हिन्दी');
+  await app.captureScreen('backup-variants/01-more');
+  await app.press(/^बैकअप/);
+  await toggleCondition(app, 'Slow transfers');
+  await app.press('Google Drive जोड़ें');
+  await expect(app.getText('कॉपी इस फ़ोन में सेव हो गई')).toBeVisible();
+  await app.captureScreen('backup-variants/02-progress');
+  await app.press('रोकें');
+  await expect(app.getText('पिछला बैकअप')).toBeVisible();
+  await app.captureScreen('backup-variants/03-stopped');
+  await app.press(/अपलोड रोका गया/);
+  await app.press('वापस लाएँ');
+  await expect(app.getText('पूरा डेटा बदलें?')).toBeVisible();
+  await app.captureScreen('backup-variants/04-confirmation');
+  await app.press('बदलें और वापस लाएँ');
+  await expect(app.getText('आपकी दुकान वापस आ गई')).toBeVisible();
+  await app.captureScreen('backup-variants/05-done');
+  await app.press('मेरी दुकान खोलें');
+  await app.unlock();
+  await expect(app.getText('बिल नंबर जाँच लें')).toBeVisible();
+  await app.captureScreen('backup-variants/06-numbering');
+});

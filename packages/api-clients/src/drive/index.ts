@@ -1,0 +1,2 @@
+export * from './drive-client.ts';
+export type { GoogleAuthorizer } from './drive-session.ts';

@@ -1,0 +1,15 @@
+export { createArchive } from './archive/create-archive.ts';
+export type { BackupProgress } from './backup-jobs.ts';
+export { BACKUP_LOG_SETTING } from './backup-log.ts';
+export * from './backup-runner.ts';
+export { connectDrive, disconnectDrive, findDriveEmail, signInToDrive } from './drive-account.ts';
+export * from './export-backup.ts';
+export { INITIAL_DATABASE_PATH, openShopDriver } from './files/database-files.ts';
+export { listLocalBackups } from './files/local-backups.ts';
+export type * from './files/storage-context.ts';
+export { deleteLeftoverFiles } from './files/temporary-files.ts';
+export * from './restore/confirm-numbering.ts';
+export { compareWithShop, COUNTED_RECORD_TYPES, type RestoreComparison } from './restore/read-contents.ts';
+export * from './restore/restore-backup.ts';
+export * from './restore/stage-backup.ts';
+export * from './settings.ts';
