@@ -1,7 +1,10 @@
 import {
+  adjustStock,
   completeSale,
   createCategory,
+  createStaff,
   openDatabase,
+  openShopDriver,
   resolveCart,
   saveParty,
   saveProduct,
@@ -20,6 +23,7 @@ import type { Services } from '@pos/mobile/src/services';
 import { SAMPLE_CATEGORIES, SAMPLE_PARTIES, SAMPLE_PROFILE } from './sample-data';
 
 export const SAMPLE_OWNER_PIN = '1234';
+export const SAMPLE_STAFF_PIN = '5678';
 export const SAMPLE_RECOVERY_CODE = 'K7QM-42XD-9PLA';
 
 const MINUTE_MS = 60_000;
@@ -55,7 +59,19 @@ async function addParties(context: CommandContext): Promise<Party[]> {
   return parties.filter((party) => party.type === 'customer');
 }
 
-/** Every fourth sale is on credit. */
+/** Returns the new staff member's command context. */
+async function addStaff(context: CommandContext, name: string, role: 'manager' | 'cashier'): Promise<CommandContext> {
+  const staff = await createStaff(context, {
+    id: context.generateId(),
+    name,
+    role,
+    customPermissions: [],
+    pin: SAMPLE_STAFF_PIN,
+  });
+  return { ...context, staffId: staff.id };
+}
+
+/** Every fourth sale is on credit, and a few walk-ins get 5% off. */
 async function addSale(context: CommandContext, saleIndex: number, products: Product[], customers: Party[]) {
   const customer = saleIndex % 4 === 0 ? customers[(saleIndex / 4) % customers.length] : undefined;
   const lines = products
@@ -64,18 +80,20 @@ async function addSale(context: CommandContext, saleIndex: number, products: Pro
       ...createProductLine(context.generateId(), product, { registration: 'regular', isWholesale: false }),
       quantityMilli: (1 + ((saleIndex + lineIndex) % 3)) * 1000,
     }));
-  const cart = { id: context.generateId(), customerId: customer?.id ?? null, lines, billDiscount: null };
+  const billDiscount = saleIndex % 16 === 3 ? ({ type: 'percent', basisPoints: 500 } as const) : null;
+  const cart = { id: context.generateId(), customerId: customer?.id ?? null, lines, billDiscount };
   const { totalPaise } = (await resolveCart(context.database.executor, cart)).totals;
   const payment = { mode: saleIndex % 3 === 0 ? 'upi' : 'cash', amountPaise: totalPaise, reference: null } as const;
   await completeSale(context, { cart, expectedTotalPaise: totalPaise, payments: customer ? [] : [payment] });
 }
 
 /** Fills an empty database through the app's own commands. */
-export async function createSampleShop({ openSqlDriver, cryptography, clock: realClock }: Services): Promise<void> {
+export async function createSampleShop(services: Services): Promise<void> {
+  const { cryptography, clock: realClock } = services;
   const endTimestamp = realClock.getTimestamp();
   let timestamp = endTimestamp - DAILY_SALE_COUNTS.length * DAY_MS;
   const clock = { getTimestamp: () => timestamp };
-  const database = await openDatabase(await openSqlDriver(), cryptography);
+  const database = await openDatabase(await openShopDriver(services), cryptography);
   const device = { database, clock, cryptography, generateId: createIdGenerator(clock, cryptography.getRandomBytes) };
 
   try {
@@ -86,6 +104,10 @@ export async function createSampleShop({ openSqlDriver, cryptography, clock: rea
       recoveryCode: SAMPLE_RECOVERY_CODE,
     });
     const context = { ...device, staffId: owner.id };
+    timestamp += MINUTE_MS;
+    const managerContext = await addStaff(context, 'Sunita Tiwari', 'manager');
+    timestamp += MINUTE_MS;
+    const cashierContext = await addStaff(context, 'Arjun Yadav', 'cashier');
     const products = await addProducts(context);
     const customers = await addParties(context);
 
@@ -94,8 +116,11 @@ export async function createSampleShop({ openSqlDriver, cryptography, clock: rea
       const dayTimestamp = endTimestamp - (DAILY_SALE_COUNTS.length - 1 - dayIndex) * DAY_MS;
       for (let remainingCount = saleCount; remainingCount > 0; remainingCount--) {
         timestamp = dayTimestamp - remainingCount * 3 * MINUTE_MS;
-        await addSale(context, saleIndex++, products, customers);
+        await addSale(saleIndex % 2 === 0 ? context : cashierContext, saleIndex++, products, customers);
       }
+    }
+    for (const { id: productId } of products.slice(-1)) {
+      await adjustStock(managerContext, { productId, stockDeltaMilli: -1000, reason: 'damage', note: 'Pack torn' });
     }
   } finally {
     await database.close();

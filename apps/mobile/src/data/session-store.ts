@@ -20,12 +20,16 @@ export interface Session {
 }
 
 export function createSessionStore() {
-  return createStore<Session>((set) => ({
+  return createStore<Session>((set, get) => ({
     staffId: null,
     isLocked: true,
     approvalRequest: null,
     isLicensePromptOpen: false,
-    signIn: (staffId) => set({ staffId, isLocked: false }),
+    signIn(staffId) {
+      // The waiting command would otherwise run in the previous staff member's name.
+      if (staffId !== get().staffId) get().approvalRequest?.resolve(null);
+      set({ staffId, isLocked: false });
+    },
     lockApp: () => set({ isLocked: true }),
     async requestApproval(permission) {
       const approverId = await new Promise<string | null>((resolve) =>

@@ -12,6 +12,7 @@ export function projectEvents(executor: Executor, events: ShopEvent[]): Promise<
       deviceId,
       type: details.type,
       partyId: details.type === 'reminder' ? details.partyId : null,
+      closeNumber: details.type === 'dayClose' ? details.closeNumber : null,
     })),
   );
 }

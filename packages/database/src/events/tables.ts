@@ -1,7 +1,8 @@
 import type { BusinessDate, ShopEvent } from '@pos/domain';
+import { ACTIVITY_TABLES, type ActivityTables } from '../activity-log/tables.ts';
 import type { TableDefinition } from '../schema/table-definition.ts';
 
-export interface EventTables {
+export interface EventTables extends ActivityTables {
   events: {
     id: string;
     type: ShopEvent['details']['type'];
@@ -10,6 +11,8 @@ export interface EventTables {
     deviceId: string;
     /** Set on a reminder. */
     partyId: string | null;
+    /** Set on a day close. */
+    closeNumber: number | null;
   };
 }
 
@@ -24,9 +27,12 @@ export const EVENT_TABLES: TableDefinition[] = [
         date TEXT NOT NULL,
         deviceId TEXT NOT NULL,
         partyId TEXT,
+        closeNumber INTEGER,
         PRIMARY KEY (type, createdAt, id)
       ) STRICT, WITHOUT ROWID`,
       'CREATE INDEX events_party ON events (partyId, createdAt) WHERE partyId IS NOT NULL',
+      'CREATE INDEX events_dayClose ON events (deviceId, closeNumber) WHERE closeNumber IS NOT NULL',
     ],
   },
+  ...ACTIVITY_TABLES,
 ];

@@ -1,4 +1,5 @@
 import type { RecordByType, RecordType } from '@pos/domain';
+import { projectActivities } from '../activity-log/project-activities.ts';
 import { projectCancellations } from '../cancellations/project-cancellations.ts';
 import { projectDocuments } from '../documents/project-documents.ts';
 import { projectEvents } from '../events/project-events.ts';
@@ -30,4 +31,5 @@ export async function projectRecords<Type extends RecordType>(
   records: RecordByType[Type][],
 ): Promise<void> {
   await PROJECTIONS[recordType]?.(executor, records);
+  await projectActivities(executor, recordType, records);
 }

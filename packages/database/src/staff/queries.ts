@@ -6,9 +6,10 @@ export interface StaffMember extends Staff {
   pinLength: number;
 }
 
-/** Returns active and inactive staff in the order of creation, which puts the owner first. */
+/** Returns active and inactive staff with the owner first, then in the order of creation. */
 export async function listStaff(executor: Executor): Promise<StaffMember[]> {
   const staff = await listAllRecords(executor, 'staff');
+  staff.sort((left, right) => Number(right.role === 'owner') - Number(left.role === 'owner'));
   const credentials = await findRecords(
     executor,
     'credential',

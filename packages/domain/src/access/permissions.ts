@@ -23,6 +23,8 @@ export const ASSIGNABLE_PERMISSIONS = [
   'deleteRecords',
 ] as const;
 
+export type AssignablePermission = (typeof ASSIGNABLE_PERMISSIONS)[number];
+
 export const PERMISSIONS = [
   ...ASSIGNABLE_PERMISSIONS,
   'exceedCreditLimit',
@@ -43,6 +45,20 @@ interface RoleAssignment {
 
 export function getPermissions({ role, customPermissions }: RoleAssignment): readonly Permission[] {
   return role === 'custom' ? customPermissions : ROLE_PERMISSIONS[role];
+}
+
+/** Returns the custom permissions after one change. A purchase shows its prices, so it requires `viewCosts`. */
+export function changePermission(
+  staff: RoleAssignment,
+  permission: AssignablePermission,
+  isGranted: boolean,
+): AssignablePermission[] {
+  const changedPermissions = [permission];
+  if (permission === 'managePurchases' && isGranted) changedPermissions.push('viewCosts');
+  if (permission === 'viewCosts' && !isGranted) changedPermissions.push('managePurchases');
+  return ASSIGNABLE_PERMISSIONS.filter((candidate) =>
+    changedPermissions.includes(candidate) ? isGranted : getPermissions(staff).includes(candidate),
+  );
 }
 
 export function hasPermission(staff: RoleAssignment & { isActive: boolean }, permission: Permission): boolean {

@@ -1,13 +1,13 @@
 import type { SignInInput } from '@pos/database';
-import { emailSchema, getErrorDetails, signInCodeSchema } from '@pos/domain';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
+import { emailSchema, signInCodeSchema } from '@pos/domain';
 import Mail from 'lucide-react-native/icons/mail';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useAction } from '../../data';
 import { useServices } from '../../services';
-import { Banner, Button, ErrorBanner, FormTextField, useZodForm } from '../../ui';
+import { Banner, Button, FormTextField, useZodForm } from '../../ui';
+import { SignInError } from './sign-in-error';
 
 const emailFormSchema = z.object({ email: emailSchema });
 const codeFormSchema = z.object({ code: signInCodeSchema });
@@ -16,16 +16,6 @@ interface SignInFormProps {
   initialEmail?: string;
   /** The result of the `useAction` or `useCommand` that takes the code. */
   signIn: { run: (input: SignInInput) => void; isPending: boolean; error: Error | null; clearError: () => void };
-}
-
-function SignInError({ error }: { error: Error | null }) {
-  const { t } = useTranslation('account');
-  const isUnavailable = getErrorDetails(error, 'serverUnreachable') ?? getErrorDetails(error, 'serverFailure');
-  return isUnavailable ? (
-    <Banner tone="warning" icon={CloudOff} title={t('unavailable')} message={t('unavailableHint')} />
-  ) : (
-    <ErrorBanner error={error} />
-  );
 }
 
 function EmailStep({ initialEmail, onSent }: { initialEmail: string; onSent: (email: string) => void }) {

@@ -18,6 +18,7 @@ import {
   ScrollContent,
   SegmentedControl,
 } from '../../ui';
+import { PermissionGate } from '../lock';
 import { AlignmentRow } from './alignment-row';
 import { LabelActions } from './label-actions';
 import { LabelItemRow } from './label-item-row';
@@ -28,7 +29,7 @@ import { useLabelSelection } from './use-label-selection';
 
 const PAPERS = [65, 24, 'roll'] as const;
 
-export function LabelsScreen({ productId }: { productId?: string }) {
+function LabelsForm({ productId }: { productId?: string }) {
   const { t } = useTranslation('barcodeLabels');
   const { query, productIds, items, setCopyCount } = useLabelSelection(productId);
   const paper = useSetting(LABEL_PAPER_SETTING);
@@ -103,4 +104,13 @@ export function LabelsScreen({ productId }: { productId?: string }) {
 export function LabelsRow() {
   const { t } = useTranslation('barcodeLabels');
   return <ListRow icon={Barcode} title={t('title')} hasChevron onPress={() => router.navigate('/labels')} />;
+}
+
+export function LabelsScreen({ productId }: { productId?: string }) {
+  const { t } = useTranslation('barcodeLabels');
+  return (
+    <PermissionGate permission="manageProducts" screenTitle={t('title')}>
+      <LabelsForm productId={productId} />
+    </PermissionGate>
+  );
 }

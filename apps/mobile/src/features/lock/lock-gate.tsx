@@ -1,20 +1,33 @@
 import { useEffect, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { useSession } from '../../data';
+import { useSession, useStaffList } from '../../data';
+import { Column } from '../../ui';
 import { LockScreen } from './lock-screen';
+import { useAppSwitcherProtection } from './use-app-switcher-protection';
+import { useBackgroundLock } from './use-background-lock';
 
-/** Mounts `children` at the first unlock. A later lock hides them but keeps them mounted, with their input. */
+/**
+ * Mounts `children` at the first unlock. A later lock hides them but keeps them mounted, with their input.
+ * Another staff member's unlock mounts them anew, which drops what the previous one had typed, opened or loaded.
+ */
 export function LockGate({ children }: { children: ReactNode }) {
+  const staffId = useSession((session) => session.staffId);
+  const lockApp = useSession((session) => session.lockApp);
   const isLocked = useSession((session) => session.isLocked);
-  const hasSignedIn = useSession((session) => session.staffId !== null);
+  const isStaffActive = useStaffList().some((member) => member.id === staffId && member.isActive);
+  const isInBackground = useBackgroundLock();
+  useAppSwitcherProtection();
+  useEffect(() => {
+    if (staffId !== null && !isStaffActive && !isLocked) lockApp();
+  }, [staffId, isStaffActive, isLocked, lockApp]);
   useEffect(() => {
     if (isLocked) Keyboard.dismiss();
   }, [isLocked]);
 
   return (
     <View style={styles.fill}>
-      {hasSignedIn && (
-        <View aria-hidden={isLocked} style={[styles.fill, isLocked && styles.hidden]}>
+      {isStaffActive && (
+        <View key={staffId} aria-hidden={isLocked} style={[styles.fill, isLocked && styles.hidden]}>
           {children}
         </View>
       )}
@@ -23,6 +36,8 @@ export function LockGate({ children }: { children: ReactNode }) {
           <LockScreen />
         </View>
       )}
+      {/* On resume, the system draws the last frame before JavaScript can decide to lock. */}
+      {isInBackground && !isLocked && <Column background="header" style={StyleSheet.absoluteFill} />}
     </View>
   );
 }

@@ -3,15 +3,15 @@ import { router } from 'expo-router';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useCurrentStaff, usePermission, useSession, useStaffList } from '../../data';
+import { useCurrentStaff, usePermission, useSession } from '../../data';
 import { ActionBar, AppBar, Avatar, Button, Card, EmptyState, Row, Screen, Text } from '../../ui';
-import { getFirstName } from './staff-picker';
+import { getFirstName, useOwnerFirstName } from './staff-names';
 
-function AccessDeniedScreen({ screenTitle }: { screenTitle: string }) {
+function AccessDeniedScreen({ permission, screenTitle }: Omit<PermissionGateProps, 'children'>) {
   const { t } = useTranslation(['lock', 'common']);
   const staff = useCurrentStaff();
   const lockApp = useSession((session) => session.lockApp);
-  const ownerName = getFirstName(useStaffList().find((member) => member.role === 'owner')?.name ?? '');
+  const ownerName = useOwnerFirstName();
   const footer = (
     <ActionBar>
       <Button variant="tonal" label={t('switchUser')} onPress={lockApp} />
@@ -23,7 +23,7 @@ function AccessDeniedScreen({ screenTitle }: { screenTitle: string }) {
       <EmptyState
         icon={LockKeyhole}
         title={t('denied.title', { screenTitle })}
-        message={t('denied.message', { ownerName })}
+        message={t(permission === 'administerShop' ? 'denied.ownerOnly' : 'denied.message', { ownerName })}
       >
         <Card>
           <Row gap="sm" paddingX="md" paddingY="sm">
@@ -44,5 +44,9 @@ interface PermissionGateProps {
 
 /** Wrap the whole of a gated screen, so that a deep link is gated too. */
 export function PermissionGate({ permission, screenTitle, children }: PermissionGateProps) {
-  return usePermission(permission) ? children : <AccessDeniedScreen screenTitle={screenTitle} />;
+  return usePermission(permission) ? (
+    children
+  ) : (
+    <AccessDeniedScreen permission={permission} screenTitle={screenTitle} />
+  );
 }

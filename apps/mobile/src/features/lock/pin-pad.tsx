@@ -7,7 +7,7 @@ import { useAction, useDeviceContext } from '../../data';
 import { useErrorMessage } from '../../i18n/use-error-message';
 import { useServices } from '../../services';
 import { BACKSPACE_KEY, Column, createStyles, Keypad, RADII, Row, Text, type KeyProps } from '../../ui';
-import { getFirstName } from './staff-picker';
+import { getFirstName } from './staff-names';
 import { usePinLockoutSeconds } from './use-pin-lockout';
 
 interface PinPadProps {

@@ -1,11 +1,11 @@
 import type { StaffMember } from '@pos/database';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { Avatar, createStyles, RADII, SPACING, Text, Touchable } from '../../ui';
+import { getFirstName } from './staff-names';
 
-export function getFirstName(name: string): string {
-  return name.replace(/\s.*/, '');
-}
+const MAX_CARD_WIDTH = 104;
 
 interface StaffPickerProps {
   staffList: StaffMember[];
@@ -16,6 +16,10 @@ interface StaffPickerProps {
 export function StaffPicker({ staffList, selectedId, onSelect }: StaffPickerProps) {
   const { t } = useTranslation('lock');
   const styles = useStyles();
+  // Part of a fourth card shows that the row scrolls.
+  const visibleCardCount = staffList.length > 3 ? 3.5 : 3;
+  const rowWidth = useSafeAreaFrame().width - 2 * SPACING.lg;
+  const width = Math.min(MAX_CARD_WIDTH, (rowWidth + SPACING.sm) / visibleCardCount - SPACING.sm);
   return (
     <ScrollView
       horizontal
@@ -33,7 +37,7 @@ export function StaffPicker({ staffList, selectedId, onSelect }: StaffPickerProp
             aria-label={name}
             aria-checked={isSelected}
             onPress={() => onSelect(id)}
-            style={[styles.card, isSelected && styles.selectedCard]}
+            style={[styles.card, { width }, isSelected && styles.selectedCard]}
           >
             <Avatar name={name} size={56} tone={isSelected ? 'filled' : 'neutral'} />
             <Text
@@ -58,8 +62,7 @@ const useStyles = createStyles((colors) => ({
   scrollView: { flexGrow: 0, flexShrink: 0 },
   row: { flexGrow: 1, justifyContent: 'center', gap: SPACING.sm },
   card: {
-    width: 104,
-    height: 124,
+    minHeight: 124,
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: SPACING.xs,

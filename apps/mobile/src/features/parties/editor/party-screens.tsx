@@ -50,7 +50,12 @@ function PartyEditor({ title, party }: { title: string; party: SavePartyInput })
 export function NewPartyScreen({ type, searchText }: { type: PartyType; searchText: string }) {
   const { t } = useTranslation('parties');
   const party = { ...DEFAULT_PARTY_FIELDS, ...splitSearchText(searchText), id: useNewId(), type };
-  return <PartyEditor title={t(`create.${type}`)} party={party} />;
+  const title = t(`create.${type}`);
+  return (
+    <PermissionGate permission={type === 'customer' ? 'addCustomers' : 'manageParties'} screenTitle={title}>
+      <PartyEditor title={title} party={party} />
+    </PermissionGate>
+  );
 }
 
 export function EditPartyScreen({ partyId }: { partyId: string }) {

@@ -5,6 +5,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDatabaseQuery, useSetting } from '../../../data';
 import { QueryScreen } from '../../../ui';
+import { PermissionGate } from '../../lock';
 import { ProductEditor } from './product-editor';
 
 /** Reopens the product editor when Android ended the app while its camera was open. Mount it once, at start. */
@@ -29,13 +30,15 @@ export function RecoveredProductScreen() {
   const newProduct = { ...DEFAULT_PRODUCT_FIELDS, id: draft.productId, name: '', stockMilli: null };
   return (
     <QueryScreen title={t('editor.editTitle')} query={query}>
-      {([product]) => (
-        <ProductEditor
-          status={product ? 'active' : 'new'}
-          product={product ?? newProduct}
-          recoveredValues={draft.values}
-        />
-      )}
+      {([product]) =>
+        product ? (
+          <PermissionGate permission="manageProducts" screenTitle={t('editor.editTitle')}>
+            <ProductEditor status="active" product={product} recoveredValues={draft.values} />
+          </PermissionGate>
+        ) : (
+          <ProductEditor status="new" product={newProduct} recoveredValues={draft.values} />
+        )
+      }
     </QueryScreen>
   );
 }

@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePagedQuery } from '../../../data';
 import { ActionBar, AppBar, EmptyState, PagedList, Screen, SearchField } from '../../../ui';
+import { PermissionGate } from '../../lock';
 import { ProductRow } from './product-row';
 
 export function ArchivedProductsScreen() {
@@ -20,19 +21,23 @@ export function ArchivedProductsScreen() {
     </ActionBar>
   );
   return (
-    <Screen header={<AppBar title={t('archive.title')} />} footer={footer}>
-      <PagedList
-        query={query}
-        keyExtractor={(product) => product.id}
-        renderItem={({ item }) => <ProductRow product={item} onPress={() => router.navigate(`/product/${item.id}`)} />}
-        emptyState={
-          <EmptyState
-            icon={Archive}
-            title={searchText === '' ? t('archive.emptyTitle') : t('noResults.title', { searchText })}
-            message={t('archive.emptyMessage')}
-          />
-        }
-      />
-    </Screen>
+    <PermissionGate permission="manageProducts" screenTitle={t('archive.title')}>
+      <Screen header={<AppBar title={t('archive.title')} />} footer={footer}>
+        <PagedList
+          query={query}
+          keyExtractor={(product) => product.id}
+          renderItem={({ item }) => (
+            <ProductRow product={item} onPress={() => router.navigate(`/product/${item.id}`)} />
+          )}
+          emptyState={
+            <EmptyState
+              icon={Archive}
+              title={searchText === '' ? t('archive.emptyTitle') : t('noResults.title', { searchText })}
+              message={t('archive.emptyMessage')}
+            />
+          }
+        />
+      </Screen>
+    </PermissionGate>
   );
 }

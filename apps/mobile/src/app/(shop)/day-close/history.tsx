@@ -1,0 +1,1 @@
+export { CloseHistoryScreen as default } from '../../../features/day-close';

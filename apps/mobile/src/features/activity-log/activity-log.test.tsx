@@ -1,0 +1,30 @@
+import { addProduct, addStaff, sellItems } from '@pos/database/testing';
+import { expectText, openShop, press } from '../../../test';
+
+beforeEach(() =>
+  openShop(
+    async (shop) => {
+      const cashier = await addStaff(shop, 'cashier');
+      const items = [{ product: await addProduct(shop), unitPricePaise: 80_00 }];
+      await sellItems({ ...cashier, approverIds: [shop.staffId] }, { items });
+    },
+    { url: '/settings/activity' },
+  ),
+);
+
+test('an entry says what changed, who did it and who allowed it', async () => {
+  await expectText('Assam Tea ₹100 → ₹80');
+  await expectText(/^Arjun Yadav · allowed by Ramesh/);
+});
+
+test('an entry opens its bill', async () => {
+  await press(/^Price changed · INV-0001/);
+  await expectText('INV-0001');
+});
+
+test('a filter without results can be cleared', async () => {
+  await press('All activity');
+  await press('Cancellations');
+  await press('Show everything');
+  await expectText('Price changed · INV-0001');
+});

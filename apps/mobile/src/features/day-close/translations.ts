@@ -1,0 +1,53 @@
+import { DAY_CLOSE_LABELS } from '@pos/formats';
+
+export const en = {
+  ...DAY_CLOSE_LABELS.en,
+  since: 'This phone, since {{timeText}}',
+  sinceStart: 'Everything on this phone',
+  includeEarlierDays: 'Include earlier days',
+  includeEarlierDaysHint: 'This is the first close on this phone.',
+  openingHint: 'In the drawer at the start',
+  previousCountHint: 'Last count: {{countedCashPaise, rupees}}',
+  countedHint: 'In the drawer now',
+  note: 'Note (optional)',
+  cashDrawer: 'Cash drawer',
+  byMode: 'By payment mode',
+  noMoney: 'No money came in or went out in this time.',
+  save: 'Close the day',
+  saved: 'The day close is saved',
+  numberedTitle: 'Day close {{closeNumber}}',
+  print: 'Print',
+  sharePdf: 'Share PDF',
+  history: {
+    title: 'Earlier closes',
+    otherPhone: 'another phone',
+    emptyTitle: 'No day closed yet',
+    emptyMessage: 'Count the cash when you shut the shop. Each close is kept here to print or share.',
+  },
+};
+
+export const hi: typeof en = {
+  ...DAY_CLOSE_LABELS.hi,
+  since: 'यह फ़ोन, {{timeText}} से',
+  sinceStart: 'इस फ़ोन का पूरा हिसाब',
+  includeEarlierDays: 'पिछले दिन भी जोड़ें',
+  includeEarlierDaysHint: 'इस फ़ोन पर यह पहला हिसाब है।',
+  openingHint: 'शुरू में गल्ले में था',
+  previousCountHint: 'पिछली गिनती: {{countedCashPaise, rupees}}',
+  countedHint: 'अभी गल्ले में है',
+  note: 'नोट (चाहें तो)',
+  cashDrawer: 'गल्ला',
+  byMode: 'भुगतान के तरीके से',
+  noMoney: 'इस दौरान कोई पैसा न आया, न गया।',
+  save: 'दिन बंद करें',
+  saved: 'दिन का हिसाब सेव हो गया',
+  numberedTitle: 'दिन का हिसाब {{closeNumber}}',
+  print: 'प्रिंट',
+  sharePdf: 'PDF भेजें',
+  history: {
+    title: 'पिछले हिसाब',
+    otherPhone: 'दूसरा फ़ोन',
+    emptyTitle: 'अभी कोई दिन बंद नहीं हुआ',
+    emptyMessage: 'दुकान बंद करते समय नकद गिनें। हर हिसाब प्रिंट करने या भेजने के लिए यहाँ रहेगा।',
+  },
+};

@@ -1,0 +1,98 @@
+import { listStaff, updateAppLock, updateStaff } from '@pos/database';
+import { addProduct, addStaff, STAFF_PIN } from '@pos/database/testing';
+import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { AppState } from 'react-native';
+import { advanceTimers, expectText, fillFields, openShop, press, unlockApp } from '../../../test';
+import * as connectionModule from '../../data/connection';
+
+const LOCK_QUESTION = 'Who is at the counter?';
+const appStateListeners = new Set<(appState) => void>();
+
+beforeEach(() => {
+  jest.spyOn(AppState, 'addEventListener').mockImplementation((_, listener) => {
+    appStateListeners.add(listener);
+    return { remove: () => appStateListeners.delete(listener) };
+  });
+});
+
+const setAppState = (appState) => act(() => appStateListeners.forEach((listener) => listener(appState)));
+
+async function leaveApp(phone, seconds) {
+  await setAppState('background');
+  phone.services.clock.advanceTime({ seconds });
+  await setAppState('active');
+}
+
+test('four minutes in the background do not lock the app', async () => {
+  await leaveApp(await openShop(), 240);
+  expect(screen.queryByText(LOCK_QUESTION)).toBeNull();
+});
+
+test('five minutes in the background hide the open screen', async () => {
+  const phone = await openShop(undefined, { url: '/expenses' });
+  await expectText('Add expense');
+  await leaveApp(phone, 300);
+  await expectText(LOCK_QUESTION);
+  expect(screen.queryByText('Add expense')).toBeNull();
+});
+
+test('the timeout follows its setting', async () => {
+  const phone = await openShop(undefined, { url: '/settings/lock' });
+  await press(/^Lock when away/);
+  await press('After 1 minute');
+  await leaveApp(phone, 60);
+  await expectText(LOCK_QUESTION);
+});
+
+test('setting the clock back to the time of leaving does not avoid the lock', async () => {
+  await openShop((shop) => updateAppLock(shop, { timeoutMinutes: 30 }));
+  await setAppState('background');
+  await advanceTimers(20_000);
+  await setAppState('active');
+  await expectText(LOCK_QUESTION);
+});
+
+test('unlocking returns to the same screen with its input', async () => {
+  const phone = await openShop(undefined, { url: '/party/new' });
+  await fillFields({ Name: 'Imran Qureshi' });
+  await leaveApp(phone, 300);
+  await unlockApp();
+  expect(screen.getByDisplayValue('Imran Qureshi')).toBeOnTheScreen();
+});
+
+test("another user does not see the owner's open sheet", async () => {
+  const phone = await openShop((shop) => addStaff(shop, 'cashier'), { url: '/settings/lock' });
+  await press(/^New recovery code/);
+  await leaveApp(phone, 300);
+  await unlockApp(STAFF_PIN, 'Arjun Yadav');
+  await expectText('Changing these needs Ramesh’s PIN.');
+  expect(screen.queryByText('Recovery code', { includeHiddenElements: true })).toBeNull();
+});
+
+test("another user is denied the owner's open screen", async () => {
+  const phone = await openShop((shop) => addStaff(shop, 'cashier'));
+  await act(() => router.navigate('/expenses'));
+  await leaveApp(phone, 300);
+  await unlockApp(STAFF_PIN, 'Arjun Yadav');
+  await advanceTimers();
+  await expectText('You cannot open Expenses');
+});
+
+test('the cart survives a switch of user', async () => {
+  const phone = await openShop((shop) => Promise.all([addStaff(shop, 'cashier'), addProduct(shop)]));
+  await press(/^Assam Tea/);
+  await leaveApp(phone, 300);
+  await unlockApp(STAFF_PIN, 'Arjun Yadav');
+  await expectText('Pay ₹100');
+});
+
+test('a signed-in user whom another phone deactivates is locked out', async () => {
+  const openConnection = jest.spyOn(connectionModule, 'openConnection');
+  await openShop((shop) => addStaff(shop, 'cashier'), { staffName: 'Arjun Yadav', pin: STAFF_PIN });
+  const { deviceContext } = await openConnection.mock.results.at(-1).value;
+  const [owner, cashier] = await listStaff(deviceContext.database.executor);
+  await act(() => updateStaff({ ...deviceContext, staffId: owner.id }, { id: cashier.id, isActive: false }));
+  await expectText('Enter your PIN, Ramesh');
+  expect(screen.queryByRole('radio', { name: 'Arjun Yadav' })).toBeNull();
+});

@@ -1,0 +1,3 @@
+export * from './new-staff-screen';
+export * from './staff-list-screen';
+export * from './staff-member-screen';

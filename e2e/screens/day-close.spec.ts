@@ -1,0 +1,48 @@
+import { test } from '../preview-page';
+
+test('day close', async ({ app, page }) => {
+  await app.loadSampleShop();
+  await page.goto('/expense/new');
+  await app.unlock();
+  await app.fillFields({ Amount: '350' });
+  await app.press('Repairs');
+  await app.press('Save expense');
+  await app.openTab('More');
+  await app.press('Day close');
+  await app.getText('Expected cash').waitFor();
+  await app.captureScreen('day-close/1-open');
+  await app.press('Earlier closes');
+  await app.captureScreen('day-close/2-history-empty');
+  await app.press('Back');
+  await app.fillFields({ 'Opening cash': '2000', 'Counted cash': '4500', 'Note (optional)': 'Tea for the porter' });
+  await app.getText('Arjun Yadav').scrollIntoViewIfNeeded();
+  await app.captureScreen('day-close/3-counted');
+  await app.press('Close the day');
+  await app.captureScreen('day-close/4-saved');
+  await page.goto('/day-close');
+  await app.unlock();
+  await app.captureScreen('day-close/5-next');
+  await app.press('Earlier closes');
+  await app.captureScreen('day-close/6-history');
+});
+
+test('day close in Hindi on a small dark screen, with crore amounts', async ({ app, page }) => {
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await page.setViewportSize({ width: 320, height: 640 });
+  await app.openSampleShop();
+  await app.openTab('More');
+  await app.press(/^Language/);
+  await app.press('हिन्दी');
+  await app.press('किसने क्या किया');
+  await app.captureScreen('activity-log/4-dark-hindi');
+  await page.goBack();
+  await app.press(/^स्टाफ़ और रोल/);
+  await app.press(/^Arjun/);
+  await app.captureScreen('staff/8-dark-hindi');
+  await page.goto('/day-close');
+  await app.pressKeys('1234');
+  await app.fillFields({ 'शुरू का नकद': '12345678.50', 'गिना हुआ नकद': '98765432' });
+  await app.captureScreen('day-close/7-dark-hindi');
+  await app.press('दिन बंद करें');
+  await app.captureScreen('day-close/8-dark-hindi-saved');
+});

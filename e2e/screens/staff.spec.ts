@@ -1,0 +1,101 @@
+import { expect, test } from '../preview-page';
+
+const NEW_PIN_FIELDS = { 'New PIN': '2468', 'New PIN again': '2468' };
+
+async function openRoute(app, url) {
+  await app.page.goto(url);
+  await app.unlock();
+}
+
+test('staff and roles', async ({ app }) => {
+  await app.loadSampleShop();
+  await openRoute(app, '/settings/staff');
+  await app.press('Add staff');
+  await app.fillFields({
+    Name: 'Venkatanarasimha Raghavendra Subramaniam',
+    ...NEW_PIN_FIELDS,
+    'New PIN again': '2469',
+  });
+  await app.press('Save');
+  await app.captureScreen('staff/1-new');
+  await app.fillFields(NEW_PIN_FIELDS);
+  await app.press('Save');
+  await app.getText(/can now unlock/).waitFor();
+  await app.page.goto('/settings/staff');
+  await app.getText('Forgot PIN?').waitFor();
+  await app.captureScreen('lock/9-four-people');
+  await app.unlock();
+  await app.press(/^Venkata/);
+  await app.press('Can unlock the app', 'switch');
+  await app.press('Back');
+  await app.captureScreen('staff/2-list');
+  await app.press(/^Arjun Yadav/);
+  await app.press('Take returns', 'switch');
+  await app.captureScreen('staff/3-permissions');
+  await app.press('Change PIN');
+  await app.captureScreen('staff/4-reset-pin');
+  await app.press('Close');
+  await app.press('Back');
+  await app.press(/^Ramesh Tiwari/);
+  await app.press('Change name');
+  await app.captureScreen('staff/5-owner');
+});
+
+test('app lock', async ({ app, page }) => {
+  await app.loadSampleShop();
+  await openRoute(app, '/settings/lock');
+  await app.captureScreen('lock/1-settings');
+  await app.press('Change PIN');
+  await app.fillFields({ 'Current PIN': '0000', ...NEW_PIN_FIELDS });
+  await app.press('Save new PIN');
+  await expect(app.getText(/^Wrong PIN/)).toBeVisible();
+  await app.captureScreen('lock/2-change-pin');
+  await app.press('Close');
+  await app.press(/^New recovery code/);
+  await app.captureScreen('lock/3-recovery-code');
+  await app.press('Close');
+  await app.press('Fingerprint or face', 'switch');
+  await app.fillFields({ 'Current PIN': '1234' });
+  await app.captureScreen('lock/4-biometrics');
+  await app.press('Turn on');
+  await app.press('Lock now');
+  await app.captureScreen('lock/5-lock');
+  await page.setViewportSize({ width: 320, height: 640 });
+  await app.captureScreen('lock/6-lock-small');
+  await app.press('Arjun Yadav', 'radio');
+  await app.press('Forgot PIN?');
+  await app.captureScreen('lock/7-forgot-staff');
+  await app.press('OK');
+  await app.unlock('5678');
+  await expect(app.getText('Changing these needs Ramesh’s PIN.')).toBeVisible();
+  await app.captureScreen('lock/8-settings-cashier');
+  await app.press('Back');
+  await app.openTab('More');
+});
+
+test('forgotten owner PIN', async ({ app, page }) => {
+  await app.loadSampleShop();
+  await openRoute(app, '/settings/sync');
+  await app.press('Back up to the cloud', 'switch');
+  await app.fillFields({ 'Email address': 'ramesh@example.com' });
+  await app.press('Email me a code');
+  await app.fillFields({ 'Code from the email': '123456' });
+  await app.press('Sign in');
+  await expect(page.getByRole('switch', { name: 'Back up to the cloud' })).toBeChecked();
+  await page.goto('/');
+  await app.press('Forgot PIN?');
+  await app.captureScreen('staff/6-forgot-owner');
+  await app.press(/^Email a code/);
+  await app.captureScreen('staff/7-forgot-email');
+});
+
+test('activity log', async ({ app }) => {
+  await app.loadSampleShop();
+  await openRoute(app, '/settings/activity');
+  await app.getText(/^Stock changed/).waitFor();
+  await app.captureScreen('activity-log/1-list');
+  await app.press('All activity');
+  await app.captureScreen('activity-log/2-filter');
+  await app.press('Returns');
+  await app.captureScreen('activity-log/3-no-results');
+});

@@ -1,0 +1,74 @@
+/** A period is a range of commit sequences, so no change of the clock can move a record into another one. */
+import type { DayClose } from '@pos/domain';
+import { sql } from 'kysely';
+import { parseRecord } from '../records/read-records.ts';
+import { getRecordTableName } from '../records/tables.ts';
+import type { Executor } from '../sql/index.ts';
+
+const RECORD_BATCH_SIZE = 500;
+
+type LastRecordIds = DayClose['lastRecordIds'];
+type PeriodRecordType = keyof LastRecordIds;
+
+export interface Period {
+  deviceId: string;
+  startedAt: number | null;
+  /** The `lastRecordIds` of the previous close, or null before the first. */
+  previousRecordIds: LastRecordIds | null;
+}
+
+function selectRecords(executor: Executor, recordType: PeriodRecordType) {
+  return executor.selectFrom(getRecordTableName(recordType));
+}
+
+/** Returns the sequence of the last record before `period`. Only a period with no such id is found by time. */
+async function getStartSequence(executor: Executor, recordType: PeriodRecordType, period: Period): Promise<number> {
+  const previousId = period.previousRecordIds?.[recordType];
+  if (previousId === null || period.startedAt === null) return 0;
+
+  const query = selectRecords(executor, recordType).select('sequence');
+  const previousRow = previousId && (await query.where('id', '=', previousId).executeTakeFirst());
+  if (previousRow) return previousRow.sequence;
+
+  const earlierRow = await query
+    .where(sql<boolean>`data ->> 'deviceId' = ${period.deviceId} AND data ->> 'createdAt' < ${period.startedAt}`)
+    .orderBy('sequence', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  return earlierRow?.sequence ?? 0;
+}
+
+/** Yields the records of every phone that were committed here since the start of `period`. */
+export async function* readPeriodRecords<Type extends PeriodRecordType>(
+  executor: Executor,
+  recordType: Type,
+  period: Period,
+) {
+  let lastSequence = await getStartSequence(executor, recordType, period);
+  for (;;) {
+    const rows = await selectRecords(executor, recordType)
+      .select(['sequence', 'data'])
+      .where('sequence', '>', lastSequence)
+      .orderBy('sequence')
+      .limit(RECORD_BATCH_SIZE)
+      .execute();
+    for (const row of rows) {
+      lastSequence = row.sequence;
+      yield parseRecord<Type>(row.data);
+    }
+    if (rows.length < RECORD_BATCH_SIZE) return;
+  }
+}
+
+export function getLastRecordIds(executor: Executor): Promise<LastRecordIds> {
+  const selectLastId = <Type extends PeriodRecordType>(recordType: Type) =>
+    selectRecords(executor, recordType).select('id').orderBy('sequence', 'desc').limit(1).as(recordType);
+  return executor
+    .selectNoFrom([
+      selectLastId('document'),
+      selectLastId('payment'),
+      selectLastId('expense'),
+      selectLastId('cancellation'),
+    ])
+    .executeTakeFirstOrThrow();
+}

@@ -1,0 +1,3 @@
+export * from './create-day-close-receipt.ts';
+export * from './labels.ts';
+export * from './summarize-day-close.ts';
