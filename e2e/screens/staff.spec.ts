@@ -99,3 +99,20 @@ test('activity log', async ({ app }) => {
   await app.press('Returns');
   await app.captureScreen('activity-log/3-no-results');
 });
+
+test('a new shop has no staff and no activity', async ({ app }) => {
+  await app.press('Set up my shop');
+  await app.fillFields({ 'Shop name': 'Tulsi Kirana Store' });
+  await app.press('State');
+  await app.press('Madhya Pradesh (23)');
+  await app.press('Next: choose a PIN');
+  await app.fillFields({ 'Your name': 'Ramesh Tiwari', 'PIN (4 to 6 digits)': '1234', 'Repeat the PIN': '1234' });
+  await app.press('Next: recovery code');
+  await app.press('I have written it down');
+  await app.openTab('More');
+  await app.press(/^Staff and roles/);
+  await app.captureScreen('staff/9-owner-only');
+  await app.press('Back');
+  await app.press('Activity log');
+  await app.captureScreen('activity-log/5-empty');
+});

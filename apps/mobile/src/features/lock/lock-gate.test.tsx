@@ -1,8 +1,9 @@
-import { listStaff, updateAppLock, updateStaff } from '@pos/database';
+import { AUTO_PRINT_SETTING, listStaff, PRINTER_SETTING, saveSetting, updateAppLock, updateStaff } from '@pos/database';
 import { addProduct, addStaff, STAFF_PIN } from '@pos/database/testing';
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { AppState } from 'react-native';
+import { CLASSIC_PRINTER } from '../../../../../dev/fakes/printing/fake-bluetooth';
 import { advanceTimers, expectText, fillFields, openShop, press, unlockApp } from '../../../test';
 import * as connectionModule from '../../data/connection';
 
@@ -85,6 +86,32 @@ test('the cart survives a switch of user', async () => {
   await leaveApp(phone, 300);
   await unlockApp(STAFF_PIN, 'Arjun Yadav');
   await expectText('Pay ₹100');
+});
+
+test('a switch of user does not print an open receipt again', async () => {
+  const phone = await openShop(async (shop) => {
+    await Promise.all([addStaff(shop, 'cashier'), addProduct(shop)]);
+    await saveSetting(shop.database, PRINTER_SETTING, CLASSIC_PRINTER);
+    await saveSetting(shop.database, AUTO_PRINT_SETTING, true);
+  });
+  for (const name of [/^Assam Tea/, /^Pay/, 'Complete sale']) await press(name);
+  await expectText('INV-0001 sent to the printer');
+  await leaveApp(phone, 300);
+  await unlockApp(STAFF_PIN, 'Arjun Yadav');
+  await expectText('Sale saved');
+  await advanceTimers(3000);
+  expect(phone.services.printer.listPrintouts()).toHaveLength(1);
+});
+
+test('a switch of user cancels a waiting approval', async () => {
+  const options = { url: '/settings/lock', staffName: 'Arjun Yadav', pin: STAFF_PIN };
+  const phone = await openShop((shop) => addStaff(shop, 'cashier'), options);
+  await press('Hide in recent apps', 'switch');
+  await expectText('Approval needed');
+  await leaveApp(phone, 300);
+  await unlockApp(undefined, 'Ramesh Tiwari');
+  await expectText('New recovery code');
+  expect(screen.queryByText('Approval needed')).toBeNull();
 });
 
 test('a signed-in user whom another phone deactivates is locked out', async () => {
