@@ -99,6 +99,13 @@ describe('summaries', () => {
     assert.deepEqual(await readColumns(shop, 'hsn', ['taxablePaise']), [[100_00]]);
   });
 
+  test('a long update reports its progress between batches', async () => {
+    await sql`UPDATE documentRecords SET sequence = sequence + 1000`.execute(shop.executor);
+    const fractions = [];
+    await updateSummaries(shop.database, (fraction) => fractions.push(fraction));
+    assert.deepEqual(fractions, [0.5]);
+  });
+
   test('overlapping updates count a bill once', async () => {
     await sellItems(shop, { items });
     await Promise.all([updateSummaries(shop.database), updateSummaries(shop.database)]);

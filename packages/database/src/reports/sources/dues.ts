@@ -29,27 +29,29 @@ function selectAgeSums({ today }: ReportRequest) {
 
 /** Reports what is unpaid today of the debits dated in the range, from the party that owes or is owed the most. */
 export function createDuesSource(partyType: PartyType): ReportSource {
-  const selectOpenDebits = ({ range }: ReportRequest) => sql`
-    FROM debits INDEXED BY debits_open
+  // The partial index skips the settled history.
+  const filterOpenDebits = ({ range }: ReportRequest) => sql`
+    debits INDEXED BY debits_open
     WHERE outstandingPaise > 0 AND partyType = ${partyType} AND date BETWEEN ${range.startDate} AND ${range.endDate}`;
 
   return {
     async loadOverview(executor, request) {
-      const { rows } = await sql<ReportTotals>`SELECT ${selectAgeSums(request)} ${selectOpenDebits(request)}`.execute(
-        executor,
-      );
+      const { rows } =
+        await sql<ReportTotals>`SELECT ${selectAgeSums(request)} FROM ${filterOpenDebits(request)}`.execute(executor);
       return { totals: { ...rows[0] } };
     },
 
     async loadPage(executor, request, { cursor, limit }) {
       const [outstandingPaise, partyId] = cursor ?? [Number.MAX_SAFE_INTEGER, ''];
       const { rows } = await sql<PartyDues>`
-        SELECT dues.*, data ->> 'name' AS partyName, data ->> 'phone' AS phone FROM (
-          SELECT * FROM (
-            SELECT coalesce(partyId, '') AS partyId, ${selectAgeSums(request)} ${selectOpenDebits(request)} GROUP BY debits.partyId
-          ) WHERE (outstandingPaise, partyId) < (${outstandingPaise}, ${partyId})
-          ORDER BY outstandingPaise DESC, partyId DESC LIMIT ${limit}
-        ) AS dues LEFT JOIN partyRecords ON id = partyId
+        WITH page AS (
+          SELECT partyId AS id FROM ${filterOpenDebits(request)} GROUP BY partyId
+          HAVING (sum(outstandingPaise), coalesce(partyId, '')) < (${outstandingPaise}, ${partyId})
+          ORDER BY sum(outstandingPaise) DESC, partyId DESC LIMIT ${limit}
+        )
+        SELECT coalesce(page.id, '') AS partyId, data ->> 'name' AS partyName, data ->> 'phone' AS phone, ${selectAgeSums(request)}
+        FROM page LEFT JOIN partyRecords USING (id) CROSS JOIN ${filterOpenDebits(request)} AND debits.partyId IS page.id
+        GROUP BY page.id
         ORDER BY outstandingPaise DESC, partyId DESC`.execute(executor);
       return {
         items: rows.map((row) => ({

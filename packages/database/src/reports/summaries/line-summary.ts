@@ -1,7 +1,6 @@
 import { getMonth, isWholePeriod, splitRange, type DateRange } from '@pos/domain';
 import { sql } from 'kysely';
 import type { TableDefinition } from '../../schema/table-definition.ts';
-import { createValueList } from '../../sql/index.ts';
 
 /** The `period` of a line: "2027-01-09", "2027-01", or "2026" for the financial year that starts in it. */
 const PERIOD_EXPRESSIONS = {
@@ -94,7 +93,7 @@ export function splitSummaryRows(summary: LineSummary, range: DateRange) {
   const { name, keys, sums, samples, condition } = summary;
   const columns = Object.keys({ ...keys, ...sums, ...samples });
   return {
-    periodRows: sql`SELECT ${sql.raw(columns.join())} FROM ${sql.id(name)} WHERE period IN ${createValueList(periods)}`,
+    periodRows: sql`SELECT ${sql.raw(columns.join())} FROM ${sql.id(name)} WHERE period IN (${sql.join(periods)})`,
     lineRows: sql`
       SELECT ${selectLineColumns(summary)} FROM json_each(${JSON.stringify(partialMonths)}) AS days
       CROSS JOIN documents ON documents.date BETWEEN days.value ->> 'startDate' AND days.value ->> 'endDate'

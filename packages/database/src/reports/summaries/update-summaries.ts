@@ -29,9 +29,10 @@ const ADD_DOCUMENTS_STATEMENT = `
 async function readSequences(executor: Executor) {
   const { sequence, latestSequence } = await executor
     .selectFrom('summaryCursor')
-    .select(({ selectFrom }) => [
+    .select((expression) => [
       'sequence',
-      selectFrom('documentRecords')
+      expression
+        .selectFrom('documentRecords')
         .select(({ fn }) => fn.max('documentRecords.sequence').as('sequence'))
         .as('latestSequence'),
     ])

@@ -6,7 +6,7 @@ import FileDown from 'lucide-react-native/icons/file-down';
 import Sheet from 'lucide-react-native/icons/sheet';
 import { useTranslation } from 'react-i18next';
 import { useShop } from '../../../data';
-import { ActionBar, Button, Column, EmptyState, PagedList, QueryFallback, Text } from '../../../ui';
+import { ActionBar, Button, Column, EmptyState, PagedList, QueryFallback, Text, useIsShortScreen } from '../../../ui';
 import { useFormatExpenseCategory } from '../../expenses';
 import { openReportLink } from '../report-links';
 import { useReportOverview, useReportRows } from '../report-queries';
@@ -19,19 +19,20 @@ function ExportBar({ request }: { request: ReportRequest }) {
   const { csv, pdf } = useReportFiles()(request);
   const sharePdf = useShareFile();
   const shareCsv = useShareFile();
+  const hasIcons = !useIsShortScreen();
   return (
     <ActionBar>
       <Button
         flex={1}
         variant="tonal"
-        icon={FileDown}
+        icon={hasIcons ? FileDown : undefined}
         label={t('exportPdf')}
         isLoading={sharePdf.isPending}
         onPress={() => sharePdf.run(pdf)}
       />
       <Button
         flex={1}
-        icon={Sheet}
+        icon={hasIcons ? Sheet : undefined}
         label={t('exportCsv')}
         isLoading={shareCsv.isPending}
         onPress={() => shareCsv.run(csv)}
@@ -48,8 +49,10 @@ export function ReportBody({ request }: { request: ReportRequest }) {
   const table = { columns: definition.screenColumns, locale: { language, formatCategory: useFormatExpenseCategory() } };
   const overviewQuery = useReportOverview(request);
   const rowsQuery = useReportRows(request);
+  const isTotalPinned = !useIsShortScreen();
   if (!overviewQuery.isSuccess) return <QueryFallback query={overviewQuery} />;
 
+  const totalRow = <TotalRow {...table} totals={overviewQuery.data.totals} />;
   const emptyState = isAllDates(range) ? (
     <EmptyState icon={CircleCheck} tone="success" title={t('noDuesTitle')} message={t('noDuesMessage')} />
   ) : (
@@ -70,17 +73,20 @@ export function ReportBody({ request }: { request: ReportRequest }) {
           <TableRow {...table} cells={cells} onPress={link ? () => openReportLink(link, range) : undefined} />
         )}
         ListFooterComponent={
-          <Column padding="lg">
-            <Text variant="bodySmall" color="onSurfaceVariant">
-              {REPORT_LABELS[language].notes[name]}
-            </Text>
-          </Column>
+          <>
+            {!isTotalPinned && totalRow}
+            <Column padding="lg">
+              <Text variant="bodySmall" color="onSurfaceVariant">
+                {REPORT_LABELS[language].notes[name]}
+              </Text>
+            </Column>
+          </>
         }
         emptyState={emptyState}
       />
       {rowsQuery.isSuccess && rowsQuery.data.length > 0 && (
         <>
-          <TotalRow {...table} totals={overviewQuery.data.totals} />
+          {isTotalPinned && totalRow}
           <ExportBar request={request} />
         </>
       )}

@@ -68,7 +68,8 @@ function ReportView({ initialName }: { initialName: ReportName }) {
   return (
     <Screen header={<AppBar title={REPORT_LABELS[request.language].titles[name]} subtitle={subtitle} />}>
       <ViewControl name={name} onChange={setName} />
-      <ChipRow>
+      {/* The key scrolls the row back to its first chip, which names the range. */}
+      <ChipRow key={subtitle}>
         <DateRangeChip value={range} onChange={setRange} onClear={isDues ? () => setRange(null) : undefined} />
         {category !== undefined && (
           <Chip isSelected label={formatCategory(category)} trailingIcon={X} onPress={() => setCategory(undefined)} />

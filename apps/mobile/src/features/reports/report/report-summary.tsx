@@ -19,6 +19,7 @@ import {
   Row,
   SPACING,
   Text,
+  useIsShortScreen,
   ValueRow,
   type Bar,
   type ColorName,
@@ -69,6 +70,7 @@ export function ReportSummary({
   overview: { totals, chart },
 }: ReportSummaryProps) {
   const { t } = useTranslation('reports');
+  const isShortScreen = useIsShortScreen();
   const headline = t(`headlines.${name}`);
   const headlineText = formatFigure(totals, definition.headline, { language });
   const chartUnit = isDuesReport(name) ? 'age' : chart?.unit;
@@ -92,7 +94,7 @@ export function ReportSummary({
         </Row>
         <FittedText variant="headline">{headlineText}</FittedText>
       </Column>
-      {hasChart && <BarChart bars={bars} maxBarHeight={88} />}
+      {hasChart && <BarChart bars={bars} maxBarHeight={isShortScreen ? 48 : 88} />}
       {figures.length > 0 && (
         <Column gap="xs">
           {figures.map(({ label, value }) => (

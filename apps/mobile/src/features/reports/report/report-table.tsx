@@ -31,6 +31,14 @@ const WIDTH_SHARES: Record<ReportColumnKind, number> = {
   percent: 3.5,
 };
 
+/** The stock table has four quantities, and only two of them have long titles. */
+const STOCK_WIDTH_SHARES: Partial<Record<ReportColumn, number>> = {
+  openingMilli: 6,
+  inMilli: 4,
+  outMilli: 4,
+  closingMilli: 5.5,
+};
+
 /** The first column names the row, so it stays on the left even when it is a rate. */
 function getAlignment(column: ReportColumn, index: number) {
   return index > 0 && isNumericColumn(column) ? 'right' : undefined;
@@ -43,7 +51,7 @@ function Cells({
   return (
     <Row flex={1} paddingX="lg" style={{ gap: 6 }}>
       {columns.map((column, index) => (
-        <Column key={column[0]} flex={WIDTH_SHARES[REPORT_COLUMN_KINDS[column[0]]]}>
+        <Column key={column[0]} flex={STOCK_WIDTH_SHARES[column[0]] ?? WIDTH_SHARES[REPORT_COLUMN_KINDS[column[0]]]}>
           {renderCell(column, index)}
         </Column>
       ))}
