@@ -31,6 +31,7 @@ export default {
     // Libraries and the project template declare these, and the app uses none of them.
     blockedPermissions: [
       'READ_EXTERNAL_STORAGE',
+      'READ_MEDIA_IMAGES',
       'DOWNLOAD_WITHOUT_NOTIFICATION',
       'SYSTEM_ALERT_WINDOW',
       'RECORD_AUDIO',

@@ -39,8 +39,7 @@ export async function createBrowserServices() {
     secureStore: browserSecureStore,
     cryptography: webCryptography,
     getDeviceLanguageCode: () => navigator.language.slice(0, 2),
-    openSqlDriver: (path: FilePath = 'documents/databases/shop-1.db') =>
-      openWasmSqlDriver(fileStore.getSystemPath(path)),
+    openSqlDriver: (path: FilePath) => openWasmSqlDriver(fileStore.getSystemPath(path)),
   };
   return services satisfies Services;
 }

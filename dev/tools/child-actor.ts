@@ -30,7 +30,10 @@ export function startChildActor<ChildActions extends Actions>(
     { error: { code: 'childExited', message: `${moduleUrl} exited` } },
   ]);
   return {
-    async call<Name extends keyof ChildActions>(action: Name, ...parameters: Parameters<ChildActions[Name]>) {
+    async call<Name extends keyof ChildActions>(
+      action: Name,
+      ...parameters: Parameters<ChildActions[Name]>
+    ): Promise<Awaited<ReturnType<ChildActions[Name]>>> {
       // A send to a child that has exited is reported through `exited`.
       child.send({ action, parameters }, () => {});
       const [{ result, error }] = (await Promise.race([once(child, 'message'), exited])) as [Reply];

@@ -38,3 +38,6 @@ export * from './account/index.ts';
 export * from './replication/index.ts';
 export * from './sync/index.ts';
 export * from './web-api-sync/index.ts';
+export * from './backup/index.ts';
+export * from './day-close/index.ts';
+export * from './activity-log/index.ts';

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { Executor, SqlDriver } from '../src/index.ts';
+import { SUMMARY_TABLES } from '../src/reports/summaries/tables.ts';
 import { PROJECTION_TABLES } from '../src/schema/tables.ts';
 
 async function dumpTables(executor: Executor, tableNames: string[]) {
@@ -11,11 +12,11 @@ async function dumpTables(executor: Executor, tableNames: string[]) {
   return dump;
 }
 
-/** Returns the sorted rows of every derived table. */
+/** Returns the sorted rows of every derived table but the report summaries, which lag until a report opens. */
 export function dumpProjections(executor: Executor) {
   return dumpTables(
     executor,
-    PROJECTION_TABLES.map((table) => table.name),
+    PROJECTION_TABLES.filter((table) => !SUMMARY_TABLES.includes(table)).map((table) => table.name),
   );
 }
 
@@ -29,13 +30,13 @@ export async function dumpDatabase(executor: Executor) {
 }
 
 /** Wraps `driver` to record its statements, and to throw `error` instead of running those that `shouldFail` selects. */
-export function observeDriver(driver: SqlDriver) {
+export function observeDriver(driver: SqlDriver, { recordsStatements = true } = {}) {
   const observedDriver = {
     statements: [] as { sql: string; parameters: readonly unknown[] }[],
     shouldFail: (_statement: string) => false,
     error: new Error('disk I/O error'),
     async executeQuery(statement, parameters) {
-      observedDriver.statements.push({ sql: statement, parameters });
+      if (recordsStatements) observedDriver.statements.push({ sql: statement, parameters });
       if (observedDriver.shouldFail(statement)) throw observedDriver.error;
       return driver.executeQuery(statement, parameters);
     },

@@ -1,4 +1,5 @@
 import type { AccessErrorDetails } from './access/error-details.ts';
+import type { BackupErrorDetails } from './backup/error-details.ts';
 import type { CloudErrorDetails } from './cloud/error-details.ts';
 import type { DocumentErrorDetails } from './documents/error-details.ts';
 import type { LicenseErrorDetails } from './license/error-details.ts';
@@ -14,6 +15,7 @@ export type GeneralErrorDetails =
 export type DomainErrorDetails =
   | GeneralErrorDetails
   | AccessErrorDetails
+  | BackupErrorDetails
   | CloudErrorDetails
   | DocumentErrorDetails
   | LicenseErrorDetails

@@ -18,3 +18,5 @@ export * from './sales/index.ts';
 export * from './search/index.ts';
 export * from './units.ts';
 export * from './validation/index.ts';
+export * from './reports/index.ts';
+export * from './backup/index.ts';

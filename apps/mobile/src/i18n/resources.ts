@@ -25,6 +25,12 @@ import * as barcodeLabels from '../features/barcode-labels/translations';
 import * as reminders from '../features/reminders/translations';
 import * as account from '../features/account/translations';
 import * as sync from '../features/sync/translations';
+import * as backup from '../features/backup/translations';
+import * as staff from '../features/staff/translations';
+import * as activityLog from '../features/activity-log/translations';
+import * as reports from '../features/reports/translations';
+import * as dayClose from '../features/day-close/translations';
+import * as gstReturns from '../features/gst-returns/translations';
 import * as common from './translations/common';
 import * as errors from './translations/errors';
 import * as validation from './translations/validation';
@@ -58,6 +64,12 @@ const NAMESPACES = {
   reminders,
   account,
   sync,
+  backup,
+  staff,
+  activityLog,
+  reports,
+  dayClose,
+  gstReturns,
   today,
 };
 

@@ -1,3 +1,4 @@
+import { AutomaticBackup, RestoredNumberingPrompt } from '../features/backup';
 import { LicensePrompt } from '../features/license';
 import { ApprovalPrompt, LockGate } from '../features/lock';
 import { CartPrompts, CartProvider } from '../features/pos';
@@ -14,11 +15,13 @@ export function ShopLayout() {
     <SyncProvider>
       <CartProvider>
         <PrintQueueProvider>
+          <AutomaticBackup />
           <LockGate>
             <OverlayHost>
               <StackLayout />
               <CartPrompts />
               <PrintPrompts />
+              <RestoredNumberingPrompt />
               <ApprovalPrompt />
               <LicensePrompt />
               <LowStockNotifier />

@@ -1,7 +1,7 @@
 import { addToDate, DOCUMENT_TYPES, getFinancialYear, getFinancialYearRange, getSearchWords } from '@pos/domain';
 import { sql } from 'kysely';
 import { findMatchingPartyIds } from '../parties/search-parties.ts';
-import { containsSearchWords, createValueList, type Executor } from '../sql/index.ts';
+import { containsSearchWords, createValueList, exceedsRowCount, type Executor } from '../sql/index.ts';
 import { NO_LEDGER_ENTRY_CONDITION } from './tables.ts';
 
 const SERIES_LETTERS = ['', ...'BCDEFGHIJKLMNOPQRSTUVWXYZ'];
@@ -53,10 +53,8 @@ export async function createSearchCondition(executor: Executor, searchText: stri
 
   const partyIds = createValueList(matchingPartyIds);
   const entryIds = sql`SELECT id FROM ledgerEntries WHERE partyId IN ${partyIds}`;
-  const { rows: excessEntries } = await sql`${entryIds} LIMIT 1 OFFSET ${sql.lit(MAX_SORTED_ENTRY_COUNT)}`.execute(
-    executor,
-  );
-  if (excessEntries.length > 0) return sql<boolean>`(partyId IN ${partyIds} OR id IN ${numberIds})`;
+  if (await exceedsRowCount(executor, entryIds, MAX_SORTED_ENTRY_COUNT))
+    return sql<boolean>`(partyId IN ${partyIds} OR id IN ${numberIds})`;
   return sql<boolean>`id IN (
     SELECT value FROM ${numberIds} UNION ALL ${entryIds}
     UNION ALL SELECT id FROM documents WHERE partyId IN ${partyIds} AND ${sql.raw(NO_LEDGER_ENTRY_CONDITION)})`;

@@ -74,7 +74,7 @@ export const LEDGER_TABLES: TableDefinition[] = [
       ) STRICT, WITHOUT ROWID`,
       'CREATE INDEX debits_party ON debits (partyId, date, settlementId)',
       'CREATE INDEX debits_due ON debits (partyType, dueDate, partyId) WHERE outstandingPaise > 0',
-      'CREATE INDEX debits_open ON debits (partyId, dueDate, outstandingPaise) WHERE outstandingPaise > 0',
+      'CREATE INDEX debits_open ON debits (partyId, dueDate, outstandingPaise, partyType, date) WHERE outstandingPaise > 0',
       `CREATE TRIGGER documentOutstanding_insert AFTER INSERT ON debits WHEN NEW.outstandingPaise > 0 BEGIN
         UPDATE documents SET outstandingPaise = NEW.outstandingPaise WHERE id = NEW.documentId;
       END`,

@@ -1,13 +1,19 @@
 import { getSearchTerms, type PartyType } from '@pos/domain';
 import { sql } from 'kysely';
-import { containsSearchWords, createValueList, matchesSearchIndex, type Executor } from '../sql/index.ts';
+import {
+  containsSearchWords,
+  createValueList,
+  exceedsRowCount,
+  matchesSearchIndex,
+  type Executor,
+} from '../sql/index.ts';
 
 export interface PartyFilter {
   type: PartyType;
   searchText?: string;
 }
 
-const MAX_LISTED_MATCH_COUNT = 150;
+const MAX_LISTED_MATCH_COUNT = 400;
 
 /**
  * Returns the ids of the parties that match `searchText`. Returns null when so many match that a list fills a page
@@ -16,11 +22,14 @@ const MAX_LISTED_MATCH_COUNT = 150;
 export async function findMatchingPartyIds(executor: Executor, searchText: string): Promise<string[] | null> {
   const wordGroups = getSearchTerms(searchText).map((term) => [term.word, term.phoneticPrefix]);
   if (wordGroups.length === 0) return null;
+  const isCandidate = matchesSearchIndex('partySearch', wordGroups);
+  if (await exceedsRowCount(executor, sql`SELECT 1 FROM partySearch WHERE ${isCandidate}`, MAX_LISTED_MATCH_COUNT))
+    return null;
+
   const { rows } = await sql<{ id: string }>`
     SELECT id FROM partySearch CROSS JOIN parties ON id = recordId
-    WHERE ${matchesSearchIndex('partySearch', wordGroups)} AND ${containsSearchWords(searchText)}
-    LIMIT ${sql.lit(MAX_LISTED_MATCH_COUNT + 1)}`.execute(executor);
-  return rows.length > MAX_LISTED_MATCH_COUNT ? null : rows.map((row) => row.id);
+    WHERE ${isCandidate} AND ${containsSearchWords(searchText)}`.execute(executor);
+  return rows.map((row) => row.id);
 }
 
 /** Returns a condition on `parties`. */

@@ -27,11 +27,16 @@ import {
   SPACING,
   Text,
 } from '../../ui';
+import { ActivityLogRow } from '../activity-log';
+import { BackupSettingsRow } from '../backup';
 import { LabelsRow } from '../barcode-labels';
+import { DayCloseRow } from '../day-close';
 import { LicenseSettingsRow } from '../license';
+import { GatedRow, LockSettingsRow } from '../lock';
 import { PrinterRow } from '../printing';
 import { BillSettingsRow } from '../receipt';
 import { RemindersRow } from '../reminders';
+import { StaffRow } from '../staff';
 import { SyncSettingsRow } from '../sync';
 import { LanguageRow, ThemeRow } from './appearance-rows';
 
@@ -105,31 +110,38 @@ export function MoreScreen() {
         </Row>
         <RowCard>
           <PrinterRow />
+          <BackupSettingsRow />
           <SyncSettingsRow />
           <LicenseSettingsRow />
         </RowCard>
         <RowCard>
+          <DayCloseRow />
           <RemindersRow />
           <LabelsRow />
         </RowCard>
         <RowCard>
+          <StaffRow />
+          <LockSettingsRow />
+          <ActivityLogRow />
+        </RowCard>
+        <RowCard>
           <BillSettingsRow />
-          <ListRow
+          <GatedRow
+            permission="changeSettings"
             icon={Hash}
             title={t('documents:numbering.title')}
-            hasChevron
             onPress={() => router.navigate('/settings/numbering')}
           />
-          <ListRow
+          <GatedRow
+            permission="administerShop"
             icon={CalendarCheck}
             title={t('documents:filedMonths.title')}
-            hasChevron
             onPress={() => router.navigate('/settings/filed-months')}
           />
-          <ListRow
+          <GatedRow
+            permission="changeSettings"
             icon={Package}
             title={t('stock:settings.title')}
-            hasChevron
             onPress={() => router.navigate('/settings/stock')}
           />
         </RowCard>

@@ -1,4 +1,5 @@
 import { AUTO_PRINT_SETTING, PRINTER_SETTING, type PrintableDocument } from '@pos/database';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSetting } from '../../data';
@@ -17,8 +18,12 @@ export function ReceiptActions({ printable, isNewSale }: { printable: PrintableD
   const { recipient } = printable;
   const isPhoneMissing = recipient?.phone === null;
 
+  // Kept in the route, because a switch of user mounts this screen again.
+  const { isPrinted } = useLocalSearchParams();
   const printNewSale = useEffectEvent(() => {
-    if (isNewSale && hasPrinter && isAutoPrintOn) runOutput('printReceipt');
+    if (!isNewSale || !hasPrinter || !isAutoPrintOn || isPrinted) return;
+    router.setParams({ isPrinted: 'true' });
+    runOutput('printReceipt');
   });
   useEffect(() => printNewSale(), []);
 

@@ -10,6 +10,8 @@ import { ScrollView } from 'react-native';
 import { useDatabaseQuery, useSession, useShop, useToday } from '../../data';
 import { useLanguage } from '../../i18n/use-language';
 import { AppBar, Column, CONTENT_STYLE, IconTile, ListRow, QueryContent, RowCard, Screen } from '../../ui';
+import { BackupNoticeRow } from '../backup';
+import { DayCloseRow } from '../day-close';
 import { LicenseRow } from '../license';
 import { ExceededLimitsCard } from '../sync';
 import { QuickActions } from './quick-actions';
@@ -49,6 +51,7 @@ function NoticeCard({ figures }: { figures: TodayFigures }) {
           onPress={() => router.navigate('/product/gst-rates')}
         />
       )}
+      <BackupNoticeRow />
       <LicenseRow />
     </RowCard>
   );
@@ -80,6 +83,9 @@ export function TodayScreen() {
               <ExceededLimitsCard />
               <NoticeCard figures={figures} />
               <QuickActions />
+              <RowCard>
+                <DayCloseRow />
+              </RowCard>
             </Column>
           </ScrollView>
         )}

@@ -1,5 +1,6 @@
 import type { DomainErrorCode } from '@pos/domain';
 import * as access from './access';
+import * as backup from './backup';
 import * as cloud from './cloud';
 import * as documents from './documents';
 import * as general from './general';
@@ -13,6 +14,7 @@ type ErrorMessages = Record<DomainErrorCode | 'unexpected', string>;
 export const en: ErrorMessages = {
   ...general.en,
   ...access.en,
+  ...backup.en,
   ...cloud.en,
   ...documents.en,
   ...license.en,
@@ -22,6 +24,7 @@ export const en: ErrorMessages = {
 export const hi: ErrorMessages = {
   ...general.hi,
   ...access.hi,
+  ...backup.hi,
   ...cloud.hi,
   ...documents.hi,
   ...license.hi,
