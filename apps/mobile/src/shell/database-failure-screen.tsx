@@ -33,14 +33,21 @@ export function DatabaseFailureScreen({ error, onRetry }: { error: unknown; onRe
   if (restoreScreen.isOpen) return <StandaloneRestoreScreen onBack={restoreScreen.close} />;
 
   const isNewerVersion = error instanceof NewerDatabaseError;
-  const message = getErrorDetails(error, 'databaseCorrupt')
+  const isCorrupt = getErrorDetails(error, 'databaseCorrupt') !== null;
+  const message = isCorrupt
     ? t('backup:restore.damagedDatabase')
     : t(isNewerVersion ? 'databaseFailure.newerVersion' : 'databaseFailure.message');
   const footer = (
     <ActionBar isStacked>
       <Banner tone="success" icon={ShieldCheck} message={t('databaseFailure.nothingErased')} />
-      <Button icon={RotateCw} label={t('tryAgain')} onPress={onRetry} />
-      {!isNewerVersion && <Button variant="tonal" label={t('backup:restore.title')} onPress={restoreScreen.open} />}
+      <Button variant={isCorrupt ? 'tonal' : 'filled'} icon={RotateCw} label={t('tryAgain')} onPress={onRetry} />
+      {!isNewerVersion && (
+        <Button
+          variant={isCorrupt ? 'filled' : 'tonal'}
+          label={t('backup:restore.title')}
+          onPress={restoreScreen.open}
+        />
+      )}
     </ActionBar>
   );
   return (

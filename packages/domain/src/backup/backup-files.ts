@@ -35,7 +35,8 @@ export function parseBackupTimestamp(fileName: string): number | null {
     .toMillis();
 }
 
-/** "47.8", rounded up so that a small file is not shown as empty. */
+/** "47.8", or "0.06" below one megabyte. */
 export function formatMegabytes(byteCount: number): string {
-  return groupDigits((Math.ceil(byteCount / 100_000) / 10).toFixed(1));
+  const megabytes = byteCount / 1_000_000;
+  return groupDigits(megabytes.toFixed(megabytes < 1 ? 2 : 1));
 }

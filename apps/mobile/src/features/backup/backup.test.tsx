@@ -23,7 +23,7 @@ test('a due backup starts by itself while the app is still locked', async () => 
   expect(await listLocalBackups(phone.services.fileStore)).toHaveLength(1);
 });
 
-test('a due backup starts when the app resumes', async () => {
+test('an automatic backup that failed runs when the app resumes an hour later', async () => {
   const phone = await openShop();
   await advanceTimers(AUTOMATIC_START_DELAY_MS);
   const { getFreeByteCount } = phone.services.fileStore;
@@ -91,7 +91,7 @@ describe('Today', () => {
 
   test('asks for a copy while the only backup is private', async () => {
     await openToday(phone);
-    await expectText('Keep a backup outside this app');
+    await expectText('Keep a backup safe');
   });
 
   test('stops asking once a copy is saved', async () => {
@@ -104,7 +104,7 @@ describe('Today', () => {
     await press('Save a copy');
     phone.services.clock.advanceTime({ days: 7 });
     await openToday(phone);
-    await expectText('Keep a backup outside this app');
+    await expectText('Keep a backup safe');
   });
 });
 

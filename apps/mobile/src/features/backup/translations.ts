@@ -67,14 +67,14 @@ export const en = {
     upload: 'Upload to Google Drive',
   },
   notice: {
-    title: 'Keep a backup outside this app',
-    hint: 'Connect Google Drive or save a copy',
-    staleHint: 'Nothing has reached Google Drive in the last 7 days',
+    title: 'Keep a backup safe',
+    hint: 'Connect Drive or save a copy.',
+    staleHint: 'This phone has no recent backup in Google Drive.',
     safe: 'Your shop is backed up',
   },
   restore: {
     title: 'Restore from a backup',
-    rowHint: 'From Google Drive, a file or this phone',
+    rowHint: 'From Drive, a file or this phone',
     introduction: 'Choose a backup. You will see what it holds before anything changes.',
     chooseFile: 'Choose a backup file',
     onThisPhone: 'On this phone',
@@ -132,7 +132,7 @@ export const en = {
     done: 'Your shop is back',
     open: 'Open my shop',
     failed: 'The restore did not finish',
-    ownerOnly: 'The shop on this phone opens again, so only its owner can replace it.',
+    ownerOnly: 'Only the owner can replace the shop on this phone. Go back and unlock it with the owner’s PIN.',
   },
   numbering: {
     title: 'Check your bill numbers',
@@ -221,7 +221,7 @@ export const hi: typeof en = {
   notice: {
     title: 'ऐप के बाहर भी बैकअप रखें',
     hint: 'Google Drive जोड़ें या कॉपी सेव करें',
-    staleHint: 'पिछले 7 दिनों में Google Drive पर कुछ नहीं पहुँचा',
+    staleHint: 'Google Drive में इस फ़ोन का कोई नया बैकअप नहीं है।',
     safe: 'दुकान का बैकअप है',
   },
   restore: {
@@ -284,7 +284,7 @@ export const hi: typeof en = {
     done: 'आपकी दुकान वापस आ गई',
     open: 'मेरी दुकान खोलें',
     failed: 'रीस्टोर पूरा नहीं हुआ',
-    ownerOnly: 'इस फ़ोन की दुकान अब खुल रही है, इसलिए सिर्फ़ उसका मालिक उसे बदल सकता है।',
+    ownerOnly: 'इस फ़ोन की दुकान को सिर्फ़ मालिक बदल सकता है। वापस जाकर मालिक के PIN से खोलें।',
   },
   numbering: {
     title: 'बिल नंबर जाँच लें',

@@ -55,15 +55,16 @@ export function WelcomeScreen() {
           <Column gap="xs">
             {!isJoining && <Button label={t('start')} onPress={() => router.navigate('/welcome/setup')} />}
             <Button
-              variant={isJoining ? 'filled' : 'text'}
-              label={t('sync:join.title')}
-              onPress={() => router.navigate('/welcome/join')}
-            />
-            <Button
               variant="text"
               isCompact
               label={t('backup:restore.title')}
               onPress={() => router.navigate('/welcome/restore')}
+            />
+            <Button
+              variant={isJoining ? 'filled' : 'text'}
+              isCompact={!isJoining}
+              label={t('sync:join.title')}
+              onPress={() => router.navigate('/welcome/join')}
             />
           </Column>
         </Column>

@@ -52,8 +52,7 @@ function BackupSettings() {
       <ScrollContent>
         {progress ? <ProgressCard progress={progress} /> : <StatusCard />}
         <ScheduleCard />
-        {/* The restore screen tells anyone else that only the owner can restore. */}
-        <BackupLog onRestore={isOwner ? restoreFlow.openLocalBackup : openRestoreScreen} />
+
         <Card>
           <ListRow
             icon={RotateCcwClock}
@@ -63,6 +62,8 @@ function BackupSettings() {
             onPress={openRestoreScreen}
           />
         </Card>
+        {/* The restore screen tells anyone else that only the owner can restore. */}
+        <BackupLog onRestore={isOwner ? restoreFlow.openLocalBackup : openRestoreScreen} />
       </ScrollContent>
       {restoreFlow.sheet}
     </Screen>

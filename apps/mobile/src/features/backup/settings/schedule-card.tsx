@@ -17,7 +17,7 @@ export function ScheduleCard() {
   const accountMenu = useDisclosure();
   return (
     <Card>
-      <Row paddingY="sm" style={{ minHeight: 64, paddingLeft: SPACING.lg, paddingRight: SPACING.xs }}>
+      <Row paddingY="sm" style={{ minHeight: 64, paddingLeft: SPACING.lg, paddingRight: SPACING.md }}>
         <Column flex={1} gap="xxs">
           <Text role="heading" variant="bodyStrong">
             {t(email ? 'schedule.titleWithDrive' : 'schedule.title')}

@@ -30,7 +30,7 @@ function NextStep({ backup, hasExternalCopy }: { backup: BackupLogEntry; hasExte
           title={t('status.driveFailed')}
           message={t(`errors:${backup.failureReason}`)}
         />
-        {backup.failureReason === 'driveSignInRequired' ? (
+        {backup.failureReason === 'driveSignInRequired' && (
           <Button
             variant="tonal"
             isCompact
@@ -38,15 +38,14 @@ function NextStep({ backup, hasExternalCopy }: { backup: BackupLogEntry; hasExte
             isLoading={connect.isPending}
             onPress={() => connect.run()}
           />
-        ) : (
-          <Button
-            variant="tonal"
-            isCompact
-            icon={CloudUpload}
-            label={t('log.upload')}
-            onPress={() => backupAction.run(backup)}
-          />
         )}
+        <Button
+          variant="tonal"
+          isCompact
+          icon={CloudUpload}
+          label={t('log.upload')}
+          onPress={() => backupAction.run(backup)}
+        />
       </>
     );
   }

@@ -1,9 +1,13 @@
 import { BACKUP_LOG_SETTING, type BackupProgress } from '@pos/database';
-import { getErrorDetails, type BackupFile, type BackupLogEntry } from '@pos/domain';
+import { getFailureReason, type BackupFile, type BackupLogEntry } from '@pos/domain';
+import { useNavigation } from 'expo-router';
 import { useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAction, useConnection, useSetting, useShop } from '../../../data';
 import { useSnackbar } from '../../../ui';
+
+/** These can also prevent the log entry, from which the status card takes every other failure. */
+const UNLOGGED_FAILURE_REASONS = ['storageFull', 'databaseCorrupt', 'unexpected'];
 
 /** Returns null while no backup runs. */
 export function useBackupProgress(): BackupProgress | null {
@@ -21,12 +25,15 @@ export function useShopBackupLog(): BackupLogEntry[] {
 export function useBackupAction() {
   const { t } = useTranslation('backup');
   const { showSuccess, showError } = useSnackbar();
+  const navigation = useNavigation();
   const { backupRunner } = useConnection();
   return useAction((file: BackupFile | null) => (file ? backupRunner.uploadBackup(file) : backupRunner.backUpNow()), {
     isErrorInline: true,
     onSuccess: () => showSuccess(t('backedUp')),
     onError(error) {
-      if (!getErrorDetails(error, 'backupStopped')) showError(error);
+      const reason = getFailureReason(error);
+      const isShownOnScreen = navigation.isFocused() && !UNLOGGED_FAILURE_REASONS.includes(reason);
+      if (reason !== 'backupStopped' && !isShownOnScreen) showError(error);
     },
   });
 }
