@@ -21,8 +21,8 @@ export async function findRecords<Type extends RecordType>(
 ) {
   const rows = await executeSql<{ data: string }>(
     executor,
-    `SELECT data FROM ${getRecordTableName(recordType)} WHERE id IN (SELECT value FROM json_each(?))`,
-    [JSON.stringify(ids)],
+    `SELECT data FROM json_each(?) CROSS JOIN ${getRecordTableName(recordType)} AS record ON record.id = value`,
+    [JSON.stringify([...new Set(ids)])],
   );
   return rows.map((row) => parseRecord<Type>(row.data));
 }

@@ -28,27 +28,22 @@ export function defineRollup<Key extends string, Sum extends string>(rollup: Rol
   const columns = [...keys, ...sums];
 
   function createTriggers({ table, values, condition = 'true', updatedColumns }: RollupSource<Key | Sum>) {
-    const keyMatch = [...keys.map((key) => `${key} = (${values[key]})`), `(${condition})`].join(' AND ');
-    const addNewRow = `
-      INSERT INTO ${name} (${columns.join()}, rowCount)
-      SELECT ${columns.map((column) => values[column]).join()}, 1 WHERE ${condition}
+    const keyMatch = keys.map((key) => `${key} = (${values[key]})`).join(' AND ');
+    const addNewRow = `ON ${table} WHEN ${condition} BEGIN
+      INSERT INTO ${name} (${columns.join()}, rowCount) VALUES (${columns.map((column) => values[column]).join()}, 1)
       ON CONFLICT DO UPDATE SET ${[...sums, 'rowCount'].map((sum) => `${sum} = ${sum} + excluded.${sum}`).join()};
-    `.replaceAll('row.', 'NEW.');
-    const subtractOldRow = `
+    END`.replaceAll('row.', 'NEW.');
+    const subtractOldRow = `ON ${table} WHEN ${condition} BEGIN
       UPDATE ${name} SET ${[...sums.map((sum) => `${sum} = ${sum} - (${values[sum]})`), 'rowCount = rowCount - 1'].join()}
       WHERE ${keyMatch};
       DELETE FROM ${name} WHERE ${keyMatch} AND rowCount = 0;
-    `.replaceAll('row.', 'OLD.');
+    END`.replaceAll('row.', 'OLD.');
 
     const prefix = `CREATE TRIGGER ${name}_${table}`;
-    const triggers = [
-      `${prefix}_insert AFTER INSERT ON ${table} BEGIN ${addNewRow} END`,
-      `${prefix}_delete AFTER DELETE ON ${table} BEGIN ${subtractOldRow} END`,
-    ];
+    const triggers = [`${prefix}_insert AFTER INSERT ${addNewRow}`, `${prefix}_delete AFTER DELETE ${subtractOldRow}`];
     if (updatedColumns) {
-      triggers.push(
-        `${prefix}_update AFTER UPDATE OF ${updatedColumns.join()} ON ${table} BEGIN ${subtractOldRow} ${addNewRow} END`,
-      );
+      const event = `AFTER UPDATE OF ${updatedColumns.join()}`;
+      triggers.push(`${prefix}_updateOld ${event} ${subtractOldRow}`, `${prefix}_updateNew ${event} ${addNewRow}`);
     }
     return triggers;
   }

@@ -1,8 +1,10 @@
-/** Lists travel as one JSON parameter, so the SQL text and the call count do not depend on their length. */
+/** A long list travels as one JSON parameter, so the call count does not depend on its length. */
 import { CompiledQuery, sql, type Insertable } from 'kysely';
 import type { Tables } from '../schema/tables.ts';
 import type { Executor } from './create-executor.ts';
 import type { SqlValue } from './sql-driver.ts';
+
+const MAX_BOUND_ROW_COUNT = 10;
 
 /** Returns the right-hand side of an `in` comparison. */
 export function createValueList<Value extends string | number>(values: readonly Value[]) {
@@ -18,16 +20,15 @@ export async function executeSql<Row>(executor: Executor, statement: string, par
   return rows;
 }
 
-const insertStatements = new Map<string, string>();
-
-function getInsertStatement(table: string, columns: string[]): string {
-  const target = `${table} (${columns.join()})`;
-  let statement = insertStatements.get(target);
-  if (!statement) {
-    statement = `INSERT INTO ${target} SELECT ${columns.map((_, index) => `value ->> ${index}`).join()} FROM jsonb_each(?)`;
-    insertStatements.set(target, statement);
+/** The rows of a usual sale are bound directly, because SQLite would spend longer on their JSON than on writing them. */
+export function createRowSource(rows: SqlValue[][]): { text: string; parameters: SqlValue[] } {
+  const columnCount = rows[0]?.length ?? 0;
+  if (rows.length <= MAX_BOUND_ROW_COUNT) {
+    const placeholders = `(?${',?'.repeat(columnCount - 1)})`;
+    return { text: `VALUES ${rows.map(() => placeholders).join()}`, parameters: ([] as SqlValue[]).concat(...rows) };
   }
-  return statement;
+  const selections = Array.from({ length: columnCount }, (_, index) => `value ->> ${index}`);
+  return { text: `SELECT ${selections.join()} FROM jsonb_each(?)`, parameters: [JSON.stringify(rows)] };
 }
 
 /** All `rows` must have the same keys. */
@@ -39,6 +40,8 @@ export async function insertRows<Table extends keyof Tables>(
   const [firstRow] = rows;
   if (!firstRow) return;
   const columns = Object.keys(firstRow);
-  const values = rows.map((row: Record<string, unknown>) => columns.map((column) => row[column]));
-  await executeSql(executor, getInsertStatement(table, columns), [JSON.stringify(values)]);
+  const source = createRowSource(
+    rows.map((row: Record<string, unknown>) => columns.map((column) => row[column] as SqlValue)),
+  );
+  await executeSql(executor, `INSERT INTO ${table} (${columns.join()}) ${source.text}`, source.parameters);
 }

@@ -16,7 +16,7 @@ import {
 } from 'rxdb/plugins/core';
 import { Subject } from 'rxjs';
 import { getRecordTableName } from '../records/tables.ts';
-import { createValueList, executeSql, type Executor } from '../sql/index.ts';
+import { createRowSource, createValueList, executeSql, type Executor } from '../sql/index.ts';
 
 /** The commit order. RxDB's default wall-clock checkpoint skips writes after the clock is set back. */
 interface Checkpoint {
@@ -96,15 +96,15 @@ export class SqliteStorageInstance<Data> implements RxStorageInstance<Data, obje
 
     const values = documents.map((document) => {
       const { _rev, _meta, _deleted, _attachments, ...data } = document;
-      return [this.getId(document), { _rev, _meta, _deleted, _attachments }, data];
+      return [this.getId(document), JSON.stringify({ _rev, _meta, _deleted, _attachments }), JSON.stringify(data)];
     });
+    const source = createRowSource(values);
     // A replaced row takes a new sequence, because SQLite assigns it before it deletes the old row.
     const verb = bulkUpdateDocs.length > 0 ? 'REPLACE' : 'INSERT';
     const writtenRows = await executeSql<Checkpoint>(
       transaction,
-      `${verb} INTO "${getRecordTableName(this.collectionName)}" (id, metadata, data)
-      SELECT value ->> 0, value ->> 1, value ->> 2 FROM jsonb_each(?) RETURNING sequence`,
-      [JSON.stringify(values)],
+      `${verb} INTO "${getRecordTableName(this.collectionName)}" (id, metadata, data) ${source.text} RETURNING sequence`,
+      source.parameters,
     );
     await this.onWrite(transaction, this.collectionName, documents);
 
