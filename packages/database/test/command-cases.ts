@@ -108,7 +108,7 @@ export const COMMAND_CASES: Record<string, CommandCase> = {
   ],
   closeDay: [
     'viewReports',
-    (shop) => ({ id: shop.generateId(), firstStartedAt: null, openingCashPaise: 0, countedCashPaise: 0, note: '' }),
+    (shop) => ({ id: shop.generateId(), firstStartedAt: 0, openingCashPaise: 0, countedCashPaise: 0, note: '' }),
   ],
 
   saveParty: ['addCustomers', (shop) => buildParty(shop, 'customer')],

@@ -9,6 +9,18 @@ export const OWNER_PIN = '1234';
 export const STAFF_PIN = '5678';
 export const RECOVERY_CODE = 'K7QM-42XD-9PLA';
 
+const derivedKeys = new Map();
+
+/** Makes real hashes with one fixed salt, so that the slow derivation runs once for each secret and not for each test. */
+const fixtureCryptography = {
+  ...nodeCryptography,
+  getRandomBytes: (byteCount) => new Uint8Array(byteCount),
+  deriveKey(secret, salt, iterationCount) {
+    if (!derivedKeys.has(secret)) derivedKeys.set(secret, nodeCryptography.deriveKey(secret, salt, iterationCount));
+    return derivedKeys.get(secret);
+  },
+};
+
 /** A clock that starts at `TEST_TIMESTAMP` and moves only when it is told to. */
 export function createTestClock() {
   let timestamp = TEST_TIMESTAMP;
@@ -39,12 +51,15 @@ export async function openTestDevice({
 }
 
 export function setUpTestShop(device: DeviceContext, profile: Partial<ShopProfile> = {}) {
-  return setUpShop(device, {
-    profile: buildShopProfile(profile),
-    ownerName: 'Ramesh Tiwari',
-    pin: OWNER_PIN,
-    recoveryCode: RECOVERY_CODE,
-  });
+  return setUpShop(
+    { ...device, cryptography: fixtureCryptography },
+    {
+      profile: buildShopProfile(profile),
+      ownerName: 'Ramesh Tiwari',
+      pin: OWNER_PIN,
+      recoveryCode: RECOVERY_CODE,
+    },
+  );
 }
 
 /** Returns the owner's command context in a new shop. */
@@ -66,7 +81,7 @@ export async function addStaff<Context extends CommandContext>(
   { name = 'Arjun Yadav', customPermissions = [] as Permission[] } = {},
 ): Promise<Context> {
   const id = context.generateId();
-  const credential = await createCredential(context.cryptography, id, STAFF_PIN);
+  const credential = await createCredential(fixtureCryptography, id, STAFF_PIN);
   await runCommand(context, null, async (command) => {
     await command.saveRecord('staff', { id, name, role, customPermissions, isActive: true });
     await command.saveRecord('credential', credential);

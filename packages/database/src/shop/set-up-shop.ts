@@ -11,8 +11,9 @@ import {
   type Staff,
 } from '@pos/domain';
 import { z } from 'zod';
+import { ACCOUNT_SETTING } from '../account/account.ts';
 import { createRecordWriter, type DeviceContext } from '../commands/index.ts';
-import { DEVICE_SETTING, writeSetting } from '../settings/index.ts';
+import { DEVICE_SETTING, readSetting, writeSetting } from '../settings/index.ts';
 import { createCredential } from '../staff/credentials.ts';
 import { findShop } from './queries.ts';
 
@@ -38,7 +39,8 @@ export async function setUpShop(context: DeviceContext, input: SetUpShopInput): 
   return database.runTransaction(async (transaction) => {
     if (await findShop(transaction.executor)) throw new DomainError({ code: 'shopAlreadyExists' });
 
-    const deviceId = generateId();
+    // A sign-in that found no shop to join has already given this phone its id.
+    const deviceId = (await readSetting(transaction.executor, ACCOUNT_SETTING))?.deviceId ?? generateId();
     await writeSetting(transaction, DEVICE_SETTING, { id: deviceId, seriesLetter: '' });
     const writer = createRecordWriter(transaction, clock.getTimestamp(), { deviceId, staffId: ownerId, approvals: [] });
     await writer.saveRecord('shop', {

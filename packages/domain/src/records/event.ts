@@ -27,8 +27,8 @@ const dayCloseSchema = z.object({
   type: z.literal('dayClose'),
   /** Counts the closes of one phone from 1. It orders them whatever the clock says. */
   closeNumber: z.int().positive(),
-  /** The start of the period, or null when it covers the phone's whole history. */
-  startedAt: timestampSchema.nullable(),
+  /** The start of the period. */
+  startedAt: timestampSchema,
   /** The last committed record of each type, or null when there was none. The next period starts after them. */
   lastRecordIds: z.record(z.enum(['document', 'payment', 'expense', 'cancellation']), z.string().nullable()),
   openingCashPaise: amountSchema,
