@@ -13,6 +13,7 @@ function describeProduct(row: ProductImportRow) {
   const { name, categoryId, images, ...fields } = mergeProductRow(row, null, 'regular', {
     taxInclusive: false,
     updatesStock: true,
+    keepsLowUnitPrices: true,
   });
   return {
     name: row.name,

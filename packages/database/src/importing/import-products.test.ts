@@ -61,6 +61,20 @@ test('an empty cell keeps the saved value', async () => {
   assert.deepEqual(await listValues('hsn'), ['0902']);
 });
 
+const MRP_ROW = { isPriceFromMrp: true, fields: { salePricePaise: 120_00, mrpPaise: 120_00 } };
+
+test('a file with only MRPs keeps a price that is below the MRP', async () => {
+  await addProduct(shop, { salePricePaise: 100_00, mrpPaise: 110_00 });
+  await importRows([MRP_ROW]);
+  assert.deepEqual(await listValues('salePricePaise'), [100_00]);
+});
+
+test('a file with only MRPs updates a price that equals the MRP', async () => {
+  await addProduct(shop, { salePricePaise: 110_00, mrpPaise: 110_00 });
+  await importRows([MRP_ROW]);
+  assert.deepEqual(await listValues('salePricePaise'), [120_00]);
+});
+
 test('a copied row with a new name is a new product', async () => {
   const { id } = await addProduct(shop);
   const plan = await importRows([{ id, name: 'Green Tea' }, { id }]);

@@ -31,6 +31,7 @@ export const IMPORT_PROBLEM_EFFECTS = {
   priceAboveMrp: 'imported',
   lowConvertedPrice: 'imported',
   renamed: 'imported',
+  batchMerged: 'imported',
 } as const;
 
 export type ImportProblemCode = keyof typeof IMPORT_PROBLEM_EFFECTS;

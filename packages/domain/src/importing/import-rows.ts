@@ -14,6 +14,10 @@ export interface ProductImportRow extends ImportRow {
   variant?: string;
   categoryName?: string;
   isPurchaseTaxInclusive?: boolean;
+  /** The file has no price column, so `salePricePaise` is its MRP. */
+  isPriceFromMrp?: boolean;
+  /** Dividing the larger unit's price gave less than a rupee, so it may be the price of one piece. */
+  hasLowUnitPrice?: boolean;
   stockMilli?: number;
   /** The stock when this app exported the file. An equal `stockMilli` was not edited. */
   exportedStockMilli?: number;

@@ -17,6 +17,22 @@ export interface ProductImportOptions {
   taxInclusive: boolean;
   /** Whether the file's stock replaces that of the existing products. */
   updatesStock: boolean;
+  /** Whether to save the prices of a row with `hasLowUnitPrice`. By default the POS asks for them. */
+  keepsLowUnitPrices?: boolean;
+}
+
+/** Returns the fields of `row` without the prices that would make the product sell at a wrong one. */
+function omitUnreliablePrices(
+  { fields, hasLowUnitPrice, isPriceFromMrp }: ProductImportRow,
+  previous: StockedProduct | null,
+  options: ProductImportOptions,
+): ProductImportRow['fields'] {
+  if (hasLowUnitPrice && !options.keepsLowUnitPrices) {
+    const bulkUnit = previous?.bulkUnit ?? fields.bulkUnit;
+    return { ...fields, bulkUnit, salePricePaise: undefined, wholesalePricePaise: undefined, mrpPaise: undefined };
+  }
+  const hasOwnPrice = previous && previous.salePricePaise !== null && previous.salePricePaise !== previous.mrpPaise;
+  return isPriceFromMrp && hasOwnPrice ? { ...fields, salePricePaise: undefined } : fields;
 }
 
 function getNewProductFields({ name, fields }: ProductImportRow, options: ProductImportOptions): ProductFields {
@@ -36,7 +52,8 @@ export function mergeProductRow(
   registration: GstRegistration,
   options: ProductImportOptions,
 ): ProductFields {
-  const fields = mergeDefined<ProductFields>(previous ?? getNewProductFields(row, options), row.fields);
+  const rowFields = omitUnreliablePrices(row, previous, options);
+  const fields = mergeDefined<ProductFields>(previous ?? getNewProductFields(row, options), rowFields);
   const name = getImportedProductName(row);
   // "Chakki Atta 5 kg" is the existing "Chakki Atta" with its pack size, not a new name for it.
   const isNameWithSize = previous?.packSize && getSortKey(name) === getSortKey(formatItemName(previous, 'en'));

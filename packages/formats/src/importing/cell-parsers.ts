@@ -30,9 +30,12 @@ function parseRoundedDecimal(text: string, decimalCount: number): number | null 
   return result.isValid ? Math.round(result.value / 10) : null;
 }
 
-/** "(50)" and "50-", as accountants write them, → "-50"; "50 Rs" → "50". */
+/** "(50)" and "50-", as accountants write them, → "-50"; "50 Rs" → "50"; "1 200" → "1,200". */
 function removeNotation(text: string): string {
-  return text.replace(/^\((.+)\)$|^(.*\d)-$/, '-$1$2').replace(/\s*(rs|inr|rupees|रु)\.?$/i, '');
+  return text
+    .replace(/^\((.+)\)$|^(.*\d)-$/, '-$1$2')
+    .replace(/\s*(rs|inr|rupees|रु)\.?$/i, '')
+    .replace(/(\d)\s(?=\d)/g, '$1,');
 }
 
 function createNumberParser(decimalCount: number, maxMagnitude: number, sign: 'signed' | 'unsigned') {

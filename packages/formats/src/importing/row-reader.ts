@@ -2,6 +2,7 @@ import { MAX_NAME_LENGTH, type ImportProblem, type ImportProblemCode } from '@po
 import { CellProblem, type CellParser } from './cell-parsers.ts';
 
 const EMPTY_MARK_PATTERN = /^(-+|–|—|#?n\/?a|n\.a\.?|null|nan)$/i;
+const FULL_WIDTH_PATTERN = /[\uFF01-\uFF5E]+/g;
 
 /** Reads the cells of one row by field, and adds what is wrong with them to `problems`. */
 export function createRowReader<Field extends string>(
@@ -17,7 +18,7 @@ export function createRowReader<Field extends string>(
 
   /** Returns undefined for an unmapped column, an empty cell or a problem. */
   function readCell<Value>(field: Field, parseCell: CellParser<Value>): Value | undefined {
-    const text = getText(field);
+    const text = getText(field).replace(FULL_WIDTH_PATTERN, (characters) => characters.normalize('NFKC'));
     if (text === '' || EMPTY_MARK_PATTERN.test(text)) return undefined;
     const result = parseCell(text);
     return result instanceof CellProblem ? reportProblem(field, result.code) : result;

@@ -41,6 +41,29 @@ describe('in an empty shop', () => {
     await expectText('Pay ₹42');
   });
 
+  describe('a box price that makes a piece cost less than a rupee', () => {
+    beforeEach(() => chooseFile('Name,Price,MRP,Unit,Secondary Unit,Conversion Rate\nWafer,10,10,BOX,PCS,20'));
+
+    test('leaves the piece price to the counter', async () => {
+      await press('Import 1 product');
+      await press('Done');
+      await press('Wafer, No price');
+      await pressKeys('10');
+      await press('Add · ₹10');
+      await expectText('Pay ₹10');
+    });
+
+    test('is divided when the user asks for it', async () => {
+      await press('Keep piece prices under ₹1', 'switch');
+      await expectText('₹0.50');
+    });
+  });
+
+  test('the preview says when GST is added to a price', async () => {
+    await chooseFile('Name,Price,GST\nPoha,42,5');
+    await expectText('₹42 · GST 5% extra');
+  });
+
   test('a problem is shown with its row and column', async () => {
     await chooseFile('Name,EAN\nPoha,8.9E+12');
     await press('Problems (1)', 'radio');

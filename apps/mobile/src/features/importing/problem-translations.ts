@@ -18,7 +18,7 @@ export const en: Record<ImportProblemCode, string> = {
   hsnFormat: 'An HSN has 4, 6 or 8 digits.',
   unknownGstRate: 'This is not a GST rate.',
   unknownUnit: 'The app does not have this unit.',
-  unitMismatch: 'The stock is in another unit than the product.',
+  unitMismatch: 'This is in a different unit from the product’s.',
   conversionFactor: 'A second unit needs a whole number here, 2 or more.',
   stockUnitLocked: 'This product’s stock is already counted in another unit.',
   phoneFormat: 'This is not a 10-digit phone number.',
@@ -31,6 +31,7 @@ export const en: Record<ImportProblemCode, string> = {
   hsnZeroRestored: 'A spreadsheet seems to have dropped the first 0 of this HSN. It was put back.',
   priceAboveMrp: 'The price with GST is above the MRP. Correct one of them before you sell it.',
   lowConvertedPrice: 'The file gives this price for the larger unit, so the smaller one costs under ₹1. Check it.',
+  batchMerged: 'This batch’s stock is added to the product’s first row, whose prices are used.',
   renamed: 'You already have its code or phone number under another name. That name will change.',
 };
 
@@ -52,7 +53,7 @@ export const hi: typeof en = {
   hsnFormat: 'HSN में 4, 6 या 8 अंक होते हैं।',
   unknownGstRate: 'यह GST की दर नहीं है।',
   unknownUnit: 'यह यूनिट ऐप में नहीं है।',
-  unitMismatch: 'स्टॉक और सामान की यूनिट अलग हैं।',
+  unitMismatch: 'इसकी यूनिट सामान की यूनिट से अलग है।',
   conversionFactor: 'दूसरी यूनिट के लिए यहाँ 2 या उससे बड़ी पूरी संख्या चाहिए।',
   stockUnitLocked: 'इस सामान का स्टॉक दूसरी यूनिट में गिना जा चुका है।',
   phoneFormat: 'यह 10 अंकों का फ़ोन नंबर नहीं है।',
@@ -65,5 +66,6 @@ export const hi: typeof en = {
   hsnZeroRestored: 'लगता है स्प्रेडशीट ने इस HSN का पहला 0 हटा दिया था। वह वापस लगाया गया।',
   priceAboveMrp: 'GST के साथ दाम MRP से ज़्यादा है। बेचने से पहले इसे ठीक करें।',
   lowConvertedPrice: 'फ़ाइल में यह दाम बड़ी यूनिट का है, इसलिए छोटी यूनिट ₹1 से कम की होगी। जाँच लें।',
+  batchMerged: 'इस बैच का स्टॉक इसी सामान की पहली पंक्ति में जोड़ा गया है। दाम उसी पंक्ति के रहेंगे।',
   renamed: 'इसका कोड या फ़ोन नंबर पहले से दूसरे नाम से है। वह नाम बदल जाएगा।',
 };

@@ -34,6 +34,7 @@ export const PRODUCT_HEADINGS = {
   purchaseTaxInclusive: 'purchase tax inclusive',
   tracksStock: 'track stock, track inventory',
   status: 'status',
+  batch: 'batch no, batch number, batch',
   variantGroup: 'handle',
   option1: 'option 1 value, variant',
   option2: 'option 2 value',

@@ -25,6 +25,8 @@ describe('a file gives the result of a clean one with', () => {
     'blank and total rows': 'Name,Price,GST\n\nCooker,1200,5\n,,\nSalt,26.5,0\nGrand Total,1226.5,\n',
     'repeated headings': 'Name,Price,GST\nCooker,1200,5\nName,Price,GST\nSalt,26.5,0\n',
     'other headings': 'ITEM NAME*,selling_price (₹),Tax Rate %\nCooker,1200,5\nSalt,26.5,0\n',
+    'spaces between digit groups': 'Name,Price,GST\nCooker,1 200,5\nSalt,26.5,0\n',
+    'full-width digits': 'Name,Price,GST\nCooker,１２００,５\nSalt,２６．５,０\n',
     'formatted values': 'Name,Price,GST\nCooker,"₹1,200.00",GST@5%\nSalt,Rs. 26.50/-,0%\n',
   })) {
     test(variation, async () => assert.deepEqual(await parseFile(content), await parseFile(CLEAN_FILE)));
@@ -43,6 +45,13 @@ describe('a file gives the result of a clean one with', () => {
       },
     ]);
     assert.deepEqual(await parseFile(bytes), await parseFile(CLEAN_FILE));
+  });
+});
+
+test('a price can name its unit', async () => {
+  assert.partialDeepStrictEqual(await parseProduct({ Name: 'Sugar', Price: '₹44/kg' }), {
+    salePricePaise: 44_00,
+    unit: 'kilogram',
   });
 });
 
@@ -85,6 +94,17 @@ describe('problems', () => {
 
   test('a row that an unquoted comma has shifted is skipped', async () => {
     assert.deepEqual((await parseFile('Name,Price,Stock\nCooker,1,200,5')).products, []);
+  });
+
+  test('a price per another unit than the product’s is left out', async () => {
+    assert.partialDeepStrictEqual(await parseProduct({ Name: 'Sugar', Price: '44 per kg', Unit: 'bag' }), {
+      salePricePaise: undefined,
+      problemCodes: ['unitMismatch'],
+    });
+  });
+
+  test('two numbers in one cell are not joined', async () => {
+    assert.deepEqual((await parseProduct({ Name: 'Tea', Price: '10 20' })).problemCodes, ['notANumber']);
   });
 
   test('a rate that GST does not have is reported', async () => {
@@ -138,6 +158,14 @@ describe('other apps', () => {
       unit: 'kilogram',
       stockMilli: 12_500,
     });
+  });
+
+  test('myBillBook’s batches are one product with the sum of their stock', async () => {
+    const { products } = await parseFile('Name,Batch No.,Item Code,Stock Quantity\nGhee,A1,G7,4 PCS\nGhee,B2,G7,6 PCS');
+    assert.deepEqual(
+      products.map((product) => product.stockMilli),
+      [10_000],
+    );
   });
 
   test('a Zoho service is read with its rate and SAC', async () => {

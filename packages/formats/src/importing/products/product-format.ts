@@ -1,4 +1,4 @@
-import { getBarcodeKey, getSortKey, type ProductImportRow } from '@pos/domain';
+import { getBarcodeKey, getSortKey, type ProductImportRow, type Unit } from '@pos/domain';
 import {
   parseCode,
   parseLabel,
@@ -9,10 +9,11 @@ import {
 } from '../cell-parsers.ts';
 import type { ImportFormat } from '../import-format.ts';
 import type { RowReader } from '../row-reader.ts';
+import { createBatchMerger } from './merge-batches.ts';
 import { parseBarcode, parseGstRate, parseHsn, parseIsService } from './product-cell-parsers.ts';
 import { PRODUCT_HEADINGS, refineProductColumns, type ProductImportField } from './product-columns.ts';
 import { readSecondUnit } from './read-second-unit.ts';
-import { findPackSize, parseMeasure, parseUnit } from './unit-parsers.ts';
+import { findPackSize, parseMeasure, parsePriceWithUnit, parseUnit } from './unit-parsers.ts';
 
 type ProductReader = RowReader<ProductImportField>;
 const OPTION_FIELDS = ['option1', 'option2', 'option3'] as const;
@@ -33,7 +34,6 @@ function readCodes({ readCell, getText, getHeading, reportProblem }: ProductRead
 function readPrices({ readCell, getHeading }: ProductReader) {
   const taxRemark = /\b(incl|excl)/i.exec(getHeading('salePrice'))?.[0].toLowerCase();
   return {
-    salePricePaise: readCell('salePrice', parsePrice),
     wholesalePricePaise: readCell('wholesalePrice', parsePrice),
     purchasePricePaise: readCell('purchasePrice', parsePrice),
     mrpPaise: readCell('mrp', parsePrice),
@@ -52,8 +52,17 @@ function readStock({ readCell, reportProblem }: ProductReader) {
   return { unit: unit ?? stock?.unit, stockMilli: stock?.quantityMilli };
 }
 
+function readSalePrice({ readCell, reportProblem }: ProductReader, unit: Unit | undefined) {
+  const price = readCell('salePrice', parsePriceWithUnit);
+  const isPerOtherUnit = unit && price?.unit && price.unit !== unit;
+  return {
+    unit: unit ?? price?.unit,
+    salePricePaise: isPerOtherUnit ? reportProblem('salePrice', 'unitMismatch') : price?.pricePaise,
+  };
+}
+
 function readProduct(reader: ProductReader, name: string): ProductImportRow {
-  const { readCell } = reader;
+  const { readCell, getHeading } = reader;
   const { unit, stockMilli } = readStock(reader);
   const sizeText = readCell('packSize', parseLabel);
   const packSize = sizeText === undefined ? undefined : findPackSize(sizeText);
@@ -65,12 +74,13 @@ function readProduct(reader: ProductReader, name: string): ProductImportRow {
     variant: variantParts.filter(Boolean).join(' / ') || undefined,
     categoryName: readCell('category', parseCategory),
     isPurchaseTaxInclusive: readCell('purchaseTaxInclusive', parseYesOrNo),
+    isPriceFromMrp: getHeading('mrp') !== '' && getHeading('mrp') === getHeading('salePrice'),
     stockMilli,
     exportedStockMilli: readCell('exportedStock', parseSignedQuantity),
     fields: {
       ...readCodes(reader),
+      ...readSalePrice(reader, unit),
       ...readPrices(reader),
-      unit,
       packSize,
       isService: readCell('type', parseIsService),
       isLoose: readCell('isLoose', parseYesOrNo),
@@ -92,6 +102,7 @@ function getItemKey({ name, variant, fields }: ProductImportRow): string {
 function createRowParser() {
   const rowsByVariantGroup = new Map<string, ProductImportRow>();
   const rowsByBarcodeKey = new Map<string, ProductImportRow>();
+  const mergeBatch = createBatchMerger();
 
   /** Returns null for a repeat of an earlier row, and drops a barcode that an earlier row gave another product. */
   function claimBarcode(reader: ProductReader, row: ProductImportRow): ProductImportRow | null {
@@ -104,7 +115,8 @@ function createRowParser() {
     }
     const isRepeat = getItemKey(earlierRow) === getItemKey(row);
     reader.reportProblem(reader.getText('barcode') ? 'barcode' : 'sku', isRepeat ? 'duplicateRow' : 'duplicateBarcode');
-    return isRepeat ? null : { ...row, fields: { ...row.fields, barcode: undefined } };
+    row.fields.barcode = undefined;
+    return isRepeat ? null : row;
   }
 
   return (reader: ProductReader): ProductImportRow | null => {
@@ -121,7 +133,7 @@ function createRowParser() {
     const row = readProduct(reader, name);
     row.categoryName ??= previousVariant?.categoryName;
     if (variantGroup !== '') rowsByVariantGroup.set(variantGroup, row);
-    return claimBarcode(reader, row);
+    return mergeBatch(reader, row) ? null : claimBarcode(reader, row);
   };
 }
 

@@ -65,8 +65,7 @@ export function readSecondUnit(reader: RowReader<ProductImportField>, row: Produ
     return row;
   }
   // Shops often enter the price of one piece against the box.
-  if ((row.fields.salePricePaise ?? Infinity) / conversionFactor < PAISE_PER_RUPEE) {
-    reader.reportProblem('salePrice', 'lowConvertedPrice');
-  }
-  return convertToSmallerUnit(row, unit, secondUnit, conversionFactor);
+  const hasLowUnitPrice = (row.fields.salePricePaise ?? Infinity) / conversionFactor < PAISE_PER_RUPEE;
+  if (hasLowUnitPrice) reader.reportProblem('salePrice', 'lowConvertedPrice');
+  return convertToSmallerUnit({ ...row, hasLowUnitPrice }, unit, secondUnit, conversionFactor);
 }

@@ -1,5 +1,5 @@
 import { ALL_UNITS, getUnitLabel, getUnitQuantityCode, PACK_SIZE_UNITS, type PackSize, type Unit } from '@pos/domain';
-import { CellProblem, parseSignedQuantity, type CellParser } from '../cell-parsers.ts';
+import { CellProblem, parsePrice, parseSignedQuantity, type CellParser } from '../cell-parsers.ts';
 
 const OTHER_SPELLINGS: Partial<Record<Unit, string[]>> = {
   piece: ['each', 'ea', 'nag', 'पीस'],
@@ -42,6 +42,15 @@ export function parseMeasure(text: string): { quantityMilli: number; unit: Unit 
   const unit = unitText === '' ? undefined : parseUnit(unitText);
   if (quantityMilli instanceof CellProblem) return quantityMilli;
   return unit instanceof CellProblem ? unit : { quantityMilli, unit };
+}
+
+/** Reads "44", "44/kg" or "₹44 per kg". */
+export function parsePriceWithUnit(text: string): { pricePaise?: number; unit?: Unit } | CellProblem {
+  const [, priceText = text, unitText = ''] = /^(.+?)\s*(?:\/|\bper\b|प्रति)\s*(\p{L}.*)$/iu.exec(text) ?? [];
+  const pricePaise = parsePrice(priceText);
+  const unit = unitText === '' ? undefined : parseUnit(unitText);
+  if (pricePaise instanceof CellProblem) return pricePaise;
+  return unit instanceof CellProblem ? unit : { pricePaise, unit };
 }
 
 /** Returns undefined for a size that is not an amount in a unit, such as "XL" or "4 x 25 g". */

@@ -27,13 +27,21 @@ function ProductOptions({ rows, plan, options, onChange }: ComponentProps<Produc
   const hasNewProducts = plan.changes.some(({ previous }) => !previous);
   const changesStock = plan.changes.some(({ previous, stockMilli }) => previous && previous.stockMilli !== stockMilli);
   return (
-    <Column paddingX="lg">
+    <Column gap="sm" paddingX="lg">
       {chargesGst && isTaxUndecided && hasNewProducts && (
         <SwitchRow
           label={t('products.taxInclusive')}
           description={t(options.taxInclusive ? 'products.inclusiveHint' : 'products:gstRates.exclusiveHint')}
           value={options.taxInclusive}
           onChange={(taxInclusive) => onChange({ ...options, taxInclusive })}
+        />
+      )}
+      {rows.some((row) => row.hasLowUnitPrice) && (
+        <SwitchRow
+          label={t('products.keepsLowUnitPrices')}
+          description={t('products.keepsLowUnitPricesHint')}
+          value={options.keepsLowUnitPrices ?? false}
+          onChange={(keepsLowUnitPrices) => onChange({ ...options, keepsLowUnitPrices })}
         />
       )}
       {(changesStock || !options.updatesStock) && (
@@ -58,6 +66,7 @@ export function ProductImportScreen() {
       'purchaseTaxInclusive',
       'tracksStock',
       'status',
+      'batch',
       'variantGroup',
       'option2',
       'option3',
