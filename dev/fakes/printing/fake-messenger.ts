@@ -23,6 +23,7 @@ export function createFakeMessenger() {
     },
     sharePdfToWhatsApp: async (phone, text, path) =>
       addMessage({ channel: 'whatsapp', phone, text, fileName: getFileName(path) }),
+    openDialer: async () => {},
     isSmsAvailable: async () => store.getState().hasSms,
     async composeSms(phone, text) {
       addMessage({ channel: 'sms', phone, text });

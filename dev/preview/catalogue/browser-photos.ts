@@ -18,7 +18,11 @@ function createCanvasImageEncoder(fileStore: FileStore): ImageEncoder {
       await image.decode();
       const { width, height } = getScaledSize(image, size);
       const canvas = new OffscreenCanvas(width, height);
-      canvas.getContext('2d')?.drawImage(image, 0, 0, width, height);
+      const context = canvas.getContext('2d');
+      if (!context) throw new Error('The browser has no 2d canvas context');
+      context.fillStyle = 'white';
+      context.fillRect(0, 0, width, height);
+      context.drawImage(image, 0, 0, width, height);
       const blob = await canvas.convertToBlob({ type: 'image/jpeg', quality });
       await fileStore.writeBytes(path, new Uint8Array(await blob.arrayBuffer()));
       return { width, height };

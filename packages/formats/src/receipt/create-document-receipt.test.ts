@@ -46,6 +46,20 @@ test('the 58 mm receipt shows the HSN', () => {
   assert.match(getText(buildDocument({ lines: TAXED_LINES })), /HSN 0902 GST 18%/);
 });
 
+test('a line without an HSN shows its rate on a 58 mm receipt with several rates', () => {
+  const lines = [buildLine({ name: 'Soap', gstRateBasisPoints: 500 }), ...TAXED_LINES];
+  assert.match(getText(buildDocument({ lines })), /^Soap\n +GST 5%$/m);
+});
+
+test('a registered buyer’s receipt has the reverse-charge flag and a signature line', () => {
+  const invoice = buildDocument({
+    lines: TAXED_LINES,
+    shop: buildShopProfile({ gstin: '23ABCPT1234K1ZT' }),
+    party: buildParty({ gstin: '23AAXFR5678M1Z5' }),
+  });
+  assert.match(getText(invoice), /Reverse charge No\nAuthorised signatory _+/);
+});
+
 test('an inter-state receipt has an IGST column in place of CGST and SGST', () => {
   assert.match(getText(buildDocument({ lines: TAXED_LINES, isIntraState: false })), /^GST Taxable IGST$/m);
 });

@@ -10,7 +10,7 @@ import {
 import { DOCUMENT_LABELS } from '../labels/index.ts';
 import { addPayments, addRefunds, addUpiRequest } from './payment-sections.ts';
 import { ReceiptBuilder } from './receipt-builder.ts';
-import { addHeader, addItems, addTaxSummary, addTotals } from './receipt-sections.ts';
+import { addHeader, addItems, addRegisteredBuyerFields, addTaxSummary, addTotals } from './receipt-sections.ts';
 import type { PaperWidth, Receipt } from './receipt.ts';
 
 interface DocumentReceiptOptions {
@@ -38,6 +38,7 @@ export function createDocumentReceipt(document: BusinessDocument, options: Docum
 
   builder.addRule();
   builder.addText(document.notes);
+  addRegisteredBuyerFields(context);
   if (getTaxPaise(document.totals) > 0 && doPricesIncludeTax(document.lines))
     builder.addCenteredText(labels.pricesIncludeGst);
   if (isSaleType(document.type)) builder.addCenteredText(labels.thankYou, 'bold');

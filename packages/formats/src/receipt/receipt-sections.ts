@@ -30,6 +30,7 @@ export interface SectionContext {
   labels: DocumentLabels;
 }
 
+const SIGNATURE_LINE = '_'.repeat(11);
 const ITEM_COLUMN_COUNTS = [9, 9, 10];
 const TAX_COLUMN_COUNTS = { 58: [10, 8, 8], 80: [14, 11, 10] };
 
@@ -76,7 +77,8 @@ function addItem({ builder, document, language, labels }: SectionContext, line: 
     builder.addText(`${hsn} ${gstRate}`, { isIndented: true });
   } else {
     builder.addText(name);
-    if (hsn) builder.addText(`${hsn} ${gstRate}`, { isIndented: true });
+    const hasOtherRates = document.lines.some((other) => other.gstRateBasisPoints !== line.gstRateBasisPoints);
+    if (hsn || hasOtherRates) builder.addText(`${hsn} ${gstRate}`, { isIndented: true });
     builder.addValue(isPriceAdjustment ? '' : `${quantity} x ${price}`, amount, { isIndented: true });
   }
 
@@ -106,6 +108,13 @@ export function addTotals({ builder, document, labels }: SectionContext): void {
   builder.addValue(labels.totals.total.toUpperCase(), `Rs ${formatAmount(document.totals.totalPaise)}`, {
     emphasis: 'large',
   });
+}
+
+/** A registered buyer claims input credit with the invoice, which then needs the remaining fields of Rule 46. */
+export function addRegisteredBuyerFields({ builder, document, labels }: SectionContext): void {
+  if (!document.party?.gstin || getDocumentTitle(document) !== 'taxInvoice') return;
+  builder.addValue(labels.reverseCharge, labels.no);
+  builder.addValue(labels.signatory, SIGNATURE_LINE);
 }
 
 export function addTaxSummary({ builder, document, labels }: SectionContext): void {

@@ -1,13 +1,17 @@
+import { ImageFormat, Skia } from '@shopify/react-native-skia';
 import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import type { ImageEncoder } from '../../services';
 import { prepareFile } from '../files/native-file-store';
+import { encodeOpaqueJpeg } from './encode-opaque-jpeg';
 
 export const expoImageEncoder: ImageEncoder = {
   async saveJpeg(sourceUri, path, { size, quality }) {
     const image = await ImageManipulator.manipulate(sourceUri).resize(size).renderAsync();
-    const { uri, width, height } = await image.saveAsync({ format: SaveFormat.JPEG, compress: quality });
-    await new File(uri).move(prepareFile(path), { overwrite: true });
+    const { uri, width, height } = await image.saveAsync({ format: SaveFormat.PNG });
+    const resizedFile = new File(uri);
+    await prepareFile(path).write(encodeOpaqueJpeg({ Skia, ImageFormat }, await resizedFile.bytes(), quality));
+    resizedFile.delete();
     return { width, height };
   },
 };

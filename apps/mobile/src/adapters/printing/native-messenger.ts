@@ -23,6 +23,9 @@ export const nativeMessenger: Messenger = {
     } as const;
     await Share.shareSingle(options);
   },
+  async openDialer(phone) {
+    await Linking.openURL(`tel:+${phone}`);
+  },
   isSmsAvailable: isAvailableAsync,
   composeSms: async (phone, text) => (await sendSMSAsync(`+${phone}`, text)).result,
 };

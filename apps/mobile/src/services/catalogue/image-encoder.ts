@@ -8,6 +8,6 @@ export interface JpegOptions {
 }
 
 export interface ImageEncoder {
-  /** Returns the size of the image that it wrote to `path`. */
+  /** Returns the size of the image that it wrote to `path`. Transparent pixels become white. */
   saveJpeg(sourceUri: string, path: FilePath, options: JpegOptions): Promise<{ width: number; height: number }>;
 }

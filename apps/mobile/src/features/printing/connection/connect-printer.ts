@@ -7,6 +7,8 @@ export type ByteWriter = (bytes: Uint8Array) => Promise<void>;
 /** Each pattern matches the 16-bit and the 128-bit form of a UUID. */
 const PRINT_CHARACTERISTIC_PATTERN = /^(0000)?2af1($|-)/i;
 const STANDARD_SERVICE_PATTERN = /^(0000)?18[0-9a-e][0-9a-f]($|-)/i;
+/** What every BLE connection can carry. Android rejects the negotiation when a printer refuses more. */
+const MIN_PACKET_SIZE = 20;
 const MAX_PACKET_SIZE = 100;
 
 /** Most printers use 2AF1. Otherwise the data goes to a vendor's service; a standard one could rename the device. */
@@ -21,7 +23,8 @@ function findPrintCharacteristic(characteristics: BleCharacteristic[]): BleChara
 async function connectBlePrinter(transport: BleTransport, address: string): Promise<ByteWriter> {
   const characteristic = findPrintCharacteristic(await transport.connect(address));
   if (!characteristic) throw new PrinterError('notAPrinter');
-  const packetSize = Math.min(MAX_PACKET_SIZE, await transport.negotiatePacketSize(address));
+  const negotiatedSize = await transport.negotiatePacketSize(address).catch(() => MIN_PACKET_SIZE);
+  const packetSize = Math.min(MAX_PACKET_SIZE, negotiatedSize);
   return (bytes) => transport.writeBytes({ address, characteristic, packetSize }, bytes);
 }
 

@@ -32,6 +32,11 @@ test.each([CLASSIC_PRINTER, BLE_PRINTER])('a $transport printer receives every b
   expect(getReceivedBytes()).toEqual([...BYTES]);
 });
 
+test('a BLE printer that refuses a larger packet size still prints', async () => {
+  jest.spyOn(fakes.bleTransport, 'negotiatePacketSize').mockRejectedValue('Error requesting MTU status = 4');
+  expect(await sendBytes(BLE_PRINTER)).toBe('sent');
+});
+
 test('a BLE device without a data characteristic is not a printer', async () => {
   expect(await sendBytes(BLE_WATCH)).toBe('notAPrinter');
 });
