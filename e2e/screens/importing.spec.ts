@@ -1,3 +1,4 @@
+import { chooseFile } from '../catalogue-actions';
 import { expect, test, type PreviewPage } from '../preview-page';
 
 const PRODUCT_LINES = [
@@ -14,14 +15,6 @@ const PARTY_LINES = [
   'Narmada Traders,9000000012,,"1,25,00,000"',
   'Salim Khan,12345,,',
 ];
-
-async function chooseFile(app: PreviewPage, lines: string[], buttonName = 'Choose file') {
-  const fileChooser = app.page.waitForEvent('filechooser');
-  await app.press(buttonName);
-  await (
-    await fileChooser
-  ).setFiles({ name: 'my shop.csv', mimeType: 'text/csv', buffer: Buffer.from(lines.join('\n')) });
-}
 
 function createLines(rowCount: number) {
   return ['Name,Price', ...Array.from({ length: rowCount }, (_, index) => `Item ${index},10`)];

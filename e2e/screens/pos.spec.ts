@@ -50,6 +50,25 @@ test('selling', async ({ app }) => {
   await app.press('Hold bill');
   await app.press('1 held');
   await app.captureScreen('cart/4-held-bills');
+  await app.press('Delete held bill');
+  await app.captureScreen('cart/5-delete-held-bill');
+  await app.press('Keep bill');
+  await app.press(/^Walk-in/);
+
+  await app.press('View bill');
+  await app.press(/^Quantity of Chakki Atta/);
+  await app.press('Price');
+  await app.pressKeys('999');
+  await app.press(/^Save/);
+  await app.captureScreen('cart/6-above-mrp');
+  await app.press('Close');
+  await app.press('Clear');
+  await app.captureScreen('cart/7-clear');
+  await app.press('Clear bill');
+  await app.press(/^Besan/);
+  await app.press('View bill');
+  await app.press(/^Remove Besan/);
+  await app.captureScreen('cart/8-empty');
 });
 
 test('paying', async ({ app }) => {

@@ -99,6 +99,20 @@ test('stock', async ({ app }) => {
   await app.captureScreen('stock/5-settings');
 });
 
+test('setting GST rates', async ({ app }) => {
+  await app.press('Add');
+  await app.fillFields({ Name: 'Poha', 'Sale price': '42' });
+  await app.press('Save product');
+  await app.openTab('POS');
+  await app.press(/^Sales today/);
+  await app.press(/GST rate/);
+  await app.press('Select all');
+  await app.press('5%', 'radio');
+  await app.captureScreen('catalogue/9-gst-rates');
+  await app.press(/^Set 5%/);
+  await app.captureScreen('catalogue/10-gst-rates-done');
+});
+
 test('dark Hindi on a small phone', async ({ app, page }) => {
   await page.setViewportSize({ width: 320, height: 640 });
   await page.emulateMedia({ colorScheme: 'dark' });

@@ -1,11 +1,5 @@
-import { test, type PreviewPage } from '../preview-page';
-
-function showCode(app: PreviewPage, code: string) {
-  return app.withDevPanel(async () => {
-    await app.fillFields({ 'Code to show': code });
-    await app.press('Show to the camera');
-  });
-}
+import { showCode } from '../catalogue-actions';
+import { test } from '../preview-page';
 
 test.beforeEach(({ app }) => app.openSampleShop());
 
@@ -24,6 +18,29 @@ test('scanning at the counter', async ({ app }) => {
   await app.captureScreen('scanning/5-failed');
   await app.press('Close');
   await app.captureScreen('scanning/6-cart-bar');
+});
+
+test('scanning into a purchase', async ({ app }) => {
+  await app.openTab('Products');
+  await app.press('Add');
+  await app.fillFields({ Name: 'Sesame Oil', 'Sale price': '180', SKU: '8900000123483' });
+  await app.press('Also sold in a larger unit', 'switch');
+  await app.fillFields({ 'pcs in 1 carton': '12', 'Purchase price, before GST': '150' });
+  await app.press('Save product');
+
+  await app.openTab('Documents');
+  await app.press('New');
+  await app.press(/^Purchase(?! order| return)/);
+  await app.press('Scan');
+  await showCode(app, '8900000123483');
+  await app.captureScreen('document-scanning/1-which-product');
+  await app.press(/^Sesame Oil/);
+  await app.captureScreen('document-scanning/2-scanned');
+  await app.press('Done');
+  await app.press(/Sesame Oil/);
+  await app.captureScreen('document-scanning/3-purchase-line');
+  await app.page.setViewportSize({ width: 320, height: 640 });
+  await app.captureScreen('document-scanning/4-small-purchase-line');
 });
 
 test('scanning one code', async ({ app }) => {

@@ -5,6 +5,7 @@ import {
   archiveProduct,
   findProductsByCode,
   getBestSellerIds,
+  listAllProductIds,
   listArchivedProducts,
   listProducts,
   rebuildProjections,
@@ -135,4 +136,11 @@ describe('archiving', () => {
   test('a manager cannot archive', async () => {
     await assert.rejects(archiveProduct(await addStaff(shop, 'manager'), product.id), { code: 'permissionDenied' });
   });
+});
+
+test('listAllProductIds returns the matches of every page and section', async () => {
+  const names = Array.from({ length: 60 }, (_, index) => (index % 2 === 0 ? `Soap ${index}` : `Neem Soap ${index}`));
+  const [, ...soaps] = await addNames(['Salt', ...names]);
+  const ids = await listAllProductIds(shop.executor, { searchText: 'soap' });
+  assert.deepEqual(ids.sort(), soaps.map((soap) => soap.id).sort());
 });

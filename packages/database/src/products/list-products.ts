@@ -52,3 +52,14 @@ export async function listProducts(
   }
   return { items: await findProducts(executor, ids), nextCursor };
 }
+
+/** Returns the id of every product that `listProducts` has on any page. */
+export async function listAllProductIds(executor: Executor, filter: ProductFilter): Promise<string[]> {
+  const condition = createFilterCondition(filter);
+  const results = await Promise.all(
+    getSections(filter.searchText ?? '', []).map((section) =>
+      section.selectRows(condition, undefined).execute(executor),
+    ),
+  );
+  return results.flatMap(({ rows }) => rows.map((row) => row.id));
+}

@@ -1,4 +1,4 @@
-import { assertWithinMrp, gstRateSchema, idSchema, parseInput } from '@pos/domain';
+import { assertCataloguePricesWithinMrp, gstRateSchema, idSchema, parseInput } from '@pos/domain';
 import { z } from 'zod';
 import { runCommand, type CommandContext } from '../commands/index.ts';
 import { findRecords } from '../records/read-records.ts';
@@ -13,13 +13,13 @@ const inputSchema = z.object({
 export function setGstRates(context: CommandContext, input: z.infer<typeof inputSchema>): Promise<void> {
   return runCommand(context, 'manageProducts', async (command) => {
     const { productIds, ...taxFields } = parseInput(inputSchema, input);
-    const products = await findRecords(command.executor, 'product', productIds);
-    for (const product of products) {
-      assertWithinMrp(product, { ...taxFields, unitPricePaise: product.salePricePaise ?? 0, conversionFactor: 1 });
+    const records = await findRecords(command.executor, 'product', productIds);
+    const products = records.map((product) => ({ ...product, ...taxFields }));
+    // An imported price can already be above its MRP, which must not block a change that raises no price.
+    const raisesPrices = !taxFields.taxInclusive && taxFields.gstRateBasisPoints > 0;
+    if (raisesPrices) {
+      for (const product of products) assertCataloguePricesWithinMrp(product, command.shop.registration);
     }
-    await command.saveRecords(
-      'product',
-      products.map((product) => ({ ...product, ...taxFields })),
-    );
+    await command.saveRecords('product', products);
   });
 }

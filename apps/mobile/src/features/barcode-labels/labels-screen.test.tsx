@@ -25,6 +25,32 @@ test('a product without a barcode gets one before its label prints', async () =>
   expect(pdfRenderer.printedBodies[0]).toMatch(/>20\d{11}</);
 });
 
+describe('from the product editor', () => {
+  let phone;
+  beforeEach(async () => {
+    phone = await openShop((shop) => addProduct(shop), { url: '/products' });
+    await press(/^Assam Tea/);
+  });
+
+  test('the label has the price that was just typed', async () => {
+    await fillFields({ 'Sale price': '125' });
+    await press('Labels');
+    await press('Create 1 barcode');
+    await press('Print 1 label');
+
+    expect(phone.services.pdfRenderer.printedBodies[0]).toContain('₹125');
+  });
+
+  test('going back does not return to a form that would erase the new barcode', async () => {
+    await press('Labels');
+    await press('Create 1 barcode');
+    await press('Back');
+
+    await expectText('1 product');
+    expect(screen.queryByText('Edit product')).toBeNull();
+  });
+});
+
 test('a code that is too long to scan cannot be printed', async () => {
   await openLabels('ASSAM-TEA-PREMIUM-250');
 

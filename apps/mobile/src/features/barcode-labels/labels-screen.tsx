@@ -11,14 +11,13 @@ import {
   AppBar,
   Button,
   EmptyState,
-  ListRow,
   QueryScreen,
   RowCard,
   Screen,
   ScrollContent,
   SegmentedControl,
 } from '../../ui';
-import { PermissionGate } from '../lock';
+import { GatedRow, PermissionGate } from '../lock';
 import { AlignmentRow } from './alignment-row';
 import { LabelActions } from './label-actions';
 import { LabelItemRow } from './label-item-row';
@@ -103,7 +102,14 @@ function LabelsForm({ productId }: { productId?: string }) {
 
 export function LabelsRow() {
   const { t } = useTranslation('barcodeLabels');
-  return <ListRow icon={Barcode} title={t('title')} hasChevron onPress={() => router.navigate('/labels')} />;
+  return (
+    <GatedRow
+      permission="manageProducts"
+      icon={Barcode}
+      title={t('title')}
+      onPress={() => router.navigate('/labels')}
+    />
+  );
 }
 
 export function LabelsScreen({ productId }: { productId?: string }) {

@@ -13,7 +13,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePermission } from '../../data';
 import { useLanguage } from '../../i18n/use-language';
-import { AmountField, Banner, BottomSheet, Button, Keypad, Row, SwitchRow } from '../../ui';
+import { AmountField, Banner, BottomSheet, Button, Column, Keypad, Row, SwitchRow, Text } from '../../ui';
 import { GstRateControl } from '../products';
 import { DiscountTypeControl } from './discount-type-control';
 import { LineThumbnail } from './line-display';
@@ -52,6 +52,8 @@ export function LineEditorSheet({
   const isDiscountTooLarge = editedLine.discountPaise > grossPaise;
   const isIncomplete = editedLine.quantityMilli === 0 || (editedLine.unitPricePaise === 0 && !onRemove);
   const mayNeedApproval = !hasOwnTerms && line.listPricePaise !== null && !(canOverridePrices && canGiveLargeDiscounts);
+  // With the GST fields too, the keypad would not fit a small phone.
+  const showsDiscountType = !hasOwnTerms || keypad.activeField === discountType;
   const rateText = formatPercent(gstRateBasisPoints);
 
   const footer = (
@@ -79,13 +81,18 @@ export function LineEditorSheet({
         <AmountField label={t('price')} {...keypad.getFieldProps('price')} />
         <AmountField label={t('discount')} {...keypad.getFieldProps(discountType)} />
       </Row>
-      <DiscountTypeControl value={discountType} onChange={editor.selectDiscountType} />
+      {showsDiscountType && <DiscountTypeControl value={discountType} onChange={editor.selectDiscountType} />}
       {hasOwnTerms && (
         <>
-          <GstRateControl
-            value={gstRateBasisPoints}
-            onChange={(rate) => editor.changeTax({ gstRateBasisPoints: rate })}
-          />
+          <Row gap="sm">
+            <Text variant="label">GST</Text>
+            <Column flex={1}>
+              <GstRateControl
+                value={gstRateBasisPoints}
+                onChange={(rate) => editor.changeTax({ gstRateBasisPoints: rate })}
+              />
+            </Column>
+          </Row>
           <SwitchRow
             label={t('products:gst.includesGst')}
             value={taxInclusive}

@@ -8,7 +8,7 @@ import {
   type PricedLine,
 } from '@pos/domain';
 import { useTranslation } from 'react-i18next';
-import { Column, Divider, MoneyText, Row, Text, ValueRow } from '../../ui';
+import { Column, Divider, MoneyText, Row, SPACING, Text, ValueRow } from '../../ui';
 
 interface TotalsSummaryProps {
   lines: readonly PricedLine[];
@@ -38,14 +38,14 @@ export function TotalsSummary({ lines, totals, shopStateCode }: TotalsSummaryPro
       <Row accessible aria-label={`${t('totals.total')} ${formatRupees(totals.totalPaise)}`} gap="md">
         <Column flex={1}>
           <Text variant="title">{t('totals.total')}</Text>
-          {taxesText !== '' && (
-            <Text variant="caption" color="onSurfaceVariant">
-              {t('lineItems:includesTaxes', { taxesText })}
-            </Text>
-          )}
         </Column>
         <MoneyText amountPaise={totals.totalPaise} variant="headline" />
       </Row>
+      {taxesText !== '' && (
+        <Text variant="caption" color="onSurfaceVariant" style={{ marginTop: -SPACING.sm }}>
+          {t('lineItems:includesTaxes', { taxesText })}
+        </Text>
+      )}
     </Column>
   );
 }

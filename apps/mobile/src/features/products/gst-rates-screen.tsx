@@ -1,11 +1,11 @@
-import { setGstRates } from '@pos/database';
+import { listAllProductIds, setGstRates } from '@pos/database';
 import { formatPercent, type StockedProduct } from '@pos/domain';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useCommand } from '../../data';
+import { useAction, useCommand, useDeviceContext } from '../../data';
 import {
   ActionBar,
   AppBar,
@@ -20,9 +20,10 @@ import {
   useSnackbar,
 } from '../../ui';
 import { PermissionGate } from '../lock';
+import { CategoryChips } from './category-chips';
 import { GstRateControl } from './gst-rate-control';
 import { ProductRow } from './list/product-row';
-import { useProductList } from './product-queries';
+import { useCategoryFilter, useProductList } from './product-queries';
 
 function GstRatesEditor() {
   const { t } = useTranslation('products');
@@ -31,7 +32,11 @@ function GstRatesEditor() {
   const [productIds, setProductIds] = useState<string[]>([]);
   const [rate, setRate] = useState<number | null>(null);
   const [taxInclusive, setTaxInclusive] = useState(true);
-  const query = useProductList({ searchText, isMissingGstRate: true });
+  const [categoryId, setCategoryId] = useCategoryFilter();
+  const { executor } = useDeviceContext().database;
+  const filter = { searchText, categoryId, isMissingGstRate: true };
+  const query = useProductList(filter);
+  const selectAll = useAction(() => listAllProductIds(executor, filter), { onSuccess: (ids) => setProductIds(ids) });
   const save = useCommand(setGstRates, {
     isErrorInline: true,
     onSuccess() {
@@ -62,13 +67,15 @@ function GstRatesEditor() {
           <Button
             variant="text"
             label={t('gstRates.selectAll')}
-            onPress={() => setProductIds(query.data?.map((product) => product.id) ?? [])}
+            isLoading={selectAll.isPending}
+            onPress={() => selectAll.run()}
           />
         }
       />
       <Column paddingX="lg" paddingY="xs">
         <SearchField placeholder={t('searchPlaceholder')} value={searchText} onChangeText={setSearchText} />
       </Column>
+      <CategoryChips categoryId={categoryId} onChange={setCategoryId} />
     </>
   );
   const footer = (

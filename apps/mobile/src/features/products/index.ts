@@ -1,4 +1,5 @@
 export * from './categories/categories-screen';
+export * from './category-chips';
 export * from './editor/draft-recovery';
 export * from './editor/product-screens';
 export * from './editor/save-photo';

@@ -115,7 +115,7 @@ export const en = {
   },
   gstRates: {
     title: 'Set GST rates',
-    selectAll: 'Select all shown',
+    selectAll: 'Select all',
     apply_zero: 'Select products',
     apply_one: 'Set {{rate}} on {{count}} product',
     apply_other: 'Set {{rate}} on {{count}} products',
@@ -129,7 +129,7 @@ export const en = {
 };
 
 export const hi: typeof en = {
-  searchPlaceholder: 'नाम या बारकोड खोजें',
+  searchPlaceholder: 'नाम या बारकोड',
   productCount_one: '{{count}} सामान',
   productCount_other: '{{count}} सामान',
   matchingProducts: 'मिलते सामान',
@@ -241,7 +241,7 @@ export const hi: typeof en = {
   },
   gstRates: {
     title: 'GST दर तय करें',
-    selectAll: 'दिख रहे सभी चुनें',
+    selectAll: 'सभी चुनें',
     apply_zero: 'सामान चुनें',
     apply_one: '{{count}} सामान पर {{rate}} लगाएँ',
     apply_other: '{{count}} सामान पर {{rate}} लगाएँ',

@@ -12,8 +12,8 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAction, useDatabaseQuery, useDeviceContext, usePagedQuery, useToday } from '../../data';
-import { ActionBar, AppBar, Button, EmptyState, ListRow, PagedList, ProgressBar, Screen, Text } from '../../ui';
-import { PermissionGate } from '../lock';
+import { ActionBar, AppBar, Button, EmptyState, PagedList, ProgressBar, Screen, Text } from '../../ui';
+import { GatedRow, PermissionGate } from '../lock';
 import { OverdueCustomerRow } from './overdue-customer-row';
 import { ReminderSheet } from './reminder-sheet';
 
@@ -87,5 +87,12 @@ export function RemindersScreen() {
 
 export function RemindersRow() {
   const { t } = useTranslation('reminders');
-  return <ListRow icon={BellRing} title={t('all.title')} hasChevron onPress={() => router.navigate('/reminders')} />;
+  return (
+    <GatedRow
+      permission="sendReminders"
+      icon={BellRing}
+      title={t('all.title')}
+      onPress={() => router.navigate('/reminders')}
+    />
+  );
 }

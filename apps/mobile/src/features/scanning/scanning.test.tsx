@@ -1,14 +1,17 @@
+import { HARDWARE_SCANNER_SETTING, saveSetting } from '@pos/database';
 import { addProduct } from '@pos/database/testing';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Keyboard, TextInput } from 'react-native';
 import { advanceTimers, expectText, fillFields, openShop, press } from '../../../test';
 
 const TEA_CODE = '0012345678905';
 const SALT_CODE = '8900000123483';
 let phone;
 
-async function openStockedShop(url = '/') {
+async function openStockedShop(url = '/', { hasHardwareScanner = false } = {}) {
   phone = await openShop(
     async (shop) => {
+      await saveSetting(shop.database, HARDWARE_SCANNER_SETTING, hasHardwareScanner);
       await addProduct(shop, { barcode: TEA_CODE, sku: 'SHARED' });
       await addProduct(shop, { name: 'Salt', salePricePaise: 20_00, barcode: SALT_CODE, sku: 'SHARED' });
     },
@@ -73,7 +76,7 @@ test('a denied camera leaves manual entry', async () => {
 describe('a hardware scanner', () => {
   let searchBox;
   beforeEach(async () => {
-    await openStockedShop();
+    await openStockedShop('/', { hasHardwareScanner: true });
     searchBox = await screen.findByLabelText('Name or barcode');
   });
 
@@ -84,6 +87,26 @@ describe('a hardware scanner', () => {
     await submitText(TEA_CODE);
     await expectText('Pay ₹100');
     expect(searchBox).toHaveDisplayValue('');
+  });
+
+  test('tapping a search result selects the text, so that the next code replaces it', async () => {
+    await fireEvent.changeText(searchBox, 'salt');
+    await press('Salt, ₹20');
+    expect(searchBox).toHaveProp('selection', { start: 0, end: 4 });
+  });
+
+  test('the search box takes the focus back when a sheet closes', async () => {
+    await press('Custom item');
+    TextInput.prototype.focus.mockClear();
+    await press('Close');
+    expect(TextInput.prototype.focus).toHaveBeenCalled();
+  });
+
+  test('an unknown code with letters does not remove the focus', async () => {
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear();
+    await submitText('AB-77');
+    await advanceTimers();
+    expect(dismissKeyboard).not.toHaveBeenCalled();
   });
 
   test('a code typed before the last one was cleared is still read', async () => {

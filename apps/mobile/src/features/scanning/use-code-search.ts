@@ -1,8 +1,8 @@
-import { findProductsByCode } from '@pos/database';
+import { findProductsByCode, HARDWARE_SCANNER_SETTING } from '@pos/database';
 import { isNumericBarcode } from '@pos/domain';
 import { useRef, useState } from 'react';
 import { Keyboard, type TextInputSubmitEditingEvent } from 'react-native';
-import { useDeviceContext } from '../../data';
+import { useDeviceContext, useSetting } from '../../data';
 import { useSnackbar } from '../../ui';
 import { useCodeLookup, type CodeLookupOptions } from './use-code-lookup';
 
@@ -12,6 +12,8 @@ import { useCodeLookup, type CodeLookupOptions } from './use-code-lookup';
  */
 export function useCodeSearch(options: CodeLookupOptions) {
   const [searchText, setSearchText] = useState('');
+  const [isTextSelected, setIsTextSelected] = useState(false);
+  const hasHardwareScanner = useSetting(HARDWARE_SCANNER_SETTING);
   const { executor } = useDeviceContext().database;
   const { showError } = useSnackbar();
   const { lookUpCode, handleMatches, choiceSheet } = useCodeLookup(options);
@@ -21,6 +23,12 @@ export function useCodeSearch(options: CodeLookupOptions) {
   function handleChangeText(text: string) {
     if (!text.startsWith(submittedTextRef.current)) submittedTextRef.current = '';
     setSearchText(text);
+    setIsTextSelected(false);
+  }
+
+  /** Makes the next word or code replace the text. Until then, its results stay. */
+  function selectSearchText() {
+    setIsTextSelected(searchText !== '');
   }
 
   async function submitText(text: string) {
@@ -33,15 +41,19 @@ export function useCodeSearch(options: CodeLookupOptions) {
       handleMatches(code, products);
     } else {
       submittedTextRef.current = '';
-      Keyboard.dismiss();
+      // Dismissing the keyboard also removes the focus, without which the next scan is lost.
+      if (hasHardwareScanner) setIsTextSelected(true);
+      else Keyboard.dismiss();
     }
   }
 
   const searchProps = {
     value: searchText,
+    selection: isTextSelected ? { start: 0, end: searchText.length } : undefined,
+    onPressIn: () => setIsTextSelected(false),
     onChangeText: handleChangeText,
     onSubmitEditing: (event: TextInputSubmitEditingEvent) => void submitText(event.nativeEvent.text).catch(showError),
     submitBehavior: 'submit',
   } as const;
-  return { searchText, setSearchText, searchProps, lookUpCode, choiceSheet };
+  return { searchText, setSearchText, selectSearchText, searchProps, lookUpCode, choiceSheet };
 }

@@ -35,6 +35,11 @@ export function OverlayHost({ children }: { children: ReactNode }) {
   );
 }
 
+/** Returns whether any sheet or other overlay covers the screen. */
+export function useHasOpenOverlay(): boolean {
+  return useRequiredContext(OverlayStackContext, 'OverlayHost').ids.length > 0;
+}
+
 interface OverlayProps {
   /** Read by screen readers. */
   label: string;

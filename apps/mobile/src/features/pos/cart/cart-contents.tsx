@@ -1,15 +1,14 @@
-import { findLineProduct, formatRupees, removeLine, replaceLine, type BillDiscount, type DraftLine } from '@pos/domain';
+import { formatRupees, type BillDiscount } from '@pos/domain';
 import BadgePercent from 'lucide-react-native/icons/badge-percent';
 import Plus from 'lucide-react-native/icons/plus';
 import User from 'lucide-react-native/icons/user';
-import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { navigateBack } from '../../../lib/navigate-back';
 import { useDisclosure } from '../../../lib/use-disclosure';
-import { Avatar, Button, Column, Divider, IconTile, ListRow, Row, Text } from '../../../ui';
-import { BillDiscountSheet, LineEditorSheet, TotalsSummary } from '../../line-items';
-import { CartLine } from './cart-line';
+import { Avatar, Button, Column, IconTile, ListRow, Row, Text } from '../../../ui';
+import { BillDiscountSheet, TotalsSummary } from '../../line-items';
+import { CartLines } from './cart-lines';
 import { useCart } from './cart-provider';
 import { CustomerPicker } from './customer-picker';
 import { useCartActions } from './use-cart-actions';
@@ -40,15 +39,9 @@ function CustomerRow() {
 
 export function CartContents() {
   const { t } = useTranslation(['pos', 'lineItems']);
-  const { cart, shop, totals, productsById, isIntraState } = useCart((state) => state);
-  const { changeCart, changeLines } = useCartActions();
-  const [editedLine, setEditedLine] = useState<DraftLine | null>(null);
+  const { cart, shop, totals, isIntraState } = useCart((state) => state);
+  const { changeCart } = useCartActions();
   const discountSheet = useDisclosure();
-
-  function finishEditing(change: (lines: DraftLine[]) => DraftLine[]) {
-    setEditedLine(null);
-    changeLines(change);
-  }
 
   function saveBillDiscount(billDiscount: BillDiscount | null) {
     discountSheet.close();
@@ -58,12 +51,7 @@ export function CartContents() {
   return (
     <ScrollView contentContainerStyle={{ flexGrow: 1 }}>
       <CustomerRow />
-      {cart.lines.map((line) => (
-        <Fragment key={line.id}>
-          <CartLine line={line} product={findLineProduct(line, productsById)} onEdit={() => setEditedLine(line)} />
-          <Divider />
-        </Fragment>
-      ))}
+      <CartLines lines={cart.lines} />
       <Row background="surface" justify="space-between" paddingX="md" style={{ flexWrap: 'wrap' }}>
         <Button variant="text" icon={BadgePercent} label={t('lineItems:billDiscount')} onPress={discountSheet.open} />
         <Button variant="text" icon={Plus} label={t('cart.addItem')} onPress={navigateBack} />
@@ -71,15 +59,6 @@ export function CartContents() {
       <Column flex={1} />
       <TotalsSummary lines={cart.lines} totals={totals} shopStateCode={shop.stateCode} />
 
-      {editedLine && (
-        <LineEditorSheet
-          line={editedLine}
-          product={findLineProduct(editedLine, productsById)}
-          onSave={(line) => finishEditing((lines) => replaceLine(lines, line))}
-          onRemove={() => finishEditing((lines) => removeLine(lines, editedLine.id))}
-          onClose={() => setEditedLine(null)}
-        />
-      )}
       {discountSheet.isOpen && (
         <BillDiscountSheet
           draft={cart}

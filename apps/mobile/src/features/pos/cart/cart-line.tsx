@@ -11,6 +11,7 @@ import {
   type Product,
 } from '@pos/domain';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useLanguage } from '../../../i18n/use-language';
 import { Column, MoneyText, QuantityStepper, Row, SPACING, Text, Touchable } from '../../../ui';
 import { LineThumbnail, useUnitPriceText } from '../../line-items';
@@ -42,12 +43,14 @@ export function CartLine({
       <Row gap="md" paddingX="lg" background="surface" style={{ paddingTop: SPACING.md, paddingBottom: SPACING.sm }}>
         <LineThumbnail line={line} product={product} />
         <Column flex={1}>
-          <Row gap="sm" align="flex-start" justify="space-between">
-            <ItemName item={line} />
+          <Row align="flex-start" justify="flex-end" style={styles.wrappingRow}>
+            <Column style={styles.name}>
+              <ItemName item={line} />
+            </Column>
             <MoneyText amountPaise={grossPaise} showsPaise variant="bodyStrong" />
           </Row>
-          <Row gap="xs">
-            <Column flex={1}>
+          <Row justify="flex-end" style={styles.wrappingRow}>
+            <Column style={styles.price}>
               <Text variant="bodySmall" color="onSurfaceVariant">
                 {priceText}
               </Text>
@@ -76,3 +79,10 @@ export function CartLine({
     </Touchable>
   );
 }
+
+// An amount or a stepper that would squeeze the text beside it below `flexBasis` moves to its own line.
+const styles = StyleSheet.create({
+  wrappingRow: { flexWrap: 'wrap', columnGap: SPACING.xs },
+  name: { flexGrow: 1, flexBasis: 120 },
+  price: { flexGrow: 1, flexBasis: 56 },
+});

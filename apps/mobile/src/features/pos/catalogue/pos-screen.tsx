@@ -1,9 +1,10 @@
+import type { StockedProduct } from '@pos/domain';
 import { router } from 'expo-router';
 import Calculator from 'lucide-react-native/icons/calculator';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Column, IconButton, QueryContent, RADII, Row, Screen, SPACING } from '../../../ui';
-import { openNewProduct, useProductCounts } from '../../products';
+import { openNewProduct, useCategoryFilter, useProductCounts } from '../../products';
 import { useCodeSearch } from '../../scanning';
 import { DailySummaryBar } from '../../today';
 import { useCart } from '../cart/cart-provider';
@@ -19,10 +20,11 @@ export function PosScreen() {
   const { t } = useTranslation('lineItems');
   const { addProduct } = useCartActions();
   const { openCustomItem, customItemSheet } = useCustomItem();
-  const { searchText, setSearchText, searchProps, choiceSheet } = useCodeSearch({
+  const { searchText, setSearchText, selectSearchText, searchProps, choiceSheet } = useCodeSearch({
     onProduct: addProduct,
     onUnknownCode: (barcode) => router.navigate({ pathname: '/cart/new-product', params: { barcode } }),
   });
+  const [categoryId, setCategoryId] = useCategoryFilter();
   const countsQuery = useProductCounts();
   const isCatalogueEmpty = countsQuery.data?.productCount === 0;
 
@@ -32,6 +34,17 @@ export function PosScreen() {
   if (cartId !== searchCartId) {
     setSearchCartId(cartId);
     setSearchText('');
+    setCategoryId(null);
+  }
+
+  function searchAllCategories(text: string) {
+    setCategoryId(null);
+    searchProps.onChangeText(text);
+  }
+
+  function handleSelect(product: StockedProduct) {
+    addProduct(product);
+    selectSearchText();
   }
 
   function createProduct() {
@@ -45,7 +58,7 @@ export function PosScreen() {
       <Row gap="sm" paddingX="lg" style={{ paddingBottom: isCatalogueEmpty ? SPACING.xs : SPACING.md }}>
         {!isCatalogueEmpty && (
           <>
-            <PosSearchField {...searchProps} />
+            <PosSearchField {...searchProps} onChangeText={searchAllCategories} />
             <Column background="headerVariant" style={{ borderRadius: RADII.control }}>
               <IconButton
                 icon={Calculator}
@@ -74,7 +87,13 @@ export function PosScreen() {
           isCatalogueEmpty ? (
             <EmptyPos onCustomItem={openCustomItem} />
           ) : (
-            <ProductGrid searchText={searchText} onSelect={addProduct} onCreate={createProduct} />
+            <ProductGrid
+              searchText={searchText}
+              categoryId={categoryId}
+              onChangeCategory={setCategoryId}
+              onSelect={handleSelect}
+              onCreate={createProduct}
+            />
           )
         }
       </QueryContent>

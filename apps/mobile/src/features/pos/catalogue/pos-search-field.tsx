@@ -4,8 +4,7 @@ import { useEffect, useRef, type ComponentRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 import { useSession, useSetting } from '../../../data';
-import { SearchField, useColorSchemeName, type TextInputProps } from '../../../ui';
-import { useCart } from '../cart/cart-provider';
+import { SearchField, useColorSchemeName, useHasOpenOverlay, type TextInputProps } from '../../../ui';
 
 /** A hardware scanner types into the focused field, so with one this takes the focus back after each interruption. */
 export function PosSearchField(props: Omit<TextInputProps, 'placeholder'>) {
@@ -13,8 +12,8 @@ export function PosSearchField(props: Omit<TextInputProps, 'placeholder'>) {
   const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
   const hasHardwareScanner = useSetting(HARDWARE_SCANNER_SETTING);
   const isLocked = useSession((session) => session.isLocked);
-  const hasPrompt = useCart((state) => state.pendingItem !== null || state.problem !== null);
-  const needsFocus = useIsFocused() && hasHardwareScanner && !isLocked && !hasPrompt;
+  const hasOpenOverlay = useHasOpenOverlay();
+  const needsFocus = useIsFocused() && hasHardwareScanner && !isLocked && !hasOpenOverlay;
   useEffect(() => {
     if (needsFocus) inputRef.current?.focus();
   }, [needsFocus]);

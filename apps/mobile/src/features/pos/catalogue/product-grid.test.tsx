@@ -1,6 +1,7 @@
 import { writeFileSync } from 'node:fs';
+import { createCategory } from '@pos/database';
 import { addProduct } from '@pos/database/testing';
-import { expectLabel, openShop, press } from '../../../../test';
+import { expectLabel, fillFields, openShop, press } from '../../../../test';
 import { ProductTile } from './product-tile';
 
 jest.mock('./product-tile', () => ({ ProductTile: jest.fn(jest.requireActual('./product-tile').ProductTile) }));
@@ -19,4 +20,27 @@ test('adding a product to the cart renders only its tile', async () => {
   // The benchmark reports this count.
   if (process.env.TILE_RENDER_COUNT_PATH) writeFileSync(process.env.TILE_RENDER_COUNT_PATH, String(renderCount));
   expect(renderCount).toBe(1);
+});
+
+describe('with a category selected', () => {
+  beforeEach(async () => {
+    await openShop(async (shop) => {
+      const { id: categoryId } = await createCategory(shop, { name: 'Dairy' });
+      await addProduct(shop, { name: 'Ghee', categoryId });
+      await addProduct(shop);
+    });
+    await press('Dairy');
+  });
+
+  test('a search looks in all categories', async () => {
+    await fillFields({ 'Name or barcode': 'tea' });
+    await expectLabel('Assam Tea, ₹100');
+  });
+
+  test('the next bill starts with all categories', async () => {
+    await press('Ghee, ₹100');
+    await press('View bill');
+    await press('Hold bill');
+    await expectLabel('Assam Tea, ₹100');
+  });
 });

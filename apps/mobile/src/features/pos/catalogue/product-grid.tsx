@@ -1,10 +1,9 @@
 import { getBestSellerIds, listProducts, type ProductCursor, type ProductFilter } from '@pos/database';
 import type { StockedProduct } from '@pos/domain';
-import { useTranslation } from 'react-i18next';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { useDeviceContext, usePagedQuery, useToday } from '../../../data';
-import { Chip, ChipRow, PagedList, SPACING, useHasLargeText } from '../../../ui';
-import { NoProductResults, useCategories, useCategoryFilter } from '../../products';
+import { PagedList, SPACING, useHasLargeText } from '../../../ui';
+import { CategoryChips, NoProductResults } from '../../products';
 import { ProductTile } from './product-tile';
 
 const MIN_TILE_WIDTHS = { phone: 98, tablet: 128, largeText: 148 };
@@ -29,24 +28,17 @@ function useBestSellersFirst(filter: ProductFilter) {
 
 interface ProductGridProps {
   searchText: string;
+  categoryId: string | null;
+  onChangeCategory: (categoryId: string | null) => void;
   onSelect: (product: StockedProduct) => void;
   onCreate: () => void;
 }
 
-export function ProductGrid({ searchText, onSelect, onCreate }: ProductGridProps) {
-  const { t } = useTranslation();
-  const categories = useCategories();
-  const [categoryId, setCategoryId] = useCategoryFilter();
+export function ProductGrid({ searchText, categoryId, onChangeCategory, onSelect, onCreate }: ProductGridProps) {
   const query = useBestSellersFirst({ searchText, categoryId });
-  const clearCategory = () => setCategoryId(null);
   return (
     <>
-      <ChipRow>
-        <Chip label={t('all')} isSelected={categoryId === null} onPress={clearCategory} />
-        {categories.map(({ id, name }) => (
-          <Chip key={id} label={name} isSelected={id === categoryId} onPress={() => setCategoryId(id)} />
-        ))}
-      </ChipRow>
+      <CategoryChips categoryId={categoryId} onChange={onChangeCategory} />
       <PagedList
         query={query}
         numColumns={useColumnCount()}
@@ -57,7 +49,7 @@ export function ProductGrid({ searchText, onSelect, onCreate }: ProductGridProps
         emptyState={
           <NoProductResults
             searchText={searchText}
-            onClearFilters={categoryId ? clearCategory : undefined}
+            onClearFilters={categoryId ? () => onChangeCategory(null) : undefined}
             onCreate={onCreate}
           />
         }

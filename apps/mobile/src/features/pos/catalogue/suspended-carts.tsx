@@ -1,6 +1,5 @@
 import { deleteSuspendedCart, listSuspendedCarts, resolveCart, type Executor } from '@pos/database';
 import { formatTime, type Cart } from '@pos/domain';
-import CirclePause from 'lucide-react-native/icons/circle-pause';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -90,13 +89,7 @@ export function SuspendedCartsButton() {
   return (
     <>
       {cartCount > 0 && (
-        <Button
-          variant="header"
-          isCompact
-          icon={CirclePause}
-          label={t('held.count', { cartCount })}
-          onPress={sheet.open}
-        />
+        <Button variant="header" isCompact label={t('held.count', { cartCount })} onPress={sheet.open} />
       )}
       {sheet.isOpen && <SuspendedCartsSheet onClose={sheet.close} />}
     </>

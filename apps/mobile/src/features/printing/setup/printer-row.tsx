@@ -3,16 +3,16 @@ import { router } from 'expo-router';
 import Printer from 'lucide-react-native/icons/printer';
 import { useTranslation } from 'react-i18next';
 import { useSetting } from '../../../data';
-import { ListRow } from '../../../ui';
+import { GatedRow } from '../../lock';
 
 export function PrinterRow() {
   const { t } = useTranslation('printing');
   return (
-    <ListRow
+    <GatedRow
+      permission="changeSettings"
       icon={Printer}
       title={t('setup.title')}
       valueText={useSetting(PRINTER_SETTING)?.name ?? t('setup.notSetUp')}
-      hasChevron
       onPress={() => router.navigate('/settings/printer')}
     />
   );

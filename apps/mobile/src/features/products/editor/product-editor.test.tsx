@@ -68,7 +68,7 @@ test('Today leads to setting the GST rate of several products at once', async ()
   );
   await press(/2 products have no GST rate/);
   await expectText('Jaggery');
-  await press('Select all shown');
+  await press('Select all');
   await press('5%', 'radio');
   await press('Set 5% on 2 products');
   await expectText('Nothing left to set');

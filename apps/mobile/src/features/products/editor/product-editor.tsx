@@ -3,7 +3,7 @@ import { getErrorDetails, type Product } from '@pos/domain';
 import { router } from 'expo-router';
 import Archive from 'lucide-react-native/icons/archive';
 import Barcode from 'lucide-react-native/icons/barcode';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useCommand } from '../../../data';
@@ -45,18 +45,25 @@ export function ProductEditor({ product, status, recoveredValues, onSaved }: Pro
   const isService = useWatch({ control, name: 'isService' });
   const photos = useProductPhotos(form, product);
   const archiveSheet = useDisclosure();
-  const { confirmationSheet, leaveScreen } = useDiscardGuard(
-    useFormState({ control }).isDirty || recoveredValues !== undefined,
-  );
+  const hasUnsavedChanges = useFormState({ control }).isDirty || recoveredValues !== undefined;
+  const { confirmationSheet, leaveScreen } = useDiscardGuard(hasUnsavedChanges);
+  const [destination, setDestination] = useState<'back' | 'labels'>('back');
+  // The labels screen can give the product a barcode, which a later save of this form would erase.
+  const replaceWithLabels = () => router.replace({ pathname: '/labels', params: { productId: product.id } });
   const save = useCommand(saveProduct, {
     isErrorInline: true,
     onSuccess(savedProduct) {
       photos.markSaved(savedProduct.images);
       showSuccess(t('editor.saved', { name: savedProduct.name }));
       onSaved?.(savedProduct);
-      leaveScreen();
+      leaveScreen(destination === 'labels' ? replaceWithLabels : undefined);
     },
   });
+
+  function submitForm(nextDestination: typeof destination) {
+    setDestination(nextDestination);
+    void form.handleSubmit((fields) => save.run({ ...fields, id: product.id }))();
+  }
 
   const addPendingPhotos = useEffectEvent(() => recoveredValues && photos.addPhotos('pending'));
   useEffect(() => addPendingPhotos(), []);
@@ -77,14 +84,14 @@ export function ProductEditor({ product, status, recoveredValues, onSaved }: Pro
           variant="tonal"
           icon={Barcode}
           label={t('editor.labels')}
-          onPress={() => router.navigate({ pathname: '/labels', params: { productId: product.id } })}
+          onPress={hasUnsavedChanges ? () => submitForm('labels') : replaceWithLabels}
         />
       )}
       <Button
         flex={1}
         label={t(status === 'archived' ? 'archive.restore' : 'editor.save')}
         isLoading={save.isPending || photos.isAdding}
-        onPress={form.handleSubmit((fields) => save.run({ ...fields, id: product.id }))}
+        onPress={() => submitForm('back')}
       />
     </ActionBar>
   );
