@@ -67,6 +67,7 @@ async function handleRequest(actions: Promise<Actions>, { action, parameters }: 
 }
 
 if (import.meta.main) {
+  process.on('disconnect', () => process.exit());
   const actions = loadActions();
   process.on(
     'message',
