@@ -25,13 +25,14 @@ import {
   saveSetting,
 } from '../index.ts';
 import { closeDay, getDayClose, getFirstPeriodStart, getOpenPeriod, listDayCloses } from './index.ts';
+import { readPeriodRecords } from './period-records.ts';
 
 let shop, product;
 
 async function saveClose(overrides = {}) {
   const input = {
     id: shop.generateId(),
-    firstStartedAt: null,
+    firstStartedAt: 0,
     openingCashPaise: 0,
     countedCashPaise: 0,
     note: '',
@@ -60,7 +61,7 @@ describe('a period', () => {
       note: '',
     });
 
-  async function listOpenTotals(firstStartedAt = null) {
+  async function listOpenTotals(firstStartedAt = 0) {
     const { totals } = await getOpenPeriod(shop.executor, firstStartedAt);
     return totals.map(({ category, mode, amountPaise }) => `${category} ${mode} ${amountPaise / 100}`).sort();
   }
@@ -189,6 +190,18 @@ describe('a period', () => {
     shop.clock.advanceTime({ days: 1 });
     await sellTea();
     assert.deepEqual(await listOpenTotals(getFirstPeriodStart(shop.clock.getTimestamp())), ['sales cash 100']);
+  });
+
+  test("that is the first does not read another phone's history", async () => {
+    await runOnOtherPhone(sellTea);
+    shop.clock.advanceTime({ days: 1 });
+    const sale = await sellTea();
+    const period = { deviceId: sale.deviceId, startedAt: getFirstPeriodStart(sale.createdAt), previousRecordIds: null };
+    const documents = await Array.fromAsync(readPeriodRecords(shop.executor, 'document', period));
+    assert.deepEqual(
+      documents.map((document) => document.id),
+      [sale.id],
+    );
   });
 
   test('is closed once by two calls with the same id', async () => {

@@ -7,7 +7,7 @@ import { getOpenPeriod } from './queries.ts';
 interface CloseDayInput extends Pick<DayClose, 'openingCashPaise' | 'countedCashPaise' | 'note'> {
   id: string;
   /** See `getOpenPeriod`. */
-  firstStartedAt: number | null;
+  firstStartedAt: number;
 }
 
 /** Saves this phone's open period and starts the next. A second call with the same `id` does nothing. */

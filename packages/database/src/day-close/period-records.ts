@@ -12,7 +12,7 @@ type PeriodRecordType = keyof LastRecordIds;
 
 export interface Period {
   deviceId: string;
-  startedAt: number | null;
+  startedAt: number;
   /** The `lastRecordIds` of the previous close, or null before the first. */
   previousRecordIds: LastRecordIds | null;
 }
@@ -21,21 +21,30 @@ function selectRecords(executor: Executor, recordType: PeriodRecordType) {
   return executor.selectFrom(getRecordTableName(recordType));
 }
 
+/** Returns the sequence before the phone's first record since `startedAt`, or the last one when it has none. */
+async function findSequenceByTime(executor: Executor, recordType: PeriodRecordType, { deviceId, startedAt }: Period) {
+  const table = sql.table(getRecordTableName(recordType));
+  // Documents are too many to parse, so the date index of their projection selects them.
+  const isRecent =
+    recordType === 'document'
+      ? sql`id IN (SELECT id FROM documents WHERE createdAt >= ${startedAt})`
+      : sql`data ->> 'createdAt' >= ${startedAt}`;
+  const isRelevant = recordType === 'cancellation' ? sql`true` : sql`data ->> 'deviceId' = ${deviceId}`;
+  const { rows } = await sql<{ sequence: number | null }>`SELECT coalesce(
+    (SELECT min(+sequence) - 1 FROM ${table} WHERE ${isRecent} AND ${isRelevant}),
+    (SELECT max(sequence) FROM ${table})
+  ) AS sequence`.execute(executor);
+  return rows[0]?.sequence ?? 0;
+}
+
 /** Returns the sequence of the last record before `period`. Only a period with no such id is found by time. */
 async function getStartSequence(executor: Executor, recordType: PeriodRecordType, period: Period): Promise<number> {
   const previousId = period.previousRecordIds?.[recordType];
-  if (previousId === null || period.startedAt === null) return 0;
+  if (previousId === null) return 0;
 
   const query = selectRecords(executor, recordType).select('sequence');
   const previousRow = previousId && (await query.where('id', '=', previousId).executeTakeFirst());
-  if (previousRow) return previousRow.sequence;
-
-  const earlierRow = await query
-    .where(sql<boolean>`data ->> 'deviceId' = ${period.deviceId} AND data ->> 'createdAt' < ${period.startedAt}`)
-    .orderBy('sequence', 'desc')
-    .limit(1)
-    .executeTakeFirst();
-  return earlierRow?.sequence ?? 0;
+  return previousRow ? previousRow.sequence : findSequenceByTime(executor, recordType, period);
 }
 
 /** Yields the records of every phone that were committed here since the start of `period`. */

@@ -13,7 +13,7 @@ export type DayCloseCursor = Pick<DayCloseEvent, 'createdAt' | 'id'>;
 /** What this phone's next close will cover. */
 export interface OpenPeriod {
   previousClose: DayCloseEvent | null;
-  startedAt: number | null;
+  startedAt: number;
   totals: DayCloseTotal[];
 }
 
@@ -40,13 +40,16 @@ async function findLastClose(executor: Executor, deviceId: string): Promise<DayC
   return row ? getDayClose(executor, row.id) : null;
 }
 
-/** Returns the start of the trading day that a phone's first close, at `timestamp`, covers by default. */
-export function getFirstPeriodStart(timestamp: number): number {
-  return convertToIndiaTime(timestamp).minus({ hours: LATE_CLOSE_HOUR }).startOf('day').toMillis();
+/** Returns the start of a phone's first period: the trading day of `timestamp` and `earlierDayCount` days before it. */
+export function getFirstPeriodStart(timestamp: number, earlierDayCount = 0): number {
+  return convertToIndiaTime(timestamp)
+    .minus({ days: earlierDayCount, hours: LATE_CLOSE_HOUR })
+    .startOf('day')
+    .toMillis();
 }
 
-/** `firstStartedAt` applies only before the phone's first close. Null covers its whole history. */
-export async function getOpenPeriod(executor: Executor, firstStartedAt: number | null): Promise<OpenPeriod> {
+/** `firstStartedAt` applies only before the phone's first close. */
+export async function getOpenPeriod(executor: Executor, firstStartedAt: number): Promise<OpenPeriod> {
   const device = await readSetting(executor, DEVICE_SETTING);
   if (!device) throw new Error('getOpenPeriod cannot run before setUpShop');
 

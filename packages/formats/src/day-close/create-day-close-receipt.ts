@@ -32,7 +32,7 @@ export function createDayCloseReceipt(
   const builder = new ReceiptBuilder(paperWidth);
   builder.addCenteredText(shopName, 'large');
   builder.addCenteredText(`${labels.title} ${details.closeNumber}`, 'bold');
-  if (details.startedAt !== null) builder.addValue(labels.from, formatDateAndTime(details.startedAt, language));
+  builder.addValue(labels.from, formatDateAndTime(details.startedAt, language));
   builder.addValue(labels.to, formatDateAndTime(createdAt, language));
   builder.addValue(labels.closedBy, staffList.find(({ id }) => id === staffId)?.name ?? '');
   builder.addRule();

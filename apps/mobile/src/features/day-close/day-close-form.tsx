@@ -74,7 +74,7 @@ export function DayCloseForm({
   const header = (
     <AppBar
       title={t('title')}
-      subtitle={startedAt === null ? t('sinceStart') : t('since', { timeText: formatDateAndTime(startedAt, language) })}
+      subtitle={t('since', { timeText: formatDateAndTime(startedAt, language) })}
       actions={[
         { icon: CalendarDays, label: t('history.title'), onPress: () => router.navigate('/day-close/history') },
       ]}

@@ -8,13 +8,15 @@ import { QueryScreen } from '../../ui';
 import { GatedRow, PermissionGate } from '../lock';
 import { DayCloseForm } from './day-close-form';
 
+const EARLIER_DAY_COUNT = 7;
+
 function OpenPeriodScreen() {
   const { t } = useTranslation('dayClose');
   const { clock } = useDeviceContext();
   // Fixed while the screen is open, so that the close saves the period that was shown.
   const [openedAt] = useState(() => clock.getTimestamp());
   const [includesEarlierDays, setIncludesEarlierDays] = useState(false);
-  const firstStartedAt = includesEarlierDays ? null : getFirstPeriodStart(openedAt);
+  const firstStartedAt = getFirstPeriodStart(openedAt, includesEarlierDays ? EARLIER_DAY_COUNT : 0);
   const query = useDatabaseQuery(
     ['reports', 'openPeriod', firstStartedAt],
     (executor) => getOpenPeriod(executor, firstStartedAt),

@@ -34,7 +34,7 @@ test('the difference is shown before saving', async () => {
 
 test('the first close can include earlier days', async () => {
   await expectLabel('Expected cash ₹100');
-  await press('Include earlier days', 'switch');
+  await press('Include the past week', 'switch');
   await expectLabel('Expected cash ₹200');
 });
 

@@ -76,9 +76,7 @@ function ResultCard({ close: { details, createdAt, staffId } }: { close: DayClos
       </Row>
       {details.note !== '' && <Text>{details.note}</Text>}
       <Divider />
-      {details.startedAt !== null && (
-        <ValueRow label={t('from')} valueText={formatDateAndTime(details.startedAt, language)} />
-      )}
+      <ValueRow label={t('from')} valueText={formatDateAndTime(details.startedAt, language)} />
       <ValueRow label={t('to')} valueText={formatDateAndTime(createdAt, language)} />
     </Card>
   );

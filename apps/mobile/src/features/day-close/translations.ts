@@ -3,8 +3,7 @@ import { DAY_CLOSE_LABELS } from '@pos/formats';
 export const en = {
   ...DAY_CLOSE_LABELS.en,
   since: 'This phone, since {{timeText}}',
-  sinceStart: 'Everything on this phone',
-  includeEarlierDays: 'Include earlier days',
+  includeEarlierDays: 'Include the past week',
   includeEarlierDaysHint: 'This is the first close on this phone.',
   openingHint: 'In the drawer at the start',
   previousCountHint: 'Last count: {{countedCashPaise, rupees}}',
@@ -29,8 +28,7 @@ export const en = {
 export const hi: typeof en = {
   ...DAY_CLOSE_LABELS.hi,
   since: 'यह फ़ोन, {{timeText}} से',
-  sinceStart: 'इस फ़ोन का पूरा हिसाब',
-  includeEarlierDays: 'पिछले दिन भी जोड़ें',
+  includeEarlierDays: 'पिछला हफ़्ता भी जोड़ें',
   includeEarlierDaysHint: 'इस फ़ोन पर यह पहला हिसाब है।',
   openingHint: 'शुरू में गल्ले में था',
   previousCountHint: 'पिछली गिनती: {{countedCashPaise, rupees}}',
