@@ -3,6 +3,7 @@ import {
   createProductLine,
   createPurchaseLine,
   getBusinessDate,
+  getStockQuantity,
   isSaleType,
   type BusinessDocument,
   type DocumentDraft,
@@ -24,8 +25,10 @@ import {
   type CreateNoteInput,
   type FinalizeDraftInput,
   type RecordPaymentInput,
+  type SaveProductInput,
 } from '../src/index.ts';
-import type { SaleOptions } from './shop-data.ts';
+import { addParty, addProduct, type SaleOptions } from './shop-data.ts';
+import { openTestShop } from './test-shop.ts';
 
 export interface DraftOptions extends Partial<DocumentDraft> {
   items: SaleOptions['items'];
@@ -33,6 +36,13 @@ export interface DraftOptions extends Partial<DocumentDraft> {
 }
 
 type SettlementOptions = Partial<Pick<FinalizeDraftInput, 'payment' | 'refundMode'>>;
+
+/** Opens a shop with one customer and ten pieces of one product. */
+export async function openStockedShop(productOverrides: Partial<SaveProductInput> = {}) {
+  const shop = await openTestShop();
+  const product = await addProduct(shop, { openingStockMilli: 10_000, ...productOverrides });
+  return { shop, product, customer: await addParty(shop) };
+}
 
 export async function buildDraft(
   context: CommandContext,
@@ -89,14 +99,11 @@ export async function correctBill(
   return finalizeAtCurrentTotal(context, { ...draft, lines, ...fields }, { payment, refundMode });
 }
 
-/** `values` holds the returned quantity or amount of each line of `bill`. The default returns everything. */
+/** `values` holds the returned stock quantity or amount of each line of `bill`. The default returns everything. */
 export function addNote(
   context: CommandContext,
   bill: BusinessDocument,
-  {
-    values = bill.lines.map((line) => line.quantityMilli),
-    ...overrides
-  }: Partial<CreateNoteInput> & { values?: number[] } = {},
+  { values = bill.lines.map(getStockQuantity), ...overrides }: Partial<CreateNoteInput> & { values?: number[] } = {},
 ) {
   return createNote(context, {
     id: context.generateId(),

@@ -5,23 +5,20 @@ import {
   addNote,
   addParty,
   addPayment,
-  addProduct,
   addStaff,
   cancelAsMistake,
   dumpDatabase,
   getBalance,
   getStock,
   getSummary,
-  openTestShop,
+  openStockedShop,
   sellItems,
 } from '../../test/index.ts';
 import { cancelDocument, cancelPayment } from '../index.ts';
 
 let shop, product, customer, items, invoice;
 beforeEach(async () => {
-  shop = await openTestShop();
-  product = await addProduct(shop, { openingStockMilli: 10_000 });
-  customer = await addParty(shop);
+  ({ shop, product, customer } = await openStockedShop());
   items = [{ product }];
   invoice = await sellItems(shop, { items, customer });
 });

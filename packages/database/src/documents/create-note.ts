@@ -15,12 +15,13 @@ import {
   type BusinessDocument,
   type DocumentLine,
   type NoteLine,
+  type StockedProduct,
 } from '@pos/domain';
 import { z } from 'zod';
-import { runCommand, type Command, type CommandContext } from '../commands/index.ts';
+import { runCommand, type CommandContext } from '../commands/index.ts';
 import { createRefundEntries } from '../payments/payment-entries.ts';
 import { planBillRefund } from '../payments/plan-refund.ts';
-import { findProducts } from '../products/get-products.ts';
+import { getProductsById } from '../products/get-products.ts';
 import { findRecord } from '../records/read-records.ts';
 import { appendDocument } from './append-document.ts';
 import { assertStockCovers } from './document-checks.ts';
@@ -39,15 +40,14 @@ const inputSchema = z.object({
 });
 export type CreateNoteInput = z.infer<typeof inputSchema>;
 
-async function addStockChanges(
-  { executor }: Command,
+function addStockChanges(
   { type, reason }: CreateNoteInput,
   bill: BusinessDocument,
+  products: StockedProduct[],
   lines: NoteLine[],
-): Promise<DocumentLine[]> {
+): DocumentLine[] {
   // Damaged goods do not rejoin the stock, but they do leave it when they go back to a supplier.
   const movesGoods = reason === 'returned' || (reason === 'damaged' && type === 'purchaseReturn');
-  const products = await findProducts(executor, getProductIds(lines));
   const trackedIds = new Set<string | null>([
     ...products.filter((product) => product.stockMilli !== null).map((product) => product.id),
     ...getProductIds(bill.lines.filter((line) => line.stockDeltaMilli !== 0)),
@@ -68,9 +68,10 @@ export function createNote(context: CommandContext, input: CreateNoteInput): Pro
     if (savedNote) return savedNote;
 
     const { document: bill } = await getActiveDocument(executor, fields.billId, [getBillType(fields.type)]);
-    const note = calculateNote(bill, await listActiveNotes(executor, bill.id), fields);
+    const productsById = await getProductsById(executor, getProductIds(bill.lines));
+    const note = calculateNote(bill, await listActiveNotes(executor, bill.id), { ...fields, productsById });
     if (note.lines.length === 0) throw new DomainError({ code: 'documentEmpty' });
-    const lines = await addStockChanges(command, fields, bill, note.lines);
+    const lines = addStockChanges(fields, bill, [...productsById.values()], note.lines);
     await assertStockCovers(command, lines);
     const refundShares = await planBillRefund(executor, bill, note.totals.totalPaise);
 

@@ -1,10 +1,16 @@
-import { addToDate, DOCUMENT_TYPES, getFinancialYear, getFinancialYearRange, getSearchWords } from '@pos/domain';
+import {
+  addToDate,
+  DOCUMENT_TYPES,
+  getFinancialYear,
+  getFinancialYearRange,
+  getSearchWords,
+  SERIES_LETTERS,
+} from '@pos/domain';
 import { sql } from 'kysely';
 import { findMatchingPartyIds } from '../parties/search-parties.ts';
 import { containsSearchWords, createValueList, exceedsRowCount, type Executor } from '../sql/index.ts';
 import { NO_LEDGER_ENTRY_CONDITION } from './tables.ts';
 
-const SERIES_LETTERS = ['', ...'BCDEFGHIJKLMNOPQRSTUVWXYZ'];
 // With more ledger entries than this, matches are dense enough that reading in date order fills a page sooner.
 const MAX_SORTED_ENTRY_COUNT = 500;
 
@@ -32,7 +38,7 @@ async function findIdsByNumber(executor: Executor, searchText: string): Promise<
     .selectFrom('documents')
     .select(['id', 'number'])
     .where('type', 'in', createValueList(DOCUMENT_TYPES))
-    .where('seriesLetter', 'in', createValueList(SERIES_LETTERS))
+    .where('seriesLetter', 'in', createValueList(['', ...SERIES_LETTERS]))
     .where('financialYear', 'in', createValueList(await listFinancialYears(executor)))
     .where('sequenceNumber', '=', Number(digits))
     .execute();

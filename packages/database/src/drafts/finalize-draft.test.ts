@@ -12,6 +12,7 @@ import {
   getBalance,
   getStock,
   getSummary,
+  openStockedShop,
   openTestShop,
 } from '../../test/index.ts';
 import {
@@ -27,9 +28,11 @@ import {
 
 let shop, product, party, items;
 beforeEach(async () => {
-  shop = await openTestShop();
-  product = await addProduct(shop, { openingStockMilli: 100_000, gstRateBasisPoints: 1800 });
-  party = await addParty(shop);
+  ({
+    shop,
+    product,
+    customer: party,
+  } = await openStockedShop({ openingStockMilli: 100_000, gstRateBasisPoints: 1800 }));
   items = [{ product }];
 });
 afterEach(() => shop.database.close());

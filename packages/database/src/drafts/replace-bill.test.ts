@@ -10,16 +10,14 @@ import {
   getBalance,
   getStock,
   getSummary,
-  openTestShop,
+  openStockedShop,
   sellItems,
 } from '../../test/index.ts';
 import { adjustStock, listDailyReceipts, saveParty, startCorrection, sumAmounts } from '../index.ts';
 
 let shop, product, customer, items;
 beforeEach(async () => {
-  shop = await openTestShop();
-  product = await addProduct(shop, { openingStockMilli: 6000 });
-  customer = await addParty(shop);
+  ({ shop, product, customer } = await openStockedShop({ openingStockMilli: 6000 }));
   items = [{ product, quantityMilli: 5000 }];
 });
 afterEach(() => shop.database.close());

@@ -1,6 +1,7 @@
 import type { BusinessDate, PartyWithBalance } from '@pos/domain';
 import { sql } from 'kysely';
 import { getOpeningEntryId } from '../ledger/create-entries.ts';
+import { planAdvanceRefund, sumAmounts } from '../payments/plan-refund.ts';
 import {
   createPage,
   createValueList,
@@ -25,6 +26,8 @@ export interface Account extends PartyWithBalance {
 export interface AccountDetail extends Account {
   /** The overdue amount plus the unpaid opening balance, which a lump sum settles first. */
   oldDuesPaise: number;
+  /** The part of an advance that was paid, and not written off. */
+  refundablePaise: number;
 }
 export type SectionedAccount = Account & { section: AccountSection };
 export type AccountCursor = NameCursor & { section: AccountSection };
@@ -50,7 +53,12 @@ export async function getAccount(executor: Executor, partyId: string, today: Bus
     .select('outstandingPaise')
     .where('settlementId', '=', getOpeningEntryId(partyId))
     .executeTakeFirst();
-  return { ...party, overdue, oldDuesPaise: (overdue?.amountPaise ?? 0) + (openingDebit?.outstandingPaise ?? 0) };
+  return {
+    ...party,
+    overdue,
+    oldDuesPaise: (overdue?.amountPaise ?? 0) + (openingDebit?.outstandingPaise ?? 0),
+    refundablePaise: sumAmounts(await planAdvanceRefund(executor, party)),
+  };
 }
 
 function getSectionCondition(section: AccountSection, { type, today }: AccountFilter) {

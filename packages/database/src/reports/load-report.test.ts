@@ -141,6 +141,13 @@ describe('HSN', () => {
     assert.deepEqual(await readColumns(shop, 'hsn', ['hsn']), [['0902']]);
   });
 
+  test('cartons and pieces of one product add up in pieces', async () => {
+    const cartonLine = { product, unit: 'carton' as const, conversionFactor: 24 };
+    await editProduct(product, { bulkUnit: { unit: 'carton', conversionFactor: 24, salePricePaise: 100_00 } });
+    await sellItems(shop, { items: [cartonLine, ...items] });
+    assert.deepEqual(await readColumns(shop, 'hsn', ['quantityMilli', 'unit']), [[25_000, 'pcs']]);
+  });
+
   test('quantities in different units are listed in one row', async () => {
     const looseTea = await addProduct(shop, { hsn: '0902', gstRateBasisPoints: 500, unit: 'kilogram', isLoose: true });
     await sellItems(shop, { items: [...items, { product: looseTea, quantityMilli: 1500 }] });

@@ -1,8 +1,9 @@
 /** A note is a return, a credit note or a purchase return. See "Returns and notes" in docs/gst-rules.md. */
 import { DomainError } from '../domain-error.ts';
 import { isLineTaxInclusive, sumTaxAmounts, type DocumentTotals, type TaxAmounts } from '../gst/index.ts';
-import { multiplyAndDivide, roundToRupee, sumBy } from '../numbers/index.ts';
-import type { BusinessDocument, DocumentLine } from '../records/index.ts';
+import { MILLI_PER_UNIT, multiplyAndDivide, roundToRupee, sumBy } from '../numbers/index.ts';
+import type { BusinessDocument, DocumentLine, Product } from '../records/index.ts';
+import { findLineProduct, getStockQuantity, isBulkLine } from '../sales/index.ts';
 
 export type ReturnReason = NonNullable<BusinessDocument['returnReason']>;
 export type NoteLine = Omit<DocumentLine, 'stockDeltaMilli'>;
@@ -15,13 +16,15 @@ export interface NoteAmounts {
 /** The part of `line` that no note has credited. */
 export interface LineRemainder extends TaxAmounts {
   line: DocumentLine;
+  /** In the stock unit, so that part of a carton can remain. */
   quantityMilli: number;
 }
 
 export interface NoteRequest {
   reason: ReturnReason;
-  /** Paise including tax for a `priceAdjustment`; otherwise the quantity in thousandths. */
+  /** Paise including tax for a `priceAdjustment`; otherwise thousandths of the stock unit. */
   valuesByLineId: Record<string, number>;
+  productsById: ReadonlyMap<string, Product>;
 }
 
 type CitedAmounts = Pick<BusinessDocument, 'lines' | 'totals'>;
@@ -30,15 +33,20 @@ function clampToRange(value: number, maxValue: number): number {
   return Math.max(0, Math.min(maxValue, value));
 }
 
+/** A line in a bulk unit saves only its conversion factor, so its product names the stock unit. */
+export function getStockUnit(line: DocumentLine, productsById: NoteRequest['productsById']): Product['unit'] {
+  return isBulkLine(line) ? (findLineProduct(line, productsById)?.unit ?? 'piece') : line.unit;
+}
+
 export function getLineRemainders(cited: CitedAmounts, earlierNotes: readonly NoteAmounts[]): LineRemainder[] {
   const noteLines = earlierNotes.flatMap((note) => note.lines);
   return cited.lines.map((line) => {
     const creditedLines = noteLines.filter((noteLine) => noteLine.citedLineId === line.id);
-    const getRemaining = (field: keyof TaxAmounts | 'quantityMilli') =>
+    const getRemaining = (field: keyof TaxAmounts) =>
       line[field] - sumBy(creditedLines, (creditedLine) => creditedLine[field]);
     return {
       line,
-      quantityMilli: getRemaining('quantityMilli'),
+      quantityMilli: getStockQuantity(line) - sumBy(creditedLines, getStockQuantity),
       taxablePaise: getRemaining('taxablePaise'),
       cgstPaise: getRemaining('cgstPaise'),
       sgstPaise: getRemaining('sgstPaise'),
@@ -76,18 +84,33 @@ function creditAmount(remainder: LineRemainder, amountPaise: number): NoteLine {
   };
 }
 
-function creditQuantity(remainder: LineRemainder, quantityMilli: number, reason: ReturnReason): NoteLine {
+/** Whole bulk units and whole lines keep the unit that was billed. Any other quantity is stated in the stock unit. */
+function getQuantityFields(line: DocumentLine, stockQuantityMilli: number, { productsById }: NoteRequest) {
+  const { conversionFactor } = line;
+  const isWhole =
+    stockQuantityMilli % (conversionFactor * MILLI_PER_UNIT) === 0 || stockQuantityMilli === getStockQuantity(line);
+  if (isWhole || !isBulkLine(line)) return { quantityMilli: stockQuantityMilli / conversionFactor };
+  return {
+    quantityMilli: stockQuantityMilli,
+    unit: getStockUnit(line, productsById),
+    conversionFactor: 1,
+    unitPricePaise: multiplyAndDivide([line.unitPricePaise], conversionFactor),
+    listPricePaise: null,
+  };
+}
+
+function creditQuantity(remainder: LineRemainder, quantityMilli: number, request: NoteRequest): NoteLine {
   const { line, quantityMilli: remainingMilli } = remainder;
   if (quantityMilli > remainingMilli)
     throw new DomainError({ code: 'returnExceedsQuantity', itemName: line.name, remainingMilli });
-  const scaleAmount = (amountPaise: number) => multiplyAndDivide([amountPaise, quantityMilli], line.quantityMilli);
+  const scaleAmount = (amountPaise: number) => multiplyAndDivide([amountPaise, quantityMilli], getStockQuantity(line));
   // Damaged goods cannot be sold again, so their cost is not recovered.
-  const recoveredCostPaise = reason === 'damaged' ? 0 : scaleAmount(line.costPaise ?? 0);
+  const recoveredCostPaise = request.reason === 'damaged' ? 0 : scaleAmount(line.costPaise ?? 0);
   return {
     ...line,
     ...calculateShare(remainder, quantityMilli, remainingMilli),
+    ...getQuantityFields(line, quantityMilli, request),
     citedLineId: line.id,
-    quantityMilli,
     amountPaise: line.amountPaise === null ? null : scaleAmount(line.amountPaise),
     grossPaise: scaleAmount(line.grossPaise),
     discountPaise: scaleAmount(line.discountPaise),
@@ -108,12 +131,13 @@ function calculateNoteTotal(cited: CitedAmounts, earlierNotes: readonly NoteAmou
 export function calculateNote(
   cited: CitedAmounts,
   earlierNotes: readonly NoteAmounts[],
-  { reason, valuesByLineId }: NoteRequest,
+  request: NoteRequest,
 ): NoteAmounts {
+  const { reason, valuesByLineId } = request;
   const lines = getLineRemainders(cited, earlierNotes).flatMap((remainder) => {
     const value = valuesByLineId[remainder.line.id];
     if (!value) return [];
-    return reason === 'priceAdjustment' ? creditAmount(remainder, value) : creditQuantity(remainder, value, reason);
+    return reason === 'priceAdjustment' ? creditAmount(remainder, value) : creditQuantity(remainder, value, request);
   });
   const sums = sumTaxAmounts(lines);
   const subtotalPaise = sumBy(lines, (line) => line.grossPaise);

@@ -1,3 +1,4 @@
+export * from './buyer-details.ts';
 export * from './calculate-note.ts';
 export * from './date-rules.ts';
 export * from './document-draft.ts';

@@ -1,6 +1,7 @@
 import type { BusinessDate, DateRange } from '../dates/index.ts';
 import type { Language } from '../language.ts';
 import type { PeriodUnit } from './periods.ts';
+import type { Expense } from '../records/index.ts';
 import type { ReportCells, ReportTotals } from './report-columns.ts';
 import type { ReportName } from './report-definitions.ts';
 
@@ -31,6 +32,7 @@ export interface SalesLineFilter {
 /** What a row was summed from. */
 export type ReportLink =
   | { type: 'document' | 'party' | 'stock'; id: string }
+  | { type: 'expense'; expense: Omit<Expense, 'formatVersion' | 'approvals'> }
   | { type: 'lines'; filter: SalesLineFilter }
   | { type: 'report'; name: ReportName; range: DateRange; category?: string };
 

@@ -11,6 +11,8 @@ export const en = {
   correctionHint:
     'Finalising cancels {{number}} and saves this copy with a new number. Its payments count for the copy.',
   stateWithIgst: '{{stateText}} · IGST applies',
+  buyerDetails:
+    'From {{thresholdPaise, rupees}} before GST, a bill must show the customer’s name and address. Choose a customer who has one, or add a delivery address.',
   date: 'Date',
   dueDate: 'Due date',
   supplierState: 'Supplier’s state',
@@ -81,6 +83,8 @@ export const hi: typeof en = {
   convertedFrom: '{{number}} से',
   correctionHint: 'पक्का करने पर {{number}} रद्द होगा और यह कॉपी नए नंबर से सेव होगी। उसके भुगतान इस कॉपी में गिने जाएँगे।',
   stateWithIgst: '{{stateText}} · IGST लगेगा',
+  buyerDetails:
+    'GST से पहले {{thresholdPaise, rupees}} या ज़्यादा के बिल पर ग्राहक का नाम और पता ज़रूरी है। पते वाला ग्राहक चुनें, या डिलीवरी का पता लिखें।',
   date: 'तारीख',
   dueDate: 'भुगतान की तारीख',
   supplierState: 'सप्लायर का राज्य',

@@ -1,51 +1,25 @@
 import { cancelExpense, type ExpenseSummary } from '@pos/database';
 import { formatDate, formatRupees } from '@pos/domain';
-import Ban from 'lucide-react-native/icons/ban';
 import { useTranslation } from 'react-i18next';
-import { useCommand } from '../../data';
 import { useLanguage } from '../../i18n/use-language';
-import { useDisclosure } from '../../lib/use-disclosure';
-import { BottomSheet, Button, FittedText, useSnackbar } from '../../ui';
-import { CancelSheet, DetailText } from '../payments';
+import { DetailText, EntrySheet } from '../payments';
 import { useFormatExpenseCategory } from './categories';
 
 export function ExpenseSheet({ expense, onClose }: { expense: ExpenseSummary; onClose: () => void }) {
-  const { t } = useTranslation(['payments', 'expenses', 'labels']);
-  const language = useLanguage();
+  const { t } = useTranslation(['expenses', 'payments', 'labels']);
   const formatCategory = useFormatExpenseCategory();
-  const { showSuccess } = useSnackbar();
-  const cancelSheet = useDisclosure();
-  const { id, amountPaise, gstPaise } = expense;
-  const cancel = useCommand(cancelExpense, {
-    isErrorInline: true,
-    onSuccess() {
-      showSuccess(t('cancel.done'));
-      onClose();
-    },
-  });
-
-  if (cancelSheet.isOpen) {
-    return (
-      <CancelSheet
-        title={t('cancel.title', { amountPaise })}
-        message={t('expenses:cancelMessage')}
-        confirmLabel={t('cancel.action')}
-        command={cancel}
-        onConfirm={(reason) => cancel.run({ id, reason })}
-        onClose={cancelSheet.close}
-      />
-    );
-  }
+  const { category, date, mode, gstPaise, note } = expense;
   return (
-    <BottomSheet
-      title={formatCategory(expense.category)}
-      subtitle={`${formatDate(expense.date, language)} · ${t(`labels:paymentModes.${expense.mode}`)}`}
-      footer={<Button variant="destructiveTonal" icon={Ban} label={t('cancel.action')} onPress={cancelSheet.open} />}
+    <EntrySheet
+      entry={expense}
+      title={formatCategory(category)}
+      subtitle={`${formatDate(date, useLanguage())} · ${t(`labels:paymentModes.${mode}`)}`}
+      cancelMessage={t('cancelMessage')}
+      cancelEntry={cancelExpense}
       onClose={onClose}
     >
-      <FittedText variant="display">{formatRupees(amountPaise)}</FittedText>
-      <DetailText label={t('expenses:gstPaid')} text={gstPaise > 0 ? formatRupees(gstPaise) : null} />
-      <DetailText label={t('note')} text={expense.note} />
-    </BottomSheet>
+      <DetailText label={t('gstPaid')} text={gstPaise > 0 ? formatRupees(gstPaise) : null} />
+      <DetailText label={t('payments:note')} text={note} />
+    </EntrySheet>
   );
 }

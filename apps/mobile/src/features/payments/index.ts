@@ -1,5 +1,6 @@
 export * from './cancel-sheet';
 export * from './detail-text';
+export * from './entry-sheet';
 export * from './payment-detail-sheet';
 export * from './payment-mode-tiles';
 export * from './payment-sheet';

@@ -1,12 +1,13 @@
 import type { PaymentKind } from '@pos/domain';
 import CalendarIcon from 'lucide-react-native/icons/calendar';
 import Check from 'lucide-react-native/icons/check';
+import Info from 'lucide-react-native/icons/info';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useShop } from '../../data';
 import { useDisclosure } from '../../lib/use-disclosure';
-import { BottomSheet, Button, Keypad, Row, SPACING } from '../../ui';
+import { Banner, BottomSheet, Button, Keypad, Row, SPACING } from '../../ui';
 import { AmountFields, DetailFields } from './payment-fields';
 import { PaymentModeTiles } from './payment-mode-tiles';
 import { UpiQrOverlay } from './upi-collection';
@@ -28,6 +29,7 @@ export function PaymentSheet({
   const { isDirty } = useFormState({ control: form.control });
   const qrOverlay = useDisclosure();
   const { partyType, duePaise } = target;
+  const writtenOffPaise = kind === 'refund' ? -duePaise - form.fullPaise : 0;
   const name = target.party?.name ?? t('common:walkInCustomer');
   const dueText = duePaise > 0 ? t(`owes.${partyType}`, { name, duePaise }) : name;
   const offersQr = upiId !== null && form.mode === 'upi' && kind === 'payment' && partyType === 'customer';
@@ -39,9 +41,12 @@ export function PaymentSheet({
         subtitle={target.bill ? `${dueText} · ${target.bill.number}` : dueText}
         footer={<Button icon={Check} {...form.saveButton} />}
         error={form.error}
-        hasUnsavedChanges={isDirty}
+        hasUnsavedChanges={isDirty || form.amountPaise !== form.fullPaise}
         onClose={onClose}
       >
+        {writtenOffPaise > 0 && (
+          <Banner tone="neutral" icon={Info} message={t('refund.writtenOff', { writtenOffPaise })} />
+        )}
         {form.mode !== null && <PaymentModeTiles value={form.mode} onChange={form.setMode} />}
         <AmountFields kind={kind} target={target} form={form} />
         {form.detailFields.isOpen ? (

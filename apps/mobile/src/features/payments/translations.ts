@@ -41,6 +41,7 @@ export const en = {
     refundNow: { customer: 'Refund now', supplier: 'Money returned' },
     keepAsAdvance: 'Keep as advance',
     walkIn: 'Give back {{amountPaise, rupees}} by',
+    writtenOff: '{{writtenOffPaise, rupees}} of this advance was written off, not paid, so it cannot be refunded.',
   },
   cancel: {
     action: 'Cancel this entry',
@@ -95,6 +96,7 @@ export const hi: typeof en = {
     refundNow: { customer: 'अभी लौटाएँ', supplier: 'पैसे वापस मिले' },
     keepAsAdvance: 'एडवांस में रखें',
     walkIn: '{{amountPaise, rupees}} ऐसे लौटाएँ',
+    writtenOff: 'इस एडवांस में से {{writtenOffPaise, rupees}} माफ़ किए गए थे, चुकाए नहीं गए, इसलिए वे लौटाए नहीं जा सकते।',
   },
   cancel: {
     action: 'यह एंट्री रद्द करें',

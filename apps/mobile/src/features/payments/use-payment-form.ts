@@ -34,6 +34,7 @@ export interface PaymentTarget {
   /** The bill's outstanding amount, else the party's balance. */
   duePaise: number;
   oldDuesPaise?: number;
+  refundablePaise?: number;
 }
 
 export function usePaymentForm(
@@ -49,7 +50,8 @@ export function usePaymentForm(
   const today = useToday();
   const [selectedMode, setMode] = useState(initialMode);
   const mode = kind === 'payment' || kind === 'refund' ? selectedMode : null;
-  const fullPaise = kind === 'charge' ? 0 : Math.max(0, kind === 'refund' ? -target.duePaise : target.duePaise);
+  const fullPaise =
+    kind === 'charge' ? 0 : Math.max(0, kind === 'refund' ? (target.refundablePaise ?? 0) : target.duePaise);
   const keypad = useKeypadFields({ amount: { kind: 'amount', initialValue: fullPaise } }, 'amount');
   const amountPaise = keypad.getValue('amount');
   const detailFields = useDisclosure();

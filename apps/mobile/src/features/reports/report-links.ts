@@ -11,7 +11,7 @@ export function parseLineFilter(parameters: object): SalesLineFilter | null {
 }
 
 /** Opens what a row of a report over `range` was summed from. */
-export function openReportLink(link: ReportLink, range: DateRange): void {
+export function openReportLink(link: Exclude<ReportLink, { type: 'expense' }>, range: DateRange): void {
   if (link.type === 'report') {
     const { name, category } = link;
     router.push({ pathname: `/reports/${name}`, params: { ...link.range, ...(category && { category }) } });

@@ -33,15 +33,20 @@ test('the row without an HSN opens only its own bills', async () => {
   expect(screen.queryByText(/INV-0001/)).toBeNull();
 });
 
-test('an expense category opens only its own entries', async () => {
+async function seedExpenses(shop) {
   const fields = { date: '2027-01-05', amountPaise: 50_00, gstPaise: 0, mode: 'cash' };
-  await openShop(
-    async (shop) => {
-      await recordExpense(shop, { ...fields, id: shop.generateId(), category: 'Bags & 5% tape', note: 'Carry bags' });
-      await recordExpense(shop, { ...fields, id: shop.generateId(), category: 'Rent', note: 'Godown' });
-    },
-    { url: '/reports/expenses' },
-  );
+  await recordExpense(shop, { ...fields, id: shop.generateId(), category: 'Bags & 5% tape', note: 'Carry bags' });
+  await recordExpense(shop, { ...fields, id: shop.generateId(), category: 'Rent', note: 'Godown' });
+}
+
+test("an expense's row opens that expense", async () => {
+  await openShop(seedExpenses, { url: '/reports/expenseEntries' });
+  await press(/^Category Rent/);
+  await expectText('5 Jan 2027 · Cash');
+});
+
+test('an expense category opens only its own entries', async () => {
+  await openShop(seedExpenses, { url: '/reports/expenses' });
   await press(/^Category Bags/);
   await expectText('Carry bags');
   expect(screen.queryByText('Godown')).toBeNull();

@@ -13,9 +13,9 @@ export const MAX_PROBLEM_COUNT_PER_CHECK = 20;
 /** Lists the items from the one with the highest sales. */
 async function listMissingHsnCodes(executor: Executor, range: DateRange): Promise<FilingProblem[]> {
   const { rows } = await sql<FilingProblem>`
-    SELECT 'missingHsn' AS type, uncodedProductId AS productId, ${selectProductField('name', 'uncodedProductId')} AS itemName
+    SELECT 'missingHsn' AS type, lookupProductId AS productId, ${selectProductField('name', 'lookupProductId')} AS itemName
     FROM ${selectSummaryRows(SALES_BY_HSN, range)} WHERE savedHsn = ''
-    GROUP BY uncodedProductId HAVING ${selectProductField('hsn', 'uncodedProductId')} IS NULL
+    GROUP BY lookupProductId HAVING ${selectProductField('hsn', 'lookupProductId')} IS NULL
     ORDER BY sum(taxablePaise) DESC LIMIT ${MAX_PROBLEM_COUNT_PER_CHECK}`.execute(executor);
   return rows;
 }

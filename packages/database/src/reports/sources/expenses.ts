@@ -54,21 +54,17 @@ export const expenseEntriesSource: ReportSource = {
 
   async loadPage(executor, request, { cursor, limit }) {
     const rows = await selectExpenses(executor, request, cursor)
-      .select([
-        'id',
-        'date',
-        'category',
-        'note',
-        'mode as paymentMode',
-        'gstPaise as taxPaise',
-        'amountPaise as totalPaise',
-      ])
+      .selectAll()
       .orderBy('date')
       .orderBy('id')
       .limit(limit)
       .execute();
     return {
-      items: rows.map((row) => ({ key: row.id, cells: row, link: null })),
+      items: rows.map((expense) => ({
+        key: expense.id,
+        cells: { ...expense, paymentMode: expense.mode, taxPaise: expense.gstPaise, totalPaise: expense.amountPaise },
+        link: { type: 'expense', expense },
+      })),
       nextCursor: getNextCursor(rows, limit, (row) => [row.date, row.id]),
     };
   },

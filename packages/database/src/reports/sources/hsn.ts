@@ -17,7 +17,7 @@ import { addTaxTotal, selectSums, type ReportSource } from './report-source.ts';
 import { taxCollectedSource } from './tax-collected.ts';
 
 /** Selects the current value of `field` of the product in `idColumn`, or null. */
-export function selectProductField(field: 'hsn' | 'name', idColumn: string) {
+export function selectProductField(field: 'hsn' | 'name' | 'unit', idColumn: string) {
   return sql`(SELECT data ->> ${sql.lit(field)} FROM productRecords WHERE productRecords.id = ${sql.ref(idColumn)})`;
 }
 
@@ -25,7 +25,8 @@ export function selectProductField(field: 'hsn' | 'name', idColumn: string) {
 export async function listHsnTotals(executor: Executor, summaryRows: RawBuilder<unknown>): Promise<HsnTotal[]> {
   const { rows } = await sql<HsnTotal>`
     SELECT *, ${selectProductField('name', 'sampleProductId')} AS sampleItemName FROM (
-      SELECT iif(savedHsn = '', ${selectProductField('hsn', 'uncodedProductId')}, savedHsn) AS hsn, gstRateBasisPoints, unit,
+      SELECT iif(savedHsn = '', ${selectProductField('hsn', 'lookupProductId')}, savedHsn) AS hsn, gstRateBasisPoints,
+        iif(savedUnit = '', coalesce(${selectProductField('unit', 'lookupProductId')}, 'piece'), savedUnit) AS unit,
         ${selectSums(Object.keys(SALES_BY_HSN.sums))}, min(sampleProductId) AS sampleProductId
       FROM ${summaryRows} GROUP BY hsn, gstRateBasisPoints, unit
     ) ORDER BY hsn NULLS LAST, gstRateBasisPoints, unit`.execute(executor);

@@ -24,18 +24,22 @@ export const SALES_BY_RATE: LineSummary = {
   sums: { ...TAX_SUMS, ...COST_SUMS },
 };
 
+/** A line in a bulk unit does not name its stock unit, and a price adjustment, whose quantity is 0, may not. */
+const LACKS_STOCK_UNIT =
+  '(line.productId IS NOT NULL AND (line.quantityMilli = 0 OR line.quantityMilli != line.stockQuantityMilli))';
+
 export const SALES_BY_HSN: LineSummary = {
   name: 'salesByHsn',
-  periodUnits: ['month', 'year'],
+  periodUnits: ['day', 'month', 'year'],
   condition: SALES_LINE_CONDITION,
   keys: {
     savedHsn: "coalesce(line.hsn, '')",
-    // A line without an HSN takes its product's current one, so it stays apart until it is read.
-    uncodedProductId: "iif(line.hsn IS NULL, coalesce(line.productId, ''), '')",
+    // A line without an HSN or a stock unit takes its product's, so it stays apart until it is read.
+    lookupProductId: `iif(line.hsn IS NULL OR ${LACKS_STOCK_UNIT}, coalesce(line.productId, ''), '')`,
     gstRateBasisPoints: 'line.gstRateBasisPoints',
-    unit: 'line.unit',
+    savedUnit: `iif(${LACKS_STOCK_UNIT}, '', line.unit)`,
   },
-  sums: { ...TAX_SUMS, quantityMilli: applySalesSign('line.quantityMilli') },
+  sums: { ...TAX_SUMS, quantityMilli: applySalesSign('line.stockQuantityMilli') },
   samples: { sampleProductId: 'line.productId' },
 };
 

@@ -81,12 +81,15 @@ export function selectLineColumns({ keys, sums, samples }: LineSummary) {
   return sql.raw(columns.map(([column, value]) => `${value} AS ${column}`).join());
 }
 
-/** For a summary by month and year: whole periods of `range` come from its table, and the other days from the lines. */
+/** For a summary by month and year: periods that it holds come from its table, and the other days from the lines. */
 export function splitSummaryRows(summary: LineSummary, range: DateRange) {
   const years = splitRange(range, 'year');
   const months = years.filter((year) => !isWholePeriod(year, 'year')).flatMap((year) => splitRange(year, 'month'));
   const partialMonths = months.filter((month) => !isWholePeriod(month, 'month'));
+  const hasDays = summary.periodUnits.includes('day');
+  const lineRanges = hasDays ? [] : partialMonths;
   const periods = [
+    ...(hasDays ? partialMonths.flatMap((month) => splitRange(month, 'day')).map((day) => day.startDate) : []),
     ...years.filter((year) => isWholePeriod(year, 'year')).map((year) => year.startDate.slice(0, 4)),
     ...months.filter((month) => isWholePeriod(month, 'month')).map((month) => getMonth(month.startDate)),
   ];
@@ -95,11 +98,11 @@ export function splitSummaryRows(summary: LineSummary, range: DateRange) {
   return {
     periodRows: sql`SELECT ${sql.raw(columns.join())} FROM ${sql.id(name)} WHERE period IN (${sql.join(periods)})`,
     lineRows: sql`
-      SELECT ${selectLineColumns(summary)} FROM json_each(${JSON.stringify(partialMonths)}) AS days
+      SELECT ${selectLineColumns(summary)} FROM json_each(${JSON.stringify(lineRanges)}) AS days
       CROSS JOIN documents ON documents.date BETWEEN days.value ->> 'startDate' AND days.value ->> 'endDate'
       CROSS JOIN documentLines AS line ON line.documentId = documents.id
       WHERE ${sql.raw(condition)}`,
-    hasLineRows: partialMonths.length > 0,
+    hasLineRows: lineRanges.length > 0,
   };
 }
 

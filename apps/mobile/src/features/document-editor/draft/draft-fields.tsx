@@ -1,10 +1,12 @@
 import { findRepeatedPurchase } from '@pos/database';
 import {
   affectsBalance,
+  BUYER_DETAILS_THRESHOLD_PAISE,
   getDraftDates,
   isBillType,
   isMonthFiled,
   isSaleType,
+  lacksBuyerDetails,
   MAX_CODE_LENGTH,
   MAX_NOTE_LENGTH,
 } from '@pos/domain';
@@ -38,6 +40,19 @@ function DraftTextField({ editor: { draft, changeDraft }, name, ...props }: Draf
       onChangeText={(text) => changeDraft({ [name]: text })}
       errorMessage={errorMessage}
       {...props}
+    />
+  );
+}
+
+export function BuyerDetailsWarning({ editor: { draft, resolved } }: { editor: DraftEditor }) {
+  const { t } = useTranslation('documentEditor');
+  const shop = useShop();
+  if (!lacksBuyerDetails({ ...draft, ...resolved, shop })) return null;
+  return (
+    <Banner
+      tone="warning"
+      icon={TriangleAlert}
+      message={t('buyerDetails', { thresholdPaise: BUYER_DETAILS_THRESHOLD_PAISE })}
     />
   );
 }

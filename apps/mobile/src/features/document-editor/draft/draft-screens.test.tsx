@@ -20,6 +20,21 @@ test('a half-typed document survives a restart', async () => {
   expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Deliver on Mon');
 });
 
+test('an invoice of ₹50,000 asks for the buyer’s address until it has one', async () => {
+  await openShop(
+    async (shop) => {
+      await addProduct(shop, { salePricePaise: 50_000_00 });
+      await addParty(shop, { id: 'meena' });
+    },
+    { url: '/document/new?type=invoice&partyId=meena' },
+  );
+  await addTea();
+  await expectText(/^From ₹50,000 before GST/);
+  await press('State, delivery and vehicle');
+  await fillFields({ 'Delivery address': '4 Mill Road, Dewas' });
+  expect(screen.queryByText(/^From ₹50,000 before GST/)).toBeNull();
+});
+
 test('a deleted draft leaves the list', async () => {
   await openShop(addProduct, { url: '/documents' });
   await press('New');

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { useDatabaseQuery, useDeviceContext, useNewId } from '../../../data';
 import { AppBar, Banner, EmptyState, FormScreen, QueryScreen, Screen } from '../../../ui';
 import { PermissionGate } from '../../lock';
-import { DateFields, OptionalFields, SupplierBillFields } from './draft-fields';
+import { BuyerDetailsWarning, DateFields, OptionalFields, SupplierBillFields } from './draft-fields';
 import { DraftLines } from './draft-lines';
 import { DraftTotals } from './draft-totals';
 import { EditorFooter, EditorHeader } from './editor-bars';
@@ -23,6 +23,7 @@ function DraftForm({ editor }: { editor: DraftEditor }) {
         <Banner tone="primary" icon={Info} message={t('correctionHint', { number: resolved.copiedDocument?.number })} />
       )}
       <PartyField editor={editor} />
+      <BuyerDetailsWarning editor={editor} />
       <DateFields editor={editor} />
       {draft.type === 'purchase' && <SupplierBillFields editor={editor} />}
       <DraftLines editor={editor} />

@@ -1,5 +1,5 @@
 import { createNote, planBillRefund, sumAmounts } from '@pos/database';
-import { documentSchema, type BusinessDocument, type NoteType } from '@pos/domain';
+import { documentSchema, getStockUnit, type BusinessDocument, type NoteRequest, type NoteType } from '@pos/domain';
 import { useState } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -29,18 +29,16 @@ import { useNoteRequest } from './use-note-request';
 
 const formSchema = documentSchema.pick({ notes: true });
 
-export function NoteForm({
-  type,
-  bill,
-  earlierNotes,
-}: {
+interface NoteFormProps extends Pick<NoteRequest, 'productsById'> {
   type: NoteType;
   bill: BusinessDocument;
   earlierNotes: BusinessDocument[];
-}) {
+}
+
+export function NoteForm({ type, bill, earlierNotes, productsById }: NoteFormProps) {
   const { t } = useTranslation(['documentEditor', 'documents', 'common']);
   const id = useNewId();
-  const { reason, valuesByLineId, note, ...request } = useNoteRequest(bill, earlierNotes);
+  const { reason, valuesByLineId, note, ...request } = useNoteRequest(bill, earlierNotes, productsById);
   const { totalPaise } = note.totals;
   const hasLines = note.lines.length > 0;
   const [refundMode, setRefundMode] = useState(getDefaultRefundMode(bill));
@@ -93,6 +91,7 @@ export function NoteForm({
             <NoteLineRow
               key={remainder.line.id}
               remainder={remainder}
+              stockUnit={getStockUnit(remainder.line, productsById)}
               isAmount={request.isAmount}
               value={valuesByLineId[remainder.line.id] ?? 0}
               onChange={(value) => request.setValue(remainder.line.id, value)}

@@ -1,5 +1,5 @@
-import { getActiveDocument, listActiveNotes } from '@pos/database';
-import { getBillType, getNotePermission, type NoteType } from '@pos/domain';
+import { getActiveDocument, getProductsById, listActiveNotes } from '@pos/database';
+import { getBillType, getNotePermission, getProductIds, type NoteType } from '@pos/domain';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -33,10 +33,14 @@ function BillPicker({ type }: { type: NoteType }) {
 
 function NoteEditor({ type, billId }: { type: NoteType; billId: string }) {
   const { t } = useTranslation('documents');
-  const query = useDatabaseQuery(['documents', 'returnable', type, billId], async (executor) => ({
-    bill: (await getActiveDocument(executor, billId, [getBillType(type)])).document,
-    earlierNotes: await listActiveNotes(executor, billId),
-  }));
+  const query = useDatabaseQuery(['documents', 'returnable', type, billId], async (executor) => {
+    const { document: bill } = await getActiveDocument(executor, billId, [getBillType(type)]);
+    return {
+      bill,
+      earlierNotes: await listActiveNotes(executor, billId),
+      productsById: await getProductsById(executor, getProductIds(bill.lines)),
+    };
+  });
   return (
     <QueryScreen title={t(`types.${type}`)} query={query}>
       {(data) => <NoteForm type={type} {...data} />}

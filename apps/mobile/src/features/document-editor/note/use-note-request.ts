@@ -3,12 +3,17 @@ import {
   getLineRemainders,
   type BusinessDocument,
   type LineRemainder,
+  type NoteRequest,
   type ReturnReason,
 } from '@pos/domain';
 import { useState } from 'react';
 
 /** Holds the reason and the line values of a note against `bill`, and returns the note that they give. */
-export function useNoteRequest(bill: BusinessDocument, earlierNotes: BusinessDocument[]) {
+export function useNoteRequest(
+  bill: BusinessDocument,
+  earlierNotes: BusinessDocument[],
+  productsById: NoteRequest['productsById'],
+) {
   const [reason, setReason] = useState<ReturnReason>('returned');
   const [quantities, setQuantities] = useState<Record<string, number>>({});
   const [amounts, setAmounts] = useState<Record<string, number>>({});
@@ -30,7 +35,7 @@ export function useNoteRequest(bill: BusinessDocument, earlierNotes: BusinessDoc
     isAmount,
     remainders,
     valuesByLineId,
-    note: calculateNote(bill, earlierNotes, { reason, valuesByLineId }),
+    note: calculateNote(bill, earlierNotes, { reason, valuesByLineId, productsById }),
     setValue: (lineId: string, value: number) => setValues({ ...enteredValues, [lineId]: value }),
     selectEverything: () => setValues(mapLines(getMaxValue)),
   };

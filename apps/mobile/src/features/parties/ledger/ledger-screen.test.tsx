@@ -1,4 +1,4 @@
-import { addParty, addPayment } from '@pos/database/testing';
+import { addNote, addParty, addPayment, addProduct, sellItems } from '@pos/database/testing';
 import { expectLabel, expectText, fillFields, openShop, openTab, press, pressKeys } from '../../../../test';
 
 const openLedger = (openingBalancePaise, url = '/party/meena') =>
@@ -27,6 +27,44 @@ test('a refund above the advance names the limit', async () => {
   await pressKeys('150');
   await press('Save ₹150 paid');
   await expectText('Only ₹100 was paid in advance, so no more can be refunded.');
+});
+
+test('a refund starts at the paid part of an advance', async () => {
+  await openShop(
+    async (shop) => {
+      const customer = await addParty(shop, { id: 'meena' });
+      const invoice = await sellItems(shop, { items: [{ product: await addProduct(shop) }], customer, payments: [] });
+      await addPayment(shop, { partyId: 'meena', amountPaise: 60_00 });
+      await addPayment(shop, { partyId: 'meena', kind: 'writeOff', amountPaise: 40_00 });
+      await addNote(shop, invoice);
+    },
+    { url: '/party/meena' },
+  );
+  await press('More actions');
+  await press('Refund advance');
+  await expectText(/^₹40 of this advance was written off/);
+  await expectText('Save ₹60 paid');
+});
+
+describe('Call', () => {
+  let openDialer;
+  beforeEach(async () => {
+    const phone = await openShop((shop) => addParty(shop, { id: 'meena', phone: '9000000009' }), {
+      url: '/party/meena',
+    });
+    openDialer = jest.spyOn(phone.services.messenger, 'openDialer');
+  });
+
+  test('dials the number with the country code', async () => {
+    await press('Call');
+    expect(openDialer).toHaveBeenCalledWith('919000000009');
+  });
+
+  test('says what to do on a device without a dialer', async () => {
+    openDialer.mockRejectedValue(new Error('No activity handles tel:'));
+    await press('Call');
+    await expectText(/^This device cannot make calls/);
+  });
 });
 
 test('cancelling a payment restores the balance', async () => {

@@ -4,9 +4,9 @@ import Phone from 'lucide-react-native/icons/phone';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 import { useAction, useDatabaseQuery, useToday } from '../../../data';
-import { ActionBar, AppBar, Button, Divider, QueryScreen, Row, Screen } from '../../../ui';
+import { useServices } from '../../../services';
+import { ActionBar, AppBar, Button, Divider, QueryScreen, Row, Screen, useSnackbar } from '../../../ui';
 import { PermissionGate } from '../../lock';
 import { PaymentSheet } from '../../payments';
 import { RemindButton } from '../../reminders';
@@ -19,12 +19,18 @@ function Ledger({ account, opensPayment }: { account: AccountDetail; opensPaymen
   const { t } = useTranslation(['parties', 'payments']);
   const [entryKind, setEntryKind] = useState<PaymentKind | null>(opensPayment ? 'payment' : null);
   const { type, phone, balancePaise } = account;
-  const call = useAction(() => Linking.openURL(`tel:+91${phone}`));
+  const { messenger } = useServices();
+  const { showFailure } = useSnackbar();
+  const call = useAction(() => messenger.openDialer(`91${phone}`), {
+    isErrorInline: true,
+    onError: () => showFailure(t('ledger.callFailed')),
+  });
   const target = {
     partyType: type,
     party: account,
     duePaise: balancePaise,
     oldDuesPaise: account.oldDuesPaise,
+    refundablePaise: account.refundablePaise,
   };
 
   const header = (

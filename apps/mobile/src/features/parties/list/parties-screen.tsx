@@ -59,7 +59,12 @@ export function PartiesScreen() {
   );
   return (
     <Screen header={header} headerColor="header" footer={footer}>
-      <PartyTypeTabs value={type} totals={totals} canOpenSuppliers={includesSuppliers} onChange={setType} />
+      <PartyTypeTabs
+        value={type}
+        totals={isArchived ? undefined : totals}
+        canOpenSuppliers={includesSuppliers}
+        onChange={setType}
+      />
       {isDenied ? (
         <EmptyState icon={LockKeyhole} title={t('suppliersDenied.title')} message={t('suppliersDenied.message')} />
       ) : (

@@ -6,6 +6,7 @@ import { createStyles, Icon, MIN_TOUCH_SIZE, Row, SPACING, StatusBadge, Text, To
 
 interface PartyTypeTabsProps {
   value: PartyType;
+  /** Undefined hides the counts. */
   totals: PartyTotals | undefined;
   canOpenSuppliers: boolean;
   onChange: (type: PartyType) => void;

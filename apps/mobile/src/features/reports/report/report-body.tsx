@@ -1,13 +1,15 @@
-import { getReportDefinition, isAllDates, type ReportRequest } from '@pos/domain';
+import type { ExpenseSummary } from '@pos/database';
+import { getReportDefinition, isAllDates, type ReportLink, type ReportRequest } from '@pos/domain';
 import { REPORT_LABELS } from '@pos/formats';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import FileDown from 'lucide-react-native/icons/file-down';
 import Sheet from 'lucide-react-native/icons/sheet';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useShop } from '../../../data';
 import { ActionBar, Button, Column, EmptyState, PagedList, QueryFallback, Text, useIsShortScreen } from '../../../ui';
-import { useFormatExpenseCategory } from '../../expenses';
+import { ExpenseSheet, useFormatExpenseCategory } from '../../expenses';
 import { openReportLink } from '../report-links';
 import { useReportOverview, useReportRows } from '../report-queries';
 import { useReportFiles, useShareFile } from '../use-report-files';
@@ -50,6 +52,13 @@ export function ReportBody({ request }: { request: ReportRequest }) {
   const overviewQuery = useReportOverview(request);
   const rowsQuery = useReportRows(request);
   const isTotalPinned = !useIsShortScreen();
+  const [selectedExpense, setSelectedExpense] = useState<ExpenseSummary | null>(null);
+
+  function openLink(link: ReportLink) {
+    if (link.type === 'expense') setSelectedExpense(link.expense);
+    else openReportLink(link, range);
+  }
+
   if (!overviewQuery.isSuccess) return <QueryFallback query={overviewQuery} />;
 
   const totalRow = <TotalRow {...table} totals={overviewQuery.data.totals} />;
@@ -70,7 +79,7 @@ export function ReportBody({ request }: { request: ReportRequest }) {
           </>
         }
         renderItem={({ item: { cells, link } }) => (
-          <TableRow {...table} cells={cells} onPress={link ? () => openReportLink(link, range) : undefined} />
+          <TableRow {...table} cells={cells} onPress={link ? () => openLink(link) : undefined} />
         )}
         ListFooterComponent={
           <>
@@ -84,6 +93,7 @@ export function ReportBody({ request }: { request: ReportRequest }) {
         }
         emptyState={emptyState}
       />
+      {selectedExpense && <ExpenseSheet expense={selectedExpense} onClose={() => setSelectedExpense(null)} />}
       {rowsQuery.isSuccess && rowsQuery.data.length > 0 && (
         <>
           {isTotalPinned && totalRow}
