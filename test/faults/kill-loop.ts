@@ -3,6 +3,9 @@ import { setTimeout } from 'node:timers/promises';
 import { getFinancialYear } from '@pos/domain';
 import { createSeededRandom } from '../../dev/tools/seeded-random.ts';
 
+const SCENARIO_COUNT = 5;
+
+export const KILLS_PER_SCENARIO = Math.ceil(Number(process.env.KILL_COUNT ?? 1000) / SCENARIO_COUNT);
 export const random = createSeededRandom(Number(process.env.SEED ?? 1));
 
 /** Repeats `runStep` until `phone` is killed, at a random moment within `maxDelayMs`. */

@@ -6,9 +6,8 @@ import { join } from 'node:path';
 import { after, describe, test } from 'node:test';
 import { startInProcessBackend } from '../../apps/server/test/in-process-backend.ts';
 import { startChildActor } from '../../dev/tools/child-actor.ts';
-import { assertDatabaseIntact, killDuring, random } from './kill-loop.ts';
+import { assertDatabaseIntact, killDuring, KILLS_PER_SCENARIO, random } from './kill-loop.ts';
 
-const KILL_COUNT = Number(process.env.KILL_COUNT ?? 1000);
 // A new shop follows after this many kills, because each check reads the whole database.
 const MAX_KILLS_PER_SHOP = 20;
 const IMPORT_ROW_COUNT = 600;
@@ -95,9 +94,8 @@ const SCENARIOS = {
 };
 
 describe('nothing is lost, partial or misnumbered', { concurrency: 3 }, () => {
-  const killsPerScenario = Math.ceil(KILL_COUNT / Object.keys(SCENARIOS).length);
-  for (let doneCount = 0; doneCount < killsPerScenario; doneCount += MAX_KILLS_PER_SHOP) {
-    const killCount = Math.min(MAX_KILLS_PER_SHOP, killsPerScenario - doneCount);
+  for (let doneCount = 0; doneCount < KILLS_PER_SCENARIO; doneCount += MAX_KILLS_PER_SHOP) {
+    const killCount = Math.min(MAX_KILLS_PER_SHOP, KILLS_PER_SCENARIO - doneCount);
     for (const [name, runScenario] of Object.entries(SCENARIOS)) {
       test(`after ${killCount} kills during ${name}`, { timeout: 600_000 }, (context) =>
         runScenario(context, killCount),

@@ -5,9 +5,8 @@ import { isDeepStrictEqual } from 'node:util';
 import { startChildActor } from '../../dev/tools/child-actor.ts';
 import { createPhone } from '../../packages/database/src/backup/test/backup-phone.ts';
 import { addSaleWithPhoto } from '../../packages/database/src/backup/test/shop-history.ts';
-import { killDuring } from './kill-loop.ts';
+import { killDuring, KILLS_PER_SCENARIO } from './kill-loop.ts';
 
-const KILL_COUNT = Math.ceil(Number(process.env.KILL_COUNT ?? 1000) / 5);
 // With three, a lost restore differs from one that was committed but not yet acknowledged.
 const SHOP_COUNT = 3;
 
@@ -17,7 +16,7 @@ async function createBackedUpShop(context) {
   return { ...(await phone.readData()), bytes: await phone.createBackupBytes() };
 }
 
-test(`after each of ${KILL_COUNT} kills during restores, the phone has the old shop or the new one, whole`, async (context) => {
+test(`after each of ${KILLS_PER_SCENARIO} kills during restores, the phone has the old shop or the new one, whole`, async (context) => {
   const shops = [];
   while (shops.length < SHOP_COUNT) shops.push(await createBackedUpShop(context));
   const { rootDirectory } = createPhone(context);
@@ -30,7 +29,7 @@ test(`after each of ${KILL_COUNT} kills during restores, the phone has the old s
   const getNextShop = () => shops[(shops.indexOf(currentShop) + 1) % SHOP_COUNT];
   await phone.call('restoreArchive', currentShop.bytes);
 
-  for (let index = 0; index < KILL_COUNT; index++) {
+  for (let index = 0; index < KILLS_PER_SCENARIO; index++) {
     await killDuring(phone, 600, async () => {
       await phone.call('restoreArchive', getNextShop().bytes);
       currentShop = getNextShop();
