@@ -7,8 +7,8 @@ export function setAirplaneMode(phone, isOffline: boolean) {
   return act(() => phone.services.conditions.setState({ isOffline }));
 }
 
-export async function signInByEmail() {
-  await fillFields({ 'Email address': 'owner@example.com' });
+export async function signInByEmail(email = 'owner@example.com') {
+  await fillFields({ 'Email address': email });
   await press('Email me a code');
   await fillFields({ 'Code from the email': FAKE_SIGN_IN_CODE });
   await press('Sign in');

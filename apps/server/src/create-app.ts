@@ -36,6 +36,8 @@ export async function createApp(settings: ServerSettings, clock: Clock) {
   };
 
   app.addHook('onClose', () => database.destroy());
+  // iOS would otherwise keep replies, which hold records and PIN hashes, in its URL cache.
+  app.addHook('onRequest', async (_request, reply) => void reply.header('Cache-Control', 'no-store'));
   app.setValidatorCompiler(validatorCompiler);
   app.setErrorHandler(handleError);
   await app.register(rateLimit, { ...SESSION_RATE_LIMIT, errorResponseBuilder: () => new RequestError('rateLimited') });

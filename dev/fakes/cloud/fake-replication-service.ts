@@ -1,6 +1,7 @@
 import {
   RECORD_FORMAT_VERSION,
   REPLICATION_BATCH_SIZE,
+  SERIES_LETTERS,
   type Clock,
   type ReplicationService,
   type ShopDevice,
@@ -46,7 +47,7 @@ export function createFakeReplicationService(
       if (knownDevice) return knownDevice.seriesLetter;
 
       const phoneNumber = ++shop.registrationCount;
-      const seriesLetter = phoneNumber === 1 ? registration.seriesLetter : String.fromCharCode(64 + phoneNumber);
+      const seriesLetter = SERIES_LETTERS[phoneNumber - 2] ?? registration.seriesLetter;
       shop.devices.push({ id, name: `Phone ${phoneNumber}`, seriesLetter, joinedAt: clock.getTimestamp() });
       return seriesLetter;
     },

@@ -29,6 +29,7 @@ beforeEach(async () => {
   await unlockApp();
   await openTab('More');
   await press(/^Backup/);
+  await press('Off', 'radio');
   await press('Connect Google Drive');
   await press('Back up now');
   await waitForReply(/^Google Drive · /);

@@ -28,6 +28,14 @@ export async function createSession(
     .returning('id')
     .executeTakeFirstOrThrow();
 
+  // The new session gives a removed phone its access back, so the owner must be able to see and remove it again.
+  await database
+    .updateTable('devices')
+    .set({ is_removed: false })
+    .where('id', '=', deviceId)
+    .where('shop_id', 'in', database.selectFrom('shops').select('id').where('account_id', '=', account.id))
+    .execute();
+
   const token = randomBytes(32).toString('base64url');
   const columns = { token_hash: hashToken(token), device_name: deviceName.replace(/\p{Cc}/gu, ' ') };
   await database

@@ -1,9 +1,7 @@
-import type { DeviceRegistration } from '@pos/domain';
+import { SERIES_LETTERS, type DeviceRegistration } from '@pos/domain';
 import type { Session } from '../accounts/sessions.ts';
 import type { Database } from '../database/tables.ts';
 import { RequestError } from '../errors.ts';
-
-const SERIES_LETTERS = [...'BCDEFGHIJKLMNOPQRSTUVWXYZ'];
 
 /** Binds a new shop to the session's account, and returns the device's series letter. No letter is issued twice. */
 export function registerDevice(
@@ -15,7 +13,7 @@ export function registerDevice(
   return database.transaction().execute(async (transaction) => {
     const createdShop = await transaction
       .insertInto('shops')
-      .values({ id: shopId, account_id: session.account_id, series_letters: registration.usedSeriesLetters })
+      .values({ id: shopId, account_id: session.account_id, series_letters: [] })
       .onConflict((conflict) => conflict.doNothing())
       .returning('id')
       .executeTakeFirst();
@@ -30,20 +28,22 @@ export function registerDevice(
 
     const knownDevice = await transaction
       .updateTable('devices')
-      .set({ name: session.device_name, is_removed: false })
+      .set({ name: session.device_name })
       .where('shop_id', '=', shopId)
       .where('id', '=', session.device_id)
       .returning('series_letter')
       .executeTakeFirst();
     if (knownDevice) return knownDevice.series_letter;
 
+    // A restored phone can hold documents of a series that the server did not issue.
+    const usedLetters = new Set([...shop.series_letters, ...registration.usedSeriesLetters]);
     const seriesLetter = createdShop
       ? registration.seriesLetter
-      : SERIES_LETTERS.find((letter) => !shop.series_letters.includes(letter));
+      : SERIES_LETTERS.find((letter) => !usedLetters.has(letter));
     if (seriesLetter === undefined) throw new RequestError('seriesExhausted');
     await transaction
       .updateTable('shops')
-      .set({ series_letters: [...new Set([...shop.series_letters, seriesLetter])] })
+      .set({ series_letters: [...usedLetters.add(seriesLetter)] })
       .where('id', '=', shopId)
       .execute();
     await transaction

@@ -54,8 +54,28 @@ describe('devices', () => {
     assert.equal(await (await backend.signIn()).replicationService.registerDevice(shopId, FIRST_PHONE), 'C');
   });
 
+  test("a letter on a restored phone's documents is not issued", async () => {
+    const { replicationService } = await backend.signIn();
+    assert.equal(await replicationService.registerDevice(shopId, { seriesLetter: '', usedSeriesLetters: ['B'] }), 'C');
+  });
+
+  test("a restored phone's earlier letter is not issued to the next phone", async () => {
+    const restoredPhone = await backend.signIn();
+    await restoredPhone.replicationService.registerDevice(shopId, { seriesLetter: 'C', usedSeriesLetters: ['C'] });
+    assert.equal(await (await backend.signIn()).replicationService.registerDevice(shopId, FIRST_PHONE), 'D');
+  });
+
   test('a repeated registration keeps its letter', async () => {
     assert.equal(await service.registerDevice(shopId, FIRST_PHONE), '');
+  });
+
+  test('a removed phone that signs in again is listed again', async () => {
+    const { deviceId, accountService, replicationService } = await backend.signIn();
+    await replicationService.registerDevice(shopId, FIRST_PHONE);
+    await service.removeDevice(shopId, deviceId);
+    const email = 'owner@example.com';
+    await accountService.signIn({ email, code: await backend.requestCode(email), deviceId, deviceName: 'Phone' });
+    assert.equal((await service.listDevices(shopId)).at(-1).id, deviceId);
   });
 
   test('a removed phone loses its session', async () => {
@@ -113,6 +133,11 @@ describe('records', () => {
     );
     assert.equal((await service.pullRecords(shopId, 'document', 0)).records.length, 20);
   });
+});
+
+test('a reply forbids caching', async () => {
+  const { headers } = await fetch(`${backend.server.url}/shops/${shopId}/status`);
+  assert.equal(headers.get('Cache-Control'), 'no-store');
 });
 
 test('an image above the body limit is refused', async () => {

@@ -26,6 +26,7 @@ function createAccountClient(callBackend: CallBackend, secureStore: SecureStore)
       await secureStore.setSecret(SESSION_TOKEN_KEY, token);
     },
     async signOut() {
+      if ((await secureStore.getSecret(SESSION_TOKEN_KEY)) === null) return;
       // Signing out must work offline. A session that could not be revoked is unusable without its token.
       await Promise.allSettled([callBackend('DELETE', '/sessions/current')]);
       await secureStore.deleteSecret(SESSION_TOKEN_KEY);

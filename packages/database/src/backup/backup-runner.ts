@@ -7,7 +7,7 @@ import { BACKUP_LOG_SETTING } from './backup-log.ts';
 import { findDriveEmail } from './drive-account.ts';
 import { BACKUP_SCHEDULE_SETTING } from './settings.ts';
 
-/** Makes the scheduled backup when it is due, or else uploads the latest backup when Drive lacks it. */
+/** Makes the scheduled backup when it is due. Otherwise it gives a connected Drive the latest backup, or a first one. */
 async function runScheduledJob(context: BackupContext, options: JobOptions): Promise<void> {
   const { executor } = context.database;
   const schedule = await readSetting(executor, BACKUP_SCHEDULE_SETTING);
@@ -20,9 +20,11 @@ async function runScheduledJob(context: BackupContext, options: JobOptions): Pro
   if (isBackupDue({ schedule, log, shopCreatedAt: shop.createdAt }, context.clock.getTimestamp()))
     return backUpShop(context, options);
 
+  if ((await findDriveEmail(context)) === null) return;
   const latestEntry = log.find(isBackupWritten);
-  if (!latestEntry || isBackupUploaded(latestEntry) || latestEntry.failureReason === 'backupStopped') return;
-  if ((await findDriveEmail(context)) !== null) await uploadBackup(context, latestEntry, options);
+  if (log.length === 0) await backUpShop(context, options);
+  else if (latestEntry && !isBackupUploaded(latestEntry) && latestEntry.failureReason !== 'backupStopped')
+    await uploadBackup(context, latestEntry, options);
 }
 
 /** Runs the backup jobs of one open database, one after another. */

@@ -1,8 +1,9 @@
 import { DomainError, emailSchema, parseInput, type BackendServices, type ShopListing } from '@pos/domain';
-import { ACCOUNT_SETTING, type SignInInput } from '../account/account.ts';
+import { ACCOUNT_SETTING, assertSameAccount, type SignInInput } from '../account/account.ts';
 import type { DeviceContext } from '../commands/index.ts';
 import { refreshLicense } from '../license/refresh-license.ts';
 import { DEVICE_SETTING, readSetting, saveSetting } from '../settings/index.ts';
+import { findOwner } from '../staff/find-owner.ts';
 import { runReplicationCycle, type CycleOptions, type ReplicationContext } from './run-replication-cycle.ts';
 import { REPLICATION_SETTING } from './settings.ts';
 
@@ -17,6 +18,7 @@ export async function signInToJoin(context: JoinContext, input: SignInInput): Pr
   const { database, accountService, replicationService } = context;
   await assertNoShop(context);
   const email = parseInput(emailSchema, input.email);
+  await assertSameAccount(database.executor, email);
   // A repeated attempt keeps its device id, and with it the series letter that it was given.
   const deviceId = (await readSetting(database.executor, ACCOUNT_SETTING))?.deviceId ?? context.generateId();
   await accountService.signIn({ ...input, email, deviceId });
@@ -36,6 +38,8 @@ export async function joinShop(context: JoinContext, shopId: string, options?: C
   const seriesLetter = await replicationService.registerDevice(shopId, { seriesLetter: '', usedSeriesLetters: [] });
   await saveSetting(database, REPLICATION_SETTING, { shopId });
   await runReplicationCycle(context, options);
+  // Later cycles run only in an open shop, and a shop without its owner cannot open.
+  if (!(await findOwner(database.executor))) throw new DomainError({ code: 'shopIncomplete' });
   await refreshLicense(context);
   await saveSetting(database, DEVICE_SETTING, { id: account.deviceId, seriesLetter });
 }

@@ -1,6 +1,7 @@
 import type { ReplicationService } from '@pos/domain';
 import { runCommand, type CommandContext } from '../commands/index.ts';
 import { DEVICE_SETTING, writeSetting } from '../settings/index.ts';
+import { listUsedSeriesLetters } from './series-letters.ts';
 import { REPLICATION_SETTING } from './settings.ts';
 
 type Context = CommandContext & { replicationService: ReplicationService };
@@ -10,14 +11,11 @@ export async function startReplication(context: Context): Promise<void> {
   const { shopId, ...registration } = await runCommand(
     context,
     'administerShop',
-    async ({ executor, shop, device }) => {
-      const rows = await executor.selectFrom('documents').select('seriesLetter').distinct().execute();
-      return {
-        shopId: shop.id,
-        seriesLetter: device.seriesLetter,
-        usedSeriesLetters: rows.map((row) => row.seriesLetter),
-      };
-    },
+    async ({ executor, shop, device }) => ({
+      shopId: shop.id,
+      seriesLetter: device.seriesLetter,
+      usedSeriesLetters: await listUsedSeriesLetters(executor),
+    }),
   );
   const seriesLetter = await context.replicationService.registerDevice(shopId, registration);
   await runCommand(context, 'administerShop', async (command) => {

@@ -10,9 +10,10 @@ import {
 import { ACCOUNT_SETTING } from '../account/index.ts';
 import { runCommand, type DeviceContext } from '../commands/index.ts';
 import { appendAuditEntry } from '../events/append-audit-entry.ts';
-import { getRecord, listAllRecords } from '../records/read-records.ts';
+import { getRecord } from '../records/read-records.ts';
 import { readSetting, writeSetting } from '../settings/index.ts';
 import { createCredential, matchesCredential } from './credentials.ts';
+import { findOwner } from './find-owner.ts';
 import { PIN_ATTEMPTS_SETTING } from './verify-pin.ts';
 
 export interface PinRecoveryInput {
@@ -22,7 +23,7 @@ export interface PinRecoveryInput {
 }
 
 async function saveOwnerPin(context: DeviceContext, pin: string): Promise<Staff> {
-  const owner = (await listAllRecords(context.database.executor, 'staff')).find(({ role }) => role === 'owner');
+  const owner = await findOwner(context.database.executor);
   if (!owner) throw new Error('Expected a staff record with the role "owner"');
 
   const credential = await createCredential(context.cryptography, owner.id, pin);

@@ -62,6 +62,15 @@ test('a reconnect starts a cycle within a second', async () => {
   assert.deepEqual(cycleSeconds, [0, 4]);
 });
 
+test('a reconnect starts a cycle after one that wrote before it failed', async () => {
+  startLoop('serverUnreachable');
+  loop.runSoon();
+  await advanceSeconds(3);
+  loop.runSoon();
+  await advanceSeconds(1);
+  assert.deepEqual(cycleSeconds, [0, 4]);
+});
+
 test('a write during a cycle starts another a second after it', async () => {
   startLoop();
   loop.runSoon();

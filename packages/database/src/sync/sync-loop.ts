@@ -51,6 +51,8 @@ export function startSyncLoop({ clock, intervalMs, runCycle, onStatusChange }: S
   }
 
   function handleFailure(error: Error) {
+    // A write during the failed cycle must not make `runSoon` ignore the reconnect.
+    hasUnsentChange = false;
     if (hasErrorCode(error, PAUSING_ERROR_CODES)) updateStatus({ phase: 'paused', error });
     else if (hasErrorCode(error, NO_BACKOFF_ERROR_CODES)) scheduleCycle(intervalMs, { phase: 'waiting', error });
     else scheduleCycle(Math.min(MAX_BACKOFF_MS, MIN_BACKOFF_MS * 2 ** failureCount++), { phase: 'backingOff', error });

@@ -19,6 +19,7 @@ export type CloudErrorDetails =
   | { code: 'voucherUsed' }
   | { code: 'voucherInvalid' }
   | { code: 'shopNotFound' }
+  | { code: 'shopIncomplete' }
   | { code: 'seriesExhausted' }
   | { code: 'serverUnreachable' }
   | { code: 'serverFailure'; httpStatus: number }

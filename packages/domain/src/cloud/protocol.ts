@@ -42,7 +42,7 @@ export const licenseReplySchema = z.object({ valid_until: businessDateSchema.nul
 
 export const shopListReplySchema = z.object({ shops: z.array(z.object({ id: idSchema, name: z.string() })) });
 
-/** Sent by a phone that already bills. The letters matter only when the shop is new to the server. */
+/** The phone keeps `seriesLetter` only when the shop is new to the server. `usedSeriesLetters` are never issued. */
 export const deviceRegistrationSchema = z.object({
   seriesLetter: seriesLetterSchema,
   usedSeriesLetters: z.array(seriesLetterSchema).max(26),

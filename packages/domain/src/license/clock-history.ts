@@ -1,4 +1,4 @@
-import { countDaysBetween, type BusinessDate } from '../dates/index.ts';
+import { addToDate, countDaysBetween, type BusinessDate } from '../dates/index.ts';
 
 const MAX_TRUSTED_JUMP_DAY_COUNT = 60;
 
@@ -16,6 +16,10 @@ export function updateClockHistory(history: ClockHistory | null, today: Business
   if (!history) return { lastObservedDate: today, latestTrustedDate: today };
   if (today === history.lastObservedDate) return history;
   const elapsedDayCount = countDaysBetween(history.lastObservedDate, today);
+  // Days also pass on a clock that was set back and left there.
+  if (elapsedDayCount === 1 && today < history.latestTrustedDate)
+    return { lastObservedDate: today, latestTrustedDate: addToDate(history.latestTrustedDate, { days: 1 }) };
+
   const isTrusted = elapsedDayCount <= MAX_TRUSTED_JUMP_DAY_COUNT && today > history.latestTrustedDate;
   return { lastObservedDate: today, latestTrustedDate: isTrusted ? today : history.latestTrustedDate };
 }

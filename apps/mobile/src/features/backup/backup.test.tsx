@@ -39,11 +39,16 @@ test('an automatic backup that failed runs when the app resumes an hour later', 
   expect(await listLocalBackups(phone.services.fileStore)).toHaveLength(1);
 });
 
+test('connecting Drive on the first day uploads a backup', async () => {
+  await openBackupScreen();
+  await press('Connect Google Drive');
+  await expectText(/^Google Drive · /);
+});
+
 test('a sale completes while a backup is uploading', async () => {
   const phone = await openBackupScreen((shop) => addProduct(shop));
   phone.services.driveService.state.setState({ isSlow: true });
   await press('Connect Google Drive');
-  await press('Back up now');
   await press('Continue billing');
   await press('Assam Tea, ₹100');
   await press('Pay ₹100');

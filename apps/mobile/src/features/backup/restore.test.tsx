@@ -90,7 +90,7 @@ test('a new series starts when the old phone still bills', async () => {
   await press('Yes, it does', 'radio');
   await press('Start billing');
   await sellTea();
-  expect(await listInvoiceNumbers()).toEqual(['INV-0001', 'INV-B-0001']);
+  expect(await listInvoiceNumbers()).toEqual(['INV-0001', 'INV-Z-0001']);
 });
 
 test('the numbering question survives a restart', async () => {
@@ -142,6 +142,18 @@ test('a database that does not open is restored from its failure screen, and kep
   await confirmRestore('Restore this shop');
   expect(await listInvoiceNumbers()).toEqual(['INV-0001']);
   expect(readFileSync(phone.databasePath, 'utf8')).toBe('not a database');
+});
+
+test('a restore over a database that does not open ends the backend session', async () => {
+  await launchAt('/');
+  await turnOnCloudBackup();
+  await phone.inspectDatabase(() => {});
+  writeFileSync(phone.databasePath, 'not a database');
+  await phone.launchApp();
+  await press('Restore from a backup');
+  await press(/Backup · /);
+  await confirmRestore('Restore this shop');
+  await expect(phone.services.licenseService.getLicenseStatus()).rejects.toMatchObject({ code: 'unauthorized' });
 });
 
 describe('a phone with cloud backup', () => {

@@ -1,6 +1,6 @@
 import { recordClockDate } from '@pos/database';
 import { addToDate, getBusinessDate } from '@pos/domain';
-import { expectText, fillFields, openShop, press, setAirplaneMode, signInByEmail } from '../../../test';
+import { advanceTimers, expectText, fillFields, openShop, press, setAirplaneMode, signInByEmail } from '../../../test';
 
 const openLicenseScreen = () => openShop(undefined, { url: '/settings/license' });
 
@@ -42,4 +42,16 @@ test("the POS warns when the phone's date has gone back", async () => {
     recordClockDate(shop.database, addToDate(getBusinessDate(shop.clock.getTimestamp()), { days: 3 })),
   );
   await expectText(/^Is today/);
+});
+
+test('a corrected clock unblocks a paid shop at once', async () => {
+  const { services } = await openLicenseScreen();
+  await enterVoucher('WEEK-WEEK-2345');
+  await signInByEmail();
+  for (const days of [50, -50]) {
+    services.clock.advanceTime({ days });
+    await advanceTimers(5000);
+    await advanceTimers();
+  }
+  await expectText('37 days left');
 });

@@ -43,7 +43,7 @@ export function useVoucherForm(onRedeemed?: () => void) {
         {getErrorDetails(redemption.error, 'serverUnreachable') ? (
           <Banner tone="warning" icon={CloudOff} title={t('tryAgainOnline')} message={t('offlineHint')} />
         ) : (
-          <ErrorBanner error={redemption.error} />
+          !getErrorDetails(redemption.error, 'unauthorized') && <ErrorBanner error={redemption.error} />
         )}
       </>
     ),

@@ -8,6 +8,7 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useTranslation } from 'react-i18next';
 import { useDatabaseQuery } from '../../data';
 import { Button, Icon, ListRow, Row, StatusBadge, Text } from '../../ui';
+import { GatedRow } from '../lock';
 import { useSync } from './sync-provider';
 import { formatPendingCount, useIsSyncConfigured, useSyncCounts } from './use-sync-counts';
 
@@ -82,6 +83,12 @@ function SyncSummary() {
 export function SyncSettingsRow() {
   const { t } = useTranslation('sync');
   return (
-    <ListRow icon={RefreshCw} title={t('title')} trailing={<SyncSummary />} hasChevron onPress={openSyncSettings} />
+    <GatedRow
+      permission="administerShop"
+      icon={RefreshCw}
+      title={t('title')}
+      trailing={<SyncSummary />}
+      onPress={openSyncSettings}
+    />
   );
 }

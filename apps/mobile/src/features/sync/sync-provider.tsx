@@ -6,8 +6,8 @@ import {
   runWebApiCycle,
   WEB_API_SETTING,
 } from '@pos/database';
-import { createContext, type ReactNode } from 'react';
-import { useDeviceContext, useSetting } from '../../data';
+import { createContext, useMemo, type ReactNode } from 'react';
+import { useDeviceContext, useSetting, useToday } from '../../data';
 import { useRequiredContext } from '../../lib/use-required-context';
 import { useSyncLoop, type SyncHandle } from './use-sync-loop';
 
@@ -33,8 +33,11 @@ export function SyncProvider({ children }: { children: ReactNode }) {
     runsAfterWrites: true,
     runCycle: (signal) => runWebApiCycle(context, signal),
   });
+  const account = useSetting(ACCOUNT_SETTING);
+  const today = useToday();
   const license = useSyncLoop({
-    configuration: useSetting(ACCOUNT_SETTING),
+    // A new date restarts the loop, so that a corrected clock unblocks a paid shop at once.
+    configuration: useMemo(() => account && { account, today }, [account, today]),
     intervalMs: LICENSE_INTERVAL_MS,
     runsAfterWrites: false,
     runCycle: () => refreshLicense(context),

@@ -1,4 +1,5 @@
 import { addProduct, repeatOnOtherPhone, sellItems } from '@pos/database/testing';
+import { DomainError } from '@pos/domain';
 import {
   createTestPhone,
   expectText,
@@ -45,15 +46,58 @@ test("rejected rows are listed with the server's reason", async () => {
   await expectText('Shop: The period is closed');
 });
 
-test('a second phone joins from the first screen and bills in its own series', async () => {
+/** Returns the backend, which holds a shop with one product. */
+async function uploadShop() {
   const { services } = await openShop((shop) => addProduct(shop));
   await turnOnCloudBackup();
   await expectText('Up to date');
-
   const { accountService, licenseService, replicationService } = services;
-  await createTestPhone({ accountService, licenseService, replicationService }).launchApp();
+  return { accountService, licenseService, replicationService };
+}
+
+async function joinOnNewPhone(backend) {
+  const phone = createTestPhone(backend);
+  await phone.launchApp();
   await press('Join my shop');
   await signInByEmail();
+  return phone;
+}
+
+test('a join that finds no owner on the server can be continued', async () => {
+  const backend = await uploadShop();
+  jest
+    .spyOn(backend.replicationService, 'getShopStatus')
+    .mockResolvedValueOnce({ formatVersion: 1, sequences: { shop: 1 } });
+  await joinOnNewPhone(backend);
+  await expectText(/^Your other phone has not sent the whole shop yet/);
+  await press(/^Continue/);
+  await expectText('Who is at the counter?');
+});
+
+test('an interrupted join refuses another account', async () => {
+  const backend = await uploadShop();
+  jest
+    .spyOn(backend.replicationService, 'getShopStatus')
+    .mockRejectedValueOnce(new DomainError({ code: 'unauthorized' }));
+  await joinOnNewPhone(backend);
+  await expectText('This phone is signed out. Sign in again.');
+  await press('Get a new code');
+  await signInByEmail('other@example.com');
+  await expectText(/^This shop belongs to owner@example.com/);
+});
+
+test('a phone that found no shop to join recognizes itself in the shop that it then sets up', async () => {
+  const phone = await joinOnNewPhone({});
+  await phone.createShop();
+  await phone.launchApp('/settings/sync');
+  await unlockApp();
+  await press('Back up to the cloud', 'switch');
+  await press(/^Phones in this shop/);
+  await expectText('This phone');
+});
+
+test('a second phone joins from the first screen and bills in its own series', async () => {
+  await joinOnNewPhone(await uploadShop());
   await unlockApp();
   await press('Assam Tea, ₹100');
   await press('Pay ₹100');

@@ -1,7 +1,8 @@
-import { DomainError, parseInput, sequenceNumberSchema } from '@pos/domain';
+import { DomainError, parseInput, sequenceNumberSchema, SERIES_LETTERS } from '@pos/domain';
 import { z } from 'zod';
 import { runCommand, type Command, type CommandContext } from '../../commands/index.ts';
 import { getNextDocumentNumber, getSeriesKey, MIN_SEQUENCE_NUMBERS_SETTING } from '../../documents/next-number.ts';
+import { listUsedSeriesLetters } from '../../replication/series-letters.ts';
 import { DEVICE_SETTING, readSetting, writeSetting } from '../../settings/index.ts';
 import type { Executor } from '../../sql/index.ts';
 import { NUMBERING_UNCONFIRMED_SETTING } from '../settings.ts';
@@ -9,11 +10,10 @@ import { NUMBERING_UNCONFIRMED_SETTING } from '../settings.ts';
 /** Either continues the restored series of invoices, or starts a new series for every document type. */
 export type RestoredNumbering = { nextSequenceNumber: number } | { seriesLetter: string };
 
+/** Lists them from Z, because the server issues letters from B to phones that the backup may not know. */
 export async function listUnusedSeriesLetters(executor: Executor): Promise<string[]> {
-  const rows = await executor.selectFrom('documents').select('seriesLetter').distinct().execute();
-  const device = await readSetting(executor, DEVICE_SETTING);
-  const usedLetters = new Set([device?.seriesLetter, ...rows.map((row) => row.seriesLetter)]);
-  return [...'BCDEFGHIJKLMNOPQRSTUVWXYZ'].filter((letter) => !usedLetters.has(letter));
+  const usedLetters = await listUsedSeriesLetters(executor);
+  return SERIES_LETTERS.filter((letter) => !usedLetters.includes(letter)).reverse();
 }
 
 async function startSeries(command: Command, letter: string): Promise<void> {

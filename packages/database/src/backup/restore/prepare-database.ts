@@ -1,10 +1,10 @@
 import { createIdGenerator, formatNumericDate, formatTime, getBusinessDate, type BackupLogEntry } from '@pos/domain';
 import { runCommand, type DeviceContext } from '../../commands/index.ts';
 import { appendAuditEntry } from '../../events/append-audit-entry.ts';
-import { listAllRecords } from '../../records/read-records.ts';
 import { rebuildProjections } from '../../schema/rebuild-projections.ts';
 import { PROJECTION_TABLES } from '../../schema/tables.ts';
 import { executeSql, type Executor } from '../../sql/index.ts';
+import { findOwner } from '../../staff/find-owner.ts';
 import { openDatabase } from '../../storage/open-database.ts';
 import { appendLogEntry } from '../backup-log.ts';
 import { withPlainConnection } from '../files/plain-connection.ts';
@@ -24,7 +24,7 @@ async function hasCurrentProjections(executor: Executor): Promise<boolean> {
 
 /** The author is the restored shop's owner, because whoever is signed in need not exist in that shop. */
 async function recordRestore(context: DeviceContext, { createdAt }: StagedBackup): Promise<void> {
-  const owner = (await listAllRecords(context.database.executor, 'staff')).find((staff) => staff.role === 'owner');
+  const owner = await findOwner(context.database.executor);
   if (!owner) throw new Error('The restored database has no owner');
   const subject = `${formatNumericDate(getBusinessDate(createdAt))} ${formatTime(createdAt)}`;
   await runCommand({ ...context, staffId: owner.id }, 'administerShop', (command) =>

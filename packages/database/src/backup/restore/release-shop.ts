@@ -1,5 +1,4 @@
 import { DomainError, getErrorDetails, hasPermission, type BackendServices, type SecureStore } from '@pos/domain';
-import { ACCOUNT_SETTING } from '../../account/account.ts';
 import { findRecord } from '../../records/read-records.ts';
 import { runReplicationCycle } from '../../replication/run-replication-cycle.ts';
 import { NewerDatabaseError } from '../../schema/migrate-database.ts';
@@ -56,6 +55,5 @@ export async function deleteSyncSecrets(
   restoredShopId: string,
 ): Promise<void> {
   await secureStore.deleteSecret(API_KEY_SECRET_KEY);
-  if (ACCOUNT_SETTING.key in phone.storedSettings && !keepsDeviceIdentity(phone, restoredShopId))
-    await accountService.signOut();
+  if (!keepsDeviceIdentity(phone, restoredShopId)) await accountService.signOut();
 }

@@ -6,6 +6,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '../../../data';
 import { IconTile, ListRow, StatusBadge, Text, type IconComponent, type Tone } from '../../../ui';
+import { GatedRow } from '../../lock';
 import { useDriveEmail } from '../use-backup-sources';
 import { useBackupText } from '../use-backup-text';
 import { useBackupProgress, useShopBackupLog } from './use-backup-state';
@@ -30,11 +31,11 @@ function BackupSummary() {
 export function BackupSettingsRow() {
   const { t } = useTranslation('backup');
   return (
-    <ListRow
+    <GatedRow
+      permission="changeSettings"
       icon={CloudUpload}
       title={t('shortTitle')}
       trailing={<BackupSummary />}
-      hasChevron
       onPress={openBackupScreen}
     />
   );
