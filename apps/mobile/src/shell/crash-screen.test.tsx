@@ -1,5 +1,6 @@
 import { addProduct } from '@pos/database/testing';
 import { expectText, openShop, openTab, press } from '../../test';
+import { leaveApp } from '../features/lock/test/app-state';
 
 jest.mock('../features/more', () => ({
   MoreScreen() {
@@ -7,12 +8,22 @@ jest.mock('../features/more', () => ({
   },
 }));
 
+beforeEach(() => jest.spyOn(console, 'error').mockImplementation(() => {}));
+
 test('after a screen crashes, the POS opens again with its cart', async () => {
-  jest.spyOn(console, 'error').mockImplementation(() => {});
   await openShop((shop) => addProduct(shop));
   await press('Assam Tea, ₹100');
   await openTab('More');
 
   await press('Back to POS');
   await expectText('Pay ₹100');
+});
+
+test('five minutes in the background lock the app after a crash too', async () => {
+  const phone = await openShop();
+  await openTab('More');
+  await leaveApp(phone, 300);
+
+  await press('Back to POS');
+  await expectText('Who is at the counter?');
 });

@@ -1,11 +1,14 @@
 import { router, type ErrorBoundaryProps } from 'expo-router';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
+import { useBackgroundLock } from '../features/lock';
 import { ActionBar, Button, EmptyState, Screen } from '../ui';
 
 /** Replaces a screen that failed to render. The cart is saved after every change, so it is still there. */
 export function CrashScreen({ retry }: ErrorBoundaryProps) {
   const { t } = useTranslation();
+  // This screen also replaces `LockGate`.
+  useBackgroundLock();
 
   async function returnToPos() {
     router.replace('/');

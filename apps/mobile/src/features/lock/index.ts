@@ -7,3 +7,4 @@ export * from './recovery-code-card';
 export * from './settings/change-pin-sheet';
 export * from './settings/lock-settings-screen';
 export { getFirstName, useStaffName } from './staff-names';
+export * from './use-background-lock';

@@ -2,28 +2,12 @@ import { AUTO_PRINT_SETTING, listStaff, PRINTER_SETTING, saveSetting, updateAppL
 import { addProduct, addStaff, STAFF_PIN } from '@pos/database/testing';
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { AppState } from 'react-native';
 import { CLASSIC_PRINTER } from '../../../../../dev/fakes/printing/fake-bluetooth';
 import { advanceTimers, expectText, fillFields, openShop, press, unlockApp } from '../../../test';
 import * as connectionModule from '../../data/connection';
+import { leaveApp, setAppState } from './test/app-state';
 
 const LOCK_QUESTION = 'Who is at the counter?';
-const appStateListeners = new Set<(appState) => void>();
-
-beforeEach(() => {
-  jest.spyOn(AppState, 'addEventListener').mockImplementation((_, listener) => {
-    appStateListeners.add(listener);
-    return { remove: () => appStateListeners.delete(listener) };
-  });
-});
-
-const setAppState = (appState) => act(() => appStateListeners.forEach((listener) => listener(appState)));
-
-async function leaveApp(phone, seconds) {
-  await setAppState('background');
-  phone.services.clock.advanceTime({ seconds });
-  await setAppState('active');
-}
 
 test('four minutes in the background do not lock the app', async () => {
   await leaveApp(await openShop(), 240);

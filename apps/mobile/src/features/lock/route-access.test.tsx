@@ -125,7 +125,7 @@ async function seedRecords(shop) {
   const purchaseDraft = await buildDraft(shop, 'purchase', purchaseOptions);
   await saveDraft(shop, purchaseDraft);
   const invoice = await sellItems(shop, { items: [{ product }] });
-  await closeDay(shop, { id: 'close', firstStartedAt: null, openingCashPaise: 0, countedCashPaise: 0, note: '' });
+  await closeDay(shop, { id: 'close', firstStartedAt: 0, openingCashPaise: 0, countedCashPaise: 0, note: '' });
   return {
     product,
     supplier,
@@ -151,13 +151,13 @@ async function visitRoutes({ role, customPermissions }) {
   const deniedUrls = [];
   const costUrls = [];
   for (const [url] of PERMISSIONS_BY_URL) {
-    await act(() => router.navigate(url.replace(/:(\w+)/, (_, name) => records[name].id)));
+    // Every navigation renders all mounted screens again, so each screen replaces the previous one.
+    await act(() => router.replace(url.replace(/:(\w+)/, (_, name) => records[name].id)));
     await advanceTimers();
     await advanceTimers();
     if (screen.queryByText(/^You cannot open/)) deniedUrls.push(url);
     if ([...screen.queryAllByText(COST_PATTERN), ...screen.queryAllByDisplayValue(COST_PATTERN)].length > 0)
       costUrls.push(url);
-    await act(() => router.dismissTo('/'));
   }
   return { deniedUrls, costUrls };
 }

@@ -109,6 +109,9 @@ export function MoreScreen() {
           />
         </Row>
         <RowCard>
+          <CurrentStaffRow />
+        </RowCard>
+        <RowCard>
           <PrinterRow />
           <BackupSettingsRow />
           <SyncSettingsRow />
@@ -148,9 +151,6 @@ export function MoreScreen() {
         <RowCard>
           <LanguageRow />
           <ThemeRow />
-        </RowCard>
-        <RowCard>
-          <CurrentStaffRow />
         </RowCard>
       </ScrollContent>
     </Screen>

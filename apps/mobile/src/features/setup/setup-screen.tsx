@@ -1,5 +1,5 @@
 import { setUpShop, type SetUpShopInput } from '@pos/database';
-import { generateRandomCode, nameSchema, pinTextSchema, withIssue } from '@pos/domain';
+import { generateRandomCode, nameSchema } from '@pos/domain';
 import { useState } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -19,17 +19,12 @@ import {
   useDiscardGuard,
   useZodForm,
 } from '../../ui';
-import { RecoveryCodeCard } from '../lock';
+import { EMPTY_NEW_PIN, newPinFormSchema, RecoveryCodeCard } from '../lock';
 import { getShopFormValues, ShopFields, shopFormSchema } from '../shop';
 
 const STEPS = ['shop', 'owner', 'recovery'] as const;
 
-const ownerFormSchema = z
-  .object({ ownerName: nameSchema, pin: pinTextSchema, pinConfirmation: pinTextSchema })
-  .refine(({ pin, pinConfirmation }) => pin === pinConfirmation, {
-    ...withIssue('pinMismatch'),
-    path: ['pinConfirmation'],
-  });
+const ownerFormSchema = newPinFormSchema.safeExtend({ ownerName: nameSchema });
 
 export function SetupScreen() {
   const { t } = useTranslation('setup');
@@ -38,7 +33,7 @@ export function SetupScreen() {
   const [stepIndex, setStepIndex] = useState(0);
   const [recoveryCode] = useState(() => generateRandomCode(deviceContext.cryptography.getRandomBytes));
   const shopForm = useZodForm(shopFormSchema, getShopFormValues(null));
-  const ownerForm = useZodForm(ownerFormSchema, { ownerName: '', pin: '', pinConfirmation: '' });
+  const ownerForm = useZodForm(ownerFormSchema, { ...EMPTY_NEW_PIN, ownerName: '' });
   const step = STEPS[stepIndex] ?? 'recovery';
 
   const { isDirty } = useFormState({ control: shopForm.control });

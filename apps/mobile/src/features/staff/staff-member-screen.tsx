@@ -21,7 +21,7 @@ import {
 } from '../../ui';
 import { ChangePinSheet, PermissionGate } from '../lock';
 import { RoleFields } from './role-fields';
-import { RenameStaffSheet, ResetPinSheet } from './staff-sheets';
+import { RenameStaffSheet } from './rename-staff-sheet';
 
 function ActiveSwitch({ staff }: { staff: Staff }) {
   const { t } = useTranslation('staff');
@@ -72,8 +72,7 @@ function StaffEditor({ staff }: { staff: Staff }) {
         )}
       </ScrollContent>
       {renameSheet.isOpen && <RenameStaffSheet staff={staff} onClose={renameSheet.close} />}
-      {pinSheet.isOpen && role === 'owner' && <ChangePinSheet onClose={pinSheet.close} />}
-      {pinSheet.isOpen && role !== 'owner' && <ResetPinSheet staff={staff} onClose={pinSheet.close} />}
+      {pinSheet.isOpen && <ChangePinSheet staff={staff} onClose={pinSheet.close} />}
     </Screen>
   );
 }

@@ -33,7 +33,7 @@ function MoneyByMode({ receipts, creditPaise }: Pick<TodayFigures, 'receipts' | 
     .filter(({ mode, amountPaise }) => mode === 'cash' || mode === 'upi' || amountPaise !== 0)
     .map(({ mode, amountPaise }) => ({ label: t(`labels:paymentModes.${mode}`), amountPaise }));
   return (
-    <Row gap="md" style={{ flexWrap: 'wrap' }}>
+    <Row align="flex-end" gap="md" style={{ flexWrap: 'wrap' }}>
       {[...figures, { label: t('credit'), amountPaise: creditPaise }].map(({ label, amountPaise }) => (
         <Column key={label} style={{ flexGrow: 1 }}>
           <HeaderFigure label={label} valueText={formatRupees(amountPaise)} />

@@ -20,7 +20,7 @@ function SummaryCard({ icon, color, title, valueText, caption, onPress }: Summar
   return (
     <Touchable onPress={onPress} style={{ flex: 1 }}>
       <Card flex={1} padding="md" gap="xs">
-        <Row gap="sm">
+        <Row gap="xs" style={{ flexGrow: 1 }}>
           <Icon icon={icon} size={18} color={color} />
           <Text variant="label" color={color} style={{ flex: 1 }}>
             {title}

@@ -42,6 +42,15 @@ function NoticeCard({ figures }: { figures: TodayFigures }) {
           onPress={() => router.navigate('/settings/shop')}
         />
       )}
+      {shop.gstin !== null && shop.address === '' && (
+        <ListRow
+          leading={<IconTile icon={FileText} tone="warning" />}
+          title={t('missingAddress')}
+          subtitle={t('missingAddressHint')}
+          hasChevron
+          onPress={() => router.navigate('/settings/shop')}
+        />
+      )}
       {chargesGst && figures.missingGstRateCount > 0 && (
         <ListRow
           leading={<IconTile icon={Percent} tone="warning" />}

@@ -1,28 +1,33 @@
-import { changePin } from '@pos/database';
-import { pinTextSchema } from '@pos/domain';
+import { changePin, resetStaffPin } from '@pos/database';
+import { pinTextSchema, type Staff } from '@pos/domain';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
 import { useCommand, useCurrentStaff } from '../../../data';
 import { BottomSheet, Button, FormTextField, useSnackbar, useZodForm } from '../../../ui';
 import { EMPTY_NEW_PIN, NewPinFields, newPinFormSchema } from '../new-pin-fields';
 
-const formSchema = newPinFormSchema.safeExtend({ currentPin: pinTextSchema });
-
-/** Changes the signed-in staff member's own PIN. */
-export function ChangePinSheet({ onClose }: { onClose: () => void }) {
+/** Asks for the current PIN only when `staff` is the one who is signed in. */
+export function ChangePinSheet({ staff, onClose }: { staff: Staff; onClose: () => void }) {
   const { t } = useTranslation('lock');
   const { showSuccess } = useSnackbar();
-  const staff = useCurrentStaff();
+  const isOwnPin = useCurrentStaff().id === staff.id;
+  const formSchema = newPinFormSchema.safeExtend({ currentPin: isOwnPin ? pinTextSchema : z.string() });
   const { control, handleSubmit } = useZodForm(formSchema, { ...EMPTY_NEW_PIN, currentPin: '' });
   const { isDirty } = useFormState({ control });
-  const save = useCommand(changePin, {
-    isErrorInline: true,
-    onSuccess() {
-      onClose();
-      showSuccess(t('pinChanged'));
+  const save = useCommand(
+    (context, input: z.output<typeof formSchema>) =>
+      isOwnPin ? changePin(context, input) : resetStaffPin(context, { staffId: staff.id, pin: input.pin }),
+    {
+      isErrorInline: true,
+      onSuccess() {
+        onClose();
+        showSuccess(t('pinChanged'));
+      },
     },
-  });
+  );
   const submitForm = handleSubmit((input) => save.run(input));
+
   return (
     <BottomSheet
       title={t('changePin')}
@@ -32,7 +37,7 @@ export function ChangePinSheet({ onClose }: { onClose: () => void }) {
       footer={<Button label={t('savePin')} isLoading={save.isPending} onPress={submitForm} />}
       onClose={onClose}
     >
-      <FormTextField control={control} name="currentPin" label={t('currentPin')} kind="pin" />
+      {isOwnPin && <FormTextField control={control} name="currentPin" label={t('currentPin')} kind="pin" />}
       <NewPinFields control={control} onSubmit={submitForm} />
     </BottomSheet>
   );

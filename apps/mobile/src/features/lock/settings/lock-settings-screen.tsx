@@ -100,7 +100,7 @@ export function LockSettingsScreen() {
         </RowCard>
         <PhoneSettings />
       </ScrollContent>
-      {pinSheet.isOpen && <ChangePinSheet onClose={pinSheet.close} />}
+      {pinSheet.isOpen && <ChangePinSheet staff={staff} onClose={pinSheet.close} />}
       {recoveryCodeSheet.isOpen && <RecoveryCodeSheet onClose={recoveryCodeSheet.close} />}
     </Screen>
   );

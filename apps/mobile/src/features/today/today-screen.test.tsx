@@ -1,0 +1,6 @@
+import { expectText, openShop } from '../../../test';
+
+test('Today asks a shop with a GSTIN for its missing address', async () => {
+  await openShop(undefined, { url: '/today', profile: { gstin: '23ABCPT1234K1ZT', address: '' } });
+  await expectText('Add your shop’s address');
+});
