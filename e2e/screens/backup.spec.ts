@@ -1,25 +1,9 @@
+import { failNextStatement, toggleCondition } from '../preview-actions';
 import { expect, test, type PreviewPage } from '../preview-page';
-
-const toggleCondition = (app: PreviewPage, name: string) => app.withDevPanel(() => app.press(name, 'checkbox'));
 
 async function openBackupScreen(app: PreviewPage) {
   await app.openTab('More');
   await app.press(/^Backup/);
-}
-
-/** Makes the preview's SQLite answer the next statement that contains `sql` with `error`, after a delay. */
-async function failNextStatement(app: PreviewPage, sql: string, error: string) {
-  await app.page.evaluate(
-    (fault) => {
-      const { postMessage } = Worker.prototype;
-      Worker.prototype.postMessage = function (message, ports) {
-        if (!String(message.parameters[1]).includes(fault.sql)) return postMessage.call(this, message, ports);
-        Worker.prototype.postMessage = postMessage;
-        setTimeout(() => ports[0].postMessage({ error: fault.error }), 2000);
-      };
-    },
-    { sql, error },
-  );
 }
 
 test('backing up', async ({ app }) => {

@@ -1,3 +1,4 @@
+import { signInByEmail } from '../preview-actions';
 import { expect, test } from '../preview-page';
 
 const NEW_PIN_FIELDS = { 'New PIN': '2468', 'New PIN again': '2468' };
@@ -69,19 +70,29 @@ test('app lock', async ({ app, page }) => {
   await app.unlock('5678');
   await expect(app.getText('Changing these needs Ramesh’s PIN.')).toBeVisible();
   await app.captureScreen('lock/8-settings-cashier');
+  await app.press('Hide in recent apps', 'switch');
+  await app.captureScreen('access/1-approval');
+  for (let attemptCount = 0; attemptCount < 5; attemptCount++) {
+    await app.pressKeys('0000');
+    await expect(app.getLabelled('0 of 4 digits entered')).toBeVisible();
+  }
+  await app.captureScreen('access/2-lockout');
+  await app.press('Close');
   await app.press('Back');
   await app.openTab('More');
+  await app.captureScreen('access/3-more-cashier');
+  await app.press('Reports');
+  await app.captureScreen('access/4-denied');
 });
 
 test('forgotten owner PIN', async ({ app, page }) => {
   await app.loadSampleShop();
   await openRoute(app, '/settings/sync');
   await app.press('Back up to the cloud', 'switch');
-  await app.fillFields({ 'Email address': 'ramesh@example.com' });
-  await app.press('Email me a code');
-  await app.fillFields({ 'Code from the email': '123456' });
-  await app.press('Sign in');
+  await signInByEmail(app);
   await expect(page.getByRole('switch', { name: 'Back up to the cloud' })).toBeChecked();
+  await app.press('Sign out');
+  await app.captureScreen('cloud/9-sign-out');
   await page.goto('/');
   await app.press('Forgot PIN?');
   await app.captureScreen('staff/6-forgot-owner');
