@@ -80,7 +80,14 @@ export function ComposeSheet(props: ComposeSheetProps) {
   return (
     <BottomSheet title={title} subtitle={subtitle} footer={footer} onClose={onClose}>
       {!recipient && (
-        <FormTextField control={form.control} name="phone" kind="phone" label={t('phone')} onSubmit={handleSend} />
+        <FormTextField
+          control={form.control}
+          name="phone"
+          kind="phone"
+          label={t('phone')}
+          autoFocus
+          onSubmit={handleSend}
+        />
       )}
       {props.children}
       <SegmentedControl label={t('channel')} options={CHANNEL_OPTIONS} value={channel} onChange={setChannel} />
