@@ -79,6 +79,13 @@ describe('amounts', () => {
     assert.deepEqual(listAmounts(note), [100_00, 9_00, 9_00, 0, 118_00]);
   });
 
+  test('the rounding of a return’s taxes is not a discount', async () => {
+    const taxedProduct = await addProduct(shop, { gstRateBasisPoints: 1800, salePricePaise: 12_50 });
+    const invoice = await sellItems(shop, { items: [{ product: taxedProduct, quantityMilli: 2000 }], customer });
+    const returnOnePiece = async () => (await addNote(shop, invoice, { values: [1000] })).totals.discountPaise;
+    assert.deepEqual([await returnOnePiece(), await returnOnePiece()], [0, 0]);
+  });
+
   test('a price adjustment above the line is refused', async () => {
     await assert.rejects(addNote(shop, await sellOnCredit(), { reason: 'priceAdjustment', values: [500_01] }), {
       code: 'creditExceedsAmount',

@@ -18,6 +18,8 @@ export interface LineRemainder extends TaxAmounts {
   line: DocumentLine;
   /** In the stock unit, so that part of a carton can remain. */
   quantityMilli: number;
+  /** The value of `quantityMilli` before discounts and price adjustments. */
+  grossPaise: number;
 }
 
 export interface NoteRequest {
@@ -33,6 +35,11 @@ function clampToRange(value: number, maxValue: number): number {
   return Math.max(0, Math.min(maxValue, value));
 }
 
+/** Returns the one of `amounts` that is comparable with the price of `line`. */
+function getNetAmount(line: NoteLine, amounts: TaxAmounts = line): number {
+  return isLineTaxInclusive(line) ? amounts.totalPaise : amounts.taxablePaise;
+}
+
 /** A line in a bulk unit saves only its conversion factor, so its product names the stock unit. */
 export function getStockUnit(line: DocumentLine, productsById: NoteRequest['productsById']): Product['unit'] {
   return isBulkLine(line) ? (findLineProduct(line, productsById)?.unit ?? 'piece') : line.unit;
@@ -42,11 +49,13 @@ export function getLineRemainders(cited: CitedAmounts, earlierNotes: readonly No
   const noteLines = earlierNotes.flatMap((note) => note.lines);
   return cited.lines.map((line) => {
     const creditedLines = noteLines.filter((noteLine) => noteLine.citedLineId === line.id);
+    const returnedLines = creditedLines.filter((creditedLine) => creditedLine.quantityMilli > 0);
     const getRemaining = (field: keyof TaxAmounts) =>
       line[field] - sumBy(creditedLines, (creditedLine) => creditedLine[field]);
     return {
       line,
       quantityMilli: getStockQuantity(line) - sumBy(creditedLines, getStockQuantity),
+      grossPaise: line.grossPaise - sumBy(returnedLines, (returnedLine) => returnedLine.grossPaise),
       taxablePaise: getRemaining('taxablePaise'),
       cgstPaise: getRemaining('cgstPaise'),
       sgstPaise: getRemaining('sgstPaise'),
@@ -106,13 +115,17 @@ function creditQuantity(remainder: LineRemainder, quantityMilli: number, request
   const scaleAmount = (amountPaise: number) => multiplyAndDivide([amountPaise, quantityMilli], getStockQuantity(line));
   // Damaged goods cannot be sold again, so their cost is not recovered.
   const recoveredCostPaise = request.reason === 'damaged' ? 0 : scaleAmount(line.costPaise ?? 0);
+  const amounts = calculateShare(remainder, quantityMilli, remainingMilli);
+  // Scaling the gross amount itself would show the rounding of the taxes as a discount.
+  const remainingDiscountPaise = Math.max(0, remainder.grossPaise - getNetAmount(line, remainder));
   return {
     ...line,
-    ...calculateShare(remainder, quantityMilli, remainingMilli),
+    ...amounts,
     ...getQuantityFields(line, quantityMilli, request),
     citedLineId: line.id,
     amountPaise: line.amountPaise === null ? null : scaleAmount(line.amountPaise),
-    grossPaise: scaleAmount(line.grossPaise),
+    grossPaise:
+      getNetAmount(line, amounts) + multiplyAndDivide([remainingDiscountPaise, quantityMilli], remainingMilli),
     discountPaise: scaleAmount(line.discountPaise),
     costPaise: line.costPaise === null ? null : recoveredCostPaise,
   };
@@ -141,7 +154,7 @@ export function calculateNote(
   });
   const sums = sumTaxAmounts(lines);
   const subtotalPaise = sumBy(lines, (line) => line.grossPaise);
-  const netPaise = sumBy(lines, (line) => (isLineTaxInclusive(line) ? line.totalPaise : line.taxablePaise));
+  const netPaise = sumBy(lines, (line) => getNetAmount(line));
   const totalPaise = calculateNoteTotal(cited, earlierNotes, lines);
   return {
     lines,
