@@ -14,3 +14,25 @@ test('expenses', async ({ app, page }) => {
   await app.press(/^Repairs/);
   await app.captureScreen('expenses/4-expense');
 });
+
+test('a long category and crores on a small dark screen in Hindi', async ({ app, page }) => {
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await page.setViewportSize({ width: 320, height: 640 });
+  await app.loadSampleShop();
+  await page.goto('/expense/new');
+  await app.unlock();
+  await app.fillFields({
+    Amount: '1,23,45,678.50',
+    'GST in it (optional)': '18,83,239',
+    'Or type a category': 'Godown construction and cold storage fittings',
+  });
+  await app.press('Save expense');
+  await app.openTab('More');
+  await app.press(/^Language/);
+  await app.press('हिन्दी');
+  await app.press(/^खर्च/);
+  await app.getText(/saved$/).waitFor({ state: 'hidden' });
+  await app.captureScreen('expenses/5-small-list');
+  await app.press('खर्च जोड़ें');
+  await app.captureScreen('expenses/6-small-new');
+});

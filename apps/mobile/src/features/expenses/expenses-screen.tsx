@@ -57,7 +57,10 @@ function ExpenseList() {
   const header = (
     <>
       <AppBar title={t('title')} />
-      <Row paddingX="lg" style={{ paddingBottom: SPACING.md, columnGap: SPACING.xxl, flexWrap: 'wrap' }}>
+      <Row
+        paddingX="lg"
+        style={{ paddingBottom: SPACING.md, columnGap: SPACING.xxl, rowGap: SPACING.sm, flexWrap: 'wrap' }}
+      >
         <HeaderFigure variant="titleLarge" label={t('spent')} valueText={sums && formatRupees(sums.amountPaise)} />
         {sums && sums.gstPaise > 0 && (
           <HeaderFigure variant="titleLarge" label={t('gstPaid')} valueText={formatRupees(sums.gstPaise)} />

@@ -76,7 +76,10 @@ function MonthFigures() {
   const request = useReportRequest({ name: 'sales', range: getPresetRange('thisMonth', useToday()) });
   const totals = useReportOverview(request).data?.totals;
   return (
-    <Row paddingX="lg" style={{ paddingBottom: SPACING.md, columnGap: SPACING.xxl, flexWrap: 'wrap' }}>
+    <Row
+      paddingX="lg"
+      style={{ paddingBottom: SPACING.md, columnGap: SPACING.xxl, rowGap: SPACING.sm, flexWrap: 'wrap' }}
+    >
       <HeaderFigure
         variant="titleLarge"
         label={t('salesThisMonth')}
