@@ -91,6 +91,7 @@ test('a screen that fails to render', async ({ app, page }) => {
     console.error = () => {};
     // Today reads yesterday's sales with `at(-2)`.
     const { at } = Array.prototype;
+    // eslint-disable-next-line no-extend-native -- injects the failure
     Array.prototype.at = function (index) {
       if (index === -2) throw new Error('Render failed');
       return at.call(this, index);

@@ -3,7 +3,6 @@ import { generateRandomCode, nameSchema } from '@pos/domain';
 import { useState } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 import { useAction, useDeviceContext, useSession } from '../../data';
 import { navigateBack } from '../../lib/navigate-back';
 import { useAndroidBack } from '../../lib/use-android-back';
