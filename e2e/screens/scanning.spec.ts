@@ -41,6 +41,8 @@ test('scanning into a purchase', async ({ app }) => {
   await app.captureScreen('document-scanning/3-purchase-line');
   await app.page.setViewportSize({ width: 320, height: 640 });
   await app.captureScreen('document-scanning/4-small-purchase-line');
+  await app.press(/^Save ·/);
+  await app.captureScreen('document-scanning/5-small-purchase');
 });
 
 test('scanning one code', async ({ app }) => {

@@ -26,7 +26,8 @@ export function DateField({ value, onChange, minDate, maxDate, ...fieldProps }: 
     <>
       <PickerField
         valueText={formatDate(value, useLanguage())}
-        icon={CalendarIcon}
+        // Half of a small phone's width does not hold both the date and the icon.
+        icon={fieldProps.flex === undefined ? CalendarIcon : null}
         onPress={sheet.open}
         {...fieldProps}
       />

@@ -9,7 +9,7 @@ import { FIELD_LABEL_COLORS, FieldFrame, useFieldBoxStyle, type FieldProps } fro
 interface PickerFieldProps extends FieldProps {
   valueText: string | undefined;
   onPress: () => void;
-  icon?: IconComponent;
+  icon?: IconComponent | null;
   isDisabled?: boolean;
 }
 
@@ -47,7 +47,7 @@ export function PickerField({
             {valueText ?? t('choose')}
           </Text>
         </Column>
-        <Icon icon={icon} color="onSurfaceVariant" />
+        {icon && <Icon icon={icon} color="onSurfaceVariant" />}
       </Touchable>
     </FieldFrame>
   );
