@@ -45,6 +45,11 @@ export function formatPercent(basisPoints: number): string {
   return `${formatDecimal(basisPoints, PERCENT_DECIMAL_COUNT)}%`;
 }
 
+/** One of `shareCount` equal parts of a rate: 25 in two → "0.125%". */
+export function formatPercentShare(basisPoints: number, shareCount: number): string {
+  return `${formatDecimal((basisPoints * 10) / shareCount, PERCENT_DECIMAL_COUNT + 1)}%`;
+}
+
 const COMPACT_SCALES = [
   { suffix: 'Cr', paise: 1_00_00_000_00 },
   { suffix: 'L', paise: 1_00_000_00 },

@@ -1,9 +1,9 @@
 import {
   calculateLineNetPaise,
   formatAmount,
-  formatDecimal,
   formatPackSize,
   formatPercent,
+  formatPercentShare,
   formatQuantity,
   getStateTaxName,
   getTaxPaise,
@@ -82,7 +82,6 @@ export function renderTaxTable({ lines, totals, isIntraState, shop }: BusinessDo
       ]
     : [{ name: labels.totals.igst, field: 'igstPaise' }];
   // Half of 0.25% has three decimals.
-  const formatRateShare = (basisPoints: number) => `${formatDecimal((basisPoints * 10) / taxes.length, 3)}%`;
   const createRow = (heading: string, rateShare: string, amounts: TaxAmounts) => [
     heading,
     formatAmount(amounts.taxablePaise),
@@ -101,7 +100,7 @@ export function renderTaxTable({ lines, totals, isIntraState, shop }: BusinessDo
       createRupeeColumn(labels.totalTax),
     ],
     rows: summarizeTaxByRate(lines).map((row) =>
-      createRow(formatPercent(row.gstRateBasisPoints), formatRateShare(row.gstRateBasisPoints), row),
+      createRow(formatPercent(row.gstRateBasisPoints), formatPercentShare(row.gstRateBasisPoints, taxes.length), row),
     ),
     totalRow: createRow(labels.totals.total, '', totals),
     isDense: true,

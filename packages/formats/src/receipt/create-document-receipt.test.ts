@@ -113,3 +113,7 @@ test('tax amounts that are too wide for their columns each get a labelled row', 
   const lines = [buildLine({ gstRateBasisPoints: 1800, unitPricePaise: 1_00_000_00 })];
   assert.match(getText(buildDocument({ lines })), /GST 18%\n Taxable 1,00,000.00\n CGST 9,000.00\n SGST 9,000.00/);
 });
+
+test('the rates of CGST and SGST are stated', () => {
+  assert.match(getText(buildDocument({ lines: TAXED_LINES })), /^18% = CGST 9% \+ SGST 9%$/m);
+});

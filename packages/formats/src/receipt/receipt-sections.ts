@@ -4,6 +4,7 @@ import {
   formatItemName,
   formatNumericDate,
   formatPercent,
+  formatPercentShare,
   formatPhone,
   formatQuantity,
   formatState,
@@ -126,6 +127,7 @@ export function addTaxSummary({ builder, document, labels }: SectionContext): vo
     : [labels.totals.igst];
   const headings = [labels.taxable, ...taxLabels];
   const rows = summarizeTaxByRate(document.lines).map((row) => ({
+    basisPoints: row.gstRateBasisPoints,
     rate: formatPercent(row.gstRateBasisPoints),
     amounts: [row.taxablePaise, ...(isIntraState ? [row.cgstPaise, row.sgstPaise] : [row.igstPaise])].map(formatAmount),
   }));
@@ -134,10 +136,17 @@ export function addTaxSummary({ builder, document, labels }: SectionContext): vo
   if (rows.every(({ amounts }) => doValuesFit(amounts, columnCounts))) {
     builder.addTableRow('GST', headings, columnCounts, { emphasis: 'bold' });
     for (const { rate, amounts } of rows) builder.addTableRow(rate, amounts, columnCounts);
-    return;
+  } else {
+    for (const { rate, amounts } of rows) {
+      builder.addText(`GST ${rate}`, { emphasis: 'bold' });
+      amounts.forEach((amount, index) => builder.addValue(headings[index] ?? '', amount, { isIndented: true }));
+    }
   }
-  for (const { rate, amounts } of rows) {
-    builder.addText(`GST ${rate}`, { emphasis: 'bold' });
-    amounts.forEach((amount, index) => builder.addValue(headings[index] ?? '', amount, { isIndented: true }));
+
+  // An invoice must state the rate of each tax.
+  if (!isIntraState) return;
+  for (const { rate, basisPoints } of rows.filter((row) => row.basisPoints > 0)) {
+    const shares = taxLabels.map((label) => `${label} ${formatPercentShare(basisPoints, taxLabels.length)}`);
+    builder.addText(`${rate} = ${shares.join(' + ')}`);
   }
 }

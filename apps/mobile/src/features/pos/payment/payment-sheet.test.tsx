@@ -122,3 +122,10 @@ test('approval is asked before the QR code, and not again after the customer has
   await press('Mark ₹10 received');
   await expectText('Sale saved');
 });
+
+test('a walk-in sale of ₹50,000 asks for the customer’s address', async () => {
+  await openShop((shop) => addProduct(shop, { name: 'Fridge', salePricePaise: 50_000_00 }));
+  await press('Fridge, ₹50,000');
+  await press('Pay ₹50,000');
+  await expectText(/needs a customer with an address/);
+});

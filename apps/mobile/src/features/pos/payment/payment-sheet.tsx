@@ -19,6 +19,7 @@ import {
   type ButtonProps,
 } from '../../../ui';
 import { CustomerPicker } from '../cart/customer-picker';
+import { BuyerDetailsWarning } from './buyer-details-warning';
 import { CashPanel } from './cash-panel';
 import { CreditPanel } from './credit-panel';
 import { PaymentMethodTiles } from './payment-method-tiles';
@@ -97,6 +98,7 @@ export function PaymentSheet({
         error={checkout.error}
         onClose={onClose}
       >
+        <BuyerDetailsWarning />
         {balancePaise !== 0 && (
           <SwitchRow
             label={t(balancePaise > 0 ? 'payment.includeOldDues' : 'payment.useAdvance', {
