@@ -2,6 +2,8 @@ import { test as baseTest, expect, type Page } from '@playwright/test';
 
 const WIDE_VIEWPORT = { width: 1200, height: 900 };
 const FIRST_LOAD_TIMEOUT_MS = 180_000;
+// Numbers and report periods depend on the date, so every run starts on the same day.
+const START_TIMESTAMP = Date.parse('2027-01-09T17:30:00+05:30');
 const CAPTURE_INTERVAL_MS = 250;
 // A screen with a spinner never stops changing.
 const MAX_CAPTURE_COUNT = 4;
@@ -50,7 +52,7 @@ export class PreviewPage {
 
   async loadSampleShop() {
     await this.withDevPanel(() => this.press('Load sample shop'));
-    await expect(this.getText('Who is at the counter?')).toBeVisible({ timeout: 60_000 });
+    await expect(this.getText('Who is at the counter?')).toBeVisible({ timeout: FIRST_LOAD_TIMEOUT_MS });
   }
 
   async unlock(pin = '1234') {
@@ -84,6 +86,10 @@ export const test = baseTest.extend<{ app: PreviewPage }>({
     page.on('console', (message) => message.type() === 'error' && errorMessages.push(message.text()));
     // Disconnects Fast Refresh, which would reload the page when a file is saved.
     await page.routeWebSocket(/.*/, () => {});
+    await page.addInitScript((offsetMs) => {
+      const getRealTimestamp = Date.now;
+      Date.now = () => getRealTimestamp() + offsetMs;
+    }, START_TIMESTAMP - Date.now());
     const session = await page.context().newCDPSession(page);
     await session.send('Emulation.setSafeAreaInsetsOverride', { insets: { top: 28, bottom: 16 } });
 

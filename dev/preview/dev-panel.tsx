@@ -1,6 +1,11 @@
 import { useStore } from 'zustand';
 import { connectFakeWebApi } from '../fakes/cloud/connect-fake-web-api';
-import { createSampleShop, SAMPLE_OWNER_PIN, SAMPLE_STAFF_PIN } from '../sample-shop/create-sample-shop';
+import {
+  createSampleShop,
+  SAMPLE_OWNER_PIN,
+  SAMPLE_RECOVERY_CODE,
+  SAMPLE_STAFF_PIN,
+} from '../sample-shop/create-sample-shop';
 import type { BrowserServices } from './browser-services';
 import { CataloguePanel } from './catalogue';
 import { PrintingPanel } from './printing';
@@ -35,7 +40,8 @@ export function DevPanel({ services, restartApp }: DevPanelProps) {
       <PanelSection title="Data">
         <button onClick={() => restartApp(loadSampleShop)}>Load sample shop</button>
         <small>
-          Replaces the preview’s data. The owner’s PIN is {SAMPLE_OWNER_PIN}, and the staff’s {SAMPLE_STAFF_PIN}.
+          Replaces the preview’s data. The owner’s PIN is {SAMPLE_OWNER_PIN}, and the staff’s {SAMPLE_STAFF_PIN}. The
+          recovery code is {SAMPLE_RECOVERY_CODE}.
         </small>
         <button onClick={() => restartApp(eraseAppData)}>Reinstall</button>
       </PanelSection>

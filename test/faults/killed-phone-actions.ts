@@ -1,9 +1,9 @@
 /** A simulated phone that can also import, and report on its own consistency after a kill. */
 import { flushCompileCache } from 'node:module';
-import { importProducts, rebuildProjections } from '@pos/database';
-import { dumpProjections } from '@pos/database/testing';
-import { sql } from 'kysely';
+import { importProducts } from '@pos/database';
+import { addNote } from '@pos/database/testing';
 import { openPhone } from '../../apps/server/test/phone-actions.ts';
+import { inspectConsistency } from './inspect-consistency.ts';
 
 export async function createActions(options) {
   // Node writes this cache at exit, which a killed process never reaches.
@@ -11,25 +11,17 @@ export async function createActions(options) {
   const { phone, actions } = await openPhone(options);
   return {
     ...actions,
-    /** Imports the same `rowCount` products each time, so that a partial import would leave two prices. */
-    async importPriceList(rowCount, salePricePaise) {
+    returnInvoice: (invoice) => addNote(phone, invoice, { refundMode: 'cash' }),
+    /** Creates or updates `rowCount` products, and sets the price of each to `rowCount` paise. */
+    async importPriceList(rowCount) {
       const rows = Array.from({ length: rowCount }, (_, index) => ({
         rowNumber: index + 2,
         name: `Imported ${index}`,
-        fields: { salePricePaise },
+        fields: { salePricePaise: rowCount },
+        stockMilli: 5000,
       }));
       await importProducts(phone, { rows, options: { taxInclusive: true, updatesStock: true } });
     },
-    async inspectDatabase() {
-      const { records, projections } = await actions.dumpShop();
-      const { rows } = await sql`PRAGMA integrity_check`.execute(phone.executor);
-      await rebuildProjections(phone.database);
-      return {
-        records,
-        projections,
-        integrity: rows[0].integrity_check,
-        rebuiltProjections: await dumpProjections(phone.executor),
-      };
-    },
+    inspectDatabase: async () => ({ ...(await actions.dumpShop()), ...(await inspectConsistency(phone.database)) }),
   };
 }

@@ -5,6 +5,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { after, describe, test } from 'node:test';
 import { startInProcessBackend } from '../../apps/server/test/in-process-backend.ts';
+import { timeCall } from '../../bench/timing.ts';
 import { startChildActor } from '../../dev/tools/child-actor.ts';
 import { assertDatabaseIntact, killDuring, KILLS_PER_SCENARIO, random } from './kill-loop.ts';
 
@@ -55,23 +56,27 @@ const SCENARIOS = {
   sales: createWriteScenario(async (phone) => [
     (await phone.call(random.pickItem(['sellForCash', 'sellOnCredit']))).id,
   ]),
-  'returns, cancellations and payments': createWriteScenario((phone) => phone.call('runRandomOperations', 1)),
+  'returns, cancellations and payments': createWriteScenario(async (phone) => {
+    if (random.getFraction() < 0.5) return phone.call('runRandomOperations', 1);
+    const invoice = await phone.call('sellForCash');
+    return [invoice.id, (await phone.call('returnInvoice', invoice)).id];
+  }),
 
   async imports(context, killCount) {
     let { phone, startPhone } = await installApp(context, 'createShop');
-    let acknowledgedPaise = 100;
-    await phone.call('importPriceList', IMPORT_ROW_COUNT, acknowledgedPaise);
+    let acknowledgedRowCount = IMPORT_ROW_COUNT;
+    await phone.call('importPriceList', acknowledgedRowCount);
     for (let index = 0; index < killCount; index++) {
       await killDuring(phone, 400, async () => {
-        await phone.call('importPriceList', IMPORT_ROW_COUNT, acknowledgedPaise + 1);
-        acknowledgedPaise++;
+        await phone.call('importPriceList', acknowledgedRowCount + 1);
+        acknowledgedRowCount++;
       });
       phone = startPhone();
       const products = (await assertDatabaseIntact(phone)).filter((record) => record.name?.startsWith('Imported'));
-      const [savedPaise, ...otherPrices] = new Set(products.map((product) => product.salePricePaise));
-      assert.deepEqual(otherPrices, [], 'An import was saved in part');
-      assert.ok(savedPaise >= acknowledgedPaise, 'An acknowledged import is lost');
-      acknowledgedPaise = savedPaise;
+      const prices = new Set(products.map((product) => product.salePricePaise));
+      assert.deepEqual([...prices], [products.length], 'An import was saved in part');
+      assert.ok(products.length >= acknowledgedRowCount, 'An acknowledged import is lost');
+      acknowledgedRowCount = products.length;
     }
   },
 
@@ -80,11 +85,17 @@ const SCENARIOS = {
     const { phone: otherPhone } = await installApp(context, 'createShop', email);
     let { phone, startPhone } = await installApp(context, 'joinShop', email);
     const acknowledgedIds = new Set();
-    for (let index = 0; index < killCount; index++) {
+    async function writeOnBothPhones() {
       for (const writer of [phone, otherPhone])
         (await writer.call('runRandomOperations', 8)).forEach((id) => acknowledgedIds.add(id));
       await otherPhone.call('replicate');
-      await killDuring(phone, 400, () => phone.call('replicate'));
+    }
+
+    await writeOnBothPhones();
+    const cycleDurationMs = await timeCall(() => phone.call('replicate'));
+    for (let index = 0; index < killCount; index++) {
+      await writeOnBothPhones();
+      await killDuring(phone, cycleDurationMs, () => phone.call('replicate'));
       phone = startPhone();
       await assertDatabaseIntact(phone);
     }

@@ -35,9 +35,10 @@ test(`after each of ${KILLS_PER_SCENARIO} kills during restores, the phone has t
       currentShop = getNextShop();
     });
     phone = startPhone();
-    const { records, images, integrity } = await phone.call('inspectShop');
+    const { records, images, integrity, projections, rebuiltProjections } = await phone.call('inspectShop');
     if (isDeepStrictEqual(records, getNextShop().records)) currentShop = getNextShop();
     assert.equal(integrity, 'ok');
+    assert.deepEqual(projections, rebuiltProjections);
     assert.deepEqual(records, currentShop.records);
     assert.partialDeepStrictEqual(images, currentShop.images);
   }

@@ -8,6 +8,8 @@ import { createFakeSecureStore } from '../../../dev/fakes/cloud/fake-secure-stor
 import { createFakeFileStore } from '../../../dev/fakes/files/fake-file-store.ts';
 import { createNodeSqlDriver } from '@pos/database/node';
 
+const FAILURE_CODES = ['invalidInput', 'databaseCorrupt', 'storageFull'];
+
 /** To restart a phone, pass its `databasePath` and the `secretEntries` that `getSecretEntries` returned. */
 export async function openPhone({
   baseUrl,
@@ -89,7 +91,7 @@ export async function openPhone({
         const record = await random
           .pickItem(Object.values(operations))()
           .catch((error) => {
-            if (!(error instanceof DomainError) || error.code === 'invalidInput') throw error;
+            if (!(error instanceof DomainError) || FAILURE_CODES.includes(error.code)) throw error;
           });
         if (record) ids.push(record.id);
       }

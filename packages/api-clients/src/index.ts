@@ -1,3 +1,3 @@
 export * from './backend/backend-client.ts';
-export * from './web-api/web-api-client.ts';
 export * from './drive/index.ts';
+export * from './web-api/web-api-client.ts';

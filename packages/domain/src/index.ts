@@ -1,4 +1,5 @@
 export * from './access/index.ts';
+export * from './backup/index.ts';
 export * from './cloud/index.ts';
 export * from './contact/index.ts';
 export * from './dates/index.ts';
@@ -14,9 +15,8 @@ export * from './numbers/index.ts';
 export * from './parties/index.ts';
 export * from './products/index.ts';
 export * from './records/index.ts';
+export * from './reports/index.ts';
 export * from './sales/index.ts';
 export * from './search/index.ts';
 export * from './units.ts';
 export * from './validation/index.ts';
-export * from './reports/index.ts';
-export * from './backup/index.ts';

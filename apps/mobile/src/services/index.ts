@@ -1,8 +1,8 @@
-export * from './catalogue';
-export * from './printing';
-export * from './cloud';
 export * from './backup';
 export * from './biometrics';
+export * from './catalogue';
+export * from './cloud';
 export type * from './files';
 export type * from './haptics';
+export * from './printing';
 export * from './services';

@@ -67,7 +67,7 @@ export async function replicateCollection(replication: CollectionReplication): P
   }
 
   // RxDB reduces a handler's error to plain JSON, so the original is kept here.
-  function rememberError(error: unknown): never {
+  function recordError(error: unknown): never {
     errors.push(error);
     throw error;
   }
@@ -80,8 +80,8 @@ export async function replicateCollection(replication: CollectionReplication): P
     toggleOnDocumentVisible: false,
     // RxDB waits this long after an error before it notices the cancellation.
     retryTime: 1,
-    pull: { batchSize: REPLICATION_BATCH_SIZE, handler: (checkpoint) => pullPage(checkpoint).catch(rememberError) },
-    push: { batchSize: REPLICATION_BATCH_SIZE, handler: (rows) => pushRows(rows).catch(rememberError) },
+    pull: { batchSize: REPLICATION_BATCH_SIZE, handler: (checkpoint) => pullPage(checkpoint).catch(recordError) },
+    push: { batchSize: REPLICATION_BATCH_SIZE, handler: (rows) => pushRows(rows).catch(recordError) },
   });
   state.error$.subscribe((error) => {
     errors.push(error);

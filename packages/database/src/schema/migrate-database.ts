@@ -10,7 +10,7 @@ async function createInitialSchema(executor: Executor): Promise<void> {
 /** The migration at index N takes `PRAGMA user_version` from N to N + 1. */
 const MIGRATIONS = [createInitialSchema];
 
-export const SCHEMA_VERSION = MIGRATIONS.length;
+const SCHEMA_VERSION = MIGRATIONS.length;
 
 export class NewerDatabaseError extends Error {
   override readonly name = 'NewerDatabaseError';

@@ -52,7 +52,7 @@ const listReceivedRows = (table) =>
 const sellProduct = (options = {}) => sellItems(shop, { items: [{ product, quantityMilli: 2000 }], ...options });
 const getSyncState = ({ id }) => getDocumentSyncState(shop.executor, id);
 
-function answerTable(table, createTableReply) {
+function stubTableReply(table, createTableReply) {
   createReply = (batch) => (batch.table === table ? createTableReply(batch) : acceptAll(batch));
 }
 
@@ -127,7 +127,7 @@ test('a cancellation sends the stock move again as zero', async () => {
 });
 
 test('a row that changes in flight is sent again', async () => {
-  answerTable('Product', async (batch) => {
+  stubTableReply('Product', async (batch) => {
     createReply = acceptAll;
     await sellProduct();
     return acceptAll(batch);
@@ -138,7 +138,7 @@ test('a row that changes in flight is sent again', async () => {
 
 async function sellAndRejectLine() {
   const invoice = await sellProduct();
-  answerTable('DocLine', ({ rows }) => ({
+  stubTableReply('DocLine', ({ rows }) => ({
     body: { accepted: [], rejected: [{ id: rows[0].id, reason: 'Unknown HSN' }] },
   }));
   await runWebApiCycle(shop);
@@ -165,7 +165,7 @@ test('a rejected row is sent again only after a retry', async () => {
 
 test('an id that is missing from the reply stays pending', async () => {
   const invoice = await sellProduct();
-  answerTable('Payment', () => ({ body: { accepted: [], rejected: [] } }));
+  stubTableReply('Payment', () => ({ body: { accepted: [], rejected: [] } }));
   await runWebApiCycle(shop);
   assert.equal(await getSyncState(invoice), 'pending');
 });
@@ -177,7 +177,7 @@ for (const [reply, code] of [
 ]) {
   test(`the reply ${JSON.stringify(reply)} fails with ${code} and leaves the row pending`, async () => {
     const invoice = await sellProduct();
-    answerTable('Document', () => reply);
+    stubTableReply('Document', () => reply);
     await assert.rejects(runWebApiCycle(shop), { code });
     assert.equal(await getSyncState(invoice), 'pending');
   });

@@ -1,4 +1,4 @@
-export const MIN_PIN_LENGTH = 4;
+const MIN_PIN_LENGTH = 4;
 export const MAX_PIN_LENGTH = 6;
 export const MAX_PIN_FAILURE_COUNT = 5;
 export const PIN_LOCKOUT_MS = 60_000;

@@ -65,7 +65,7 @@ export interface GstReturnData {
   expenseGstPaise: number;
 }
 
-export function getGstr1Section({ supplyClass, document, gstRateBasisPoints }: Supply): Gstr1Section {
+function getGstr1Section({ supplyClass, document, gstRateBasisPoints }: Supply): Gstr1Section {
   if (gstRateBasisPoints === 0) return 'nil';
   if (document === null || document.type === 'invoice') return supplyClass;
   return supplyClass === 'b2b' ? 'cdnr' : 'cdnur';

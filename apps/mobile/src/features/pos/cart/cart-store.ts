@@ -41,7 +41,7 @@ export async function loadCartStore(context: DeviceContext) {
   const store = createStore<CartState>(() => ({ ...initialState, problem: null, pendingItem: null }));
 
   let lastOperation: Promise<unknown> = Promise.resolve();
-  function enqueue<Result>(operation: (cart: Cart) => Promise<Result>): Promise<Result> {
+  function enqueueOperation<Result>(operation: (cart: Cart) => Promise<Result>): Promise<Result> {
     const result = lastOperation.then(() => operation(store.getState().cart));
     lastOperation = Promise.allSettled([result]);
     return result;
@@ -53,7 +53,7 @@ export async function loadCartStore(context: DeviceContext) {
 
   /** Starts a new cart once `consumeCart` has sold or suspended the current one. */
   function finishCart<Result>(consumeCart: (cart: Cart) => Promise<Result>): Promise<Result> {
-    return enqueue(async (cart) => {
+    return enqueueOperation(async (cart) => {
       // Resolved first, so that nothing can fail after a sale has been saved.
       const emptyState = await resolveCart(executor, createEmptyCart(generateId()));
       const result = await consumeCart(cart);
@@ -63,7 +63,7 @@ export async function loadCartStore(context: DeviceContext) {
   }
 
   function updateCart(change: CartChange): Promise<void> {
-    return enqueue(async (cart) => {
+    return enqueueOperation(async (cart) => {
       const state = await resolveCart(executor, change(cart));
       assertLineChangesAllowed(cart.lines, state.cart.lines, state);
       store.setState(state);
@@ -75,10 +75,10 @@ export async function loadCartStore(context: DeviceContext) {
     ...store,
     updateCart,
     finishCart,
-    refreshCart: () => enqueue(showCart),
+    refreshCart: () => enqueueOperation(showCart),
     suspendCart: () => finishCart((cart) => suspendCart(context, cart)),
     resumeCart: (cartId: string) =>
-      enqueue(async (activeCart) => showCart(await resumeCart(context, { cartId, activeCart }))),
+      enqueueOperation(async (activeCart) => showCart(await resumeCart(context, { cartId, activeCart }))),
   };
 }
 

@@ -129,3 +129,16 @@ test('a walk-in sale of ₹50,000 asks for the customer’s address', async () =
   await press('Pay ₹50,000');
   await expectText(/needs a customer with an address/);
 });
+
+test('five wrong PINs at an approval lock the entry', async () => {
+  await openPaymentSheet({ staffName: 'Arjun Yadav', pin: STAFF_PIN });
+  await press('Credit', 'radio');
+  await press(/Imran Qureshi/);
+  await press('Allow with owner PIN');
+  for (let remainingCount = 4; remainingCount > 0; remainingCount--) {
+    await pressKeys('0000');
+    await expectText(`Wrong PIN. Tries left: ${remainingCount}.`);
+  }
+  await pressKeys('0000');
+  await expectText(/^Too many wrong PINs/);
+});

@@ -1,6 +1,6 @@
 import { addProduct } from '@pos/database/testing';
 import { screen } from '@testing-library/react-native';
-import { expectText, fillFields, openShop, press } from '../../../../test';
+import { expectText, fillFields, openShop, openTab, press } from '../../../../test';
 
 describe('a new product', () => {
   beforeEach(async () => {
@@ -16,6 +16,21 @@ describe('a new product', () => {
   ])('%s "%s" gets a message', async (label, text, message) => {
     await fillFields({ [label]: text });
     await expectText(message);
+  });
+
+  test('the price with GST is shown while it is typed', async () => {
+    await fillFields({ 'Sale price': '100' });
+    await press('18%', 'radio');
+    await expectText(/^Customer pays ₹118/);
+  });
+
+  test('the next product starts with the last choice of "Price includes GST"', async () => {
+    await fillFields({ Name: 'Soap', 'Sale price': '100' });
+    await press(/^Price includes GST/, 'switch');
+    await press('Save product');
+    await openTab('Products');
+    await press('Add');
+    expect(await screen.findByRole('switch', { name: /^Price includes GST/ })).toBeChecked();
   });
 
   test('a refused save keeps what was typed', async () => {

@@ -8,7 +8,8 @@ export const en = {
   supplierRequired: 'Choose a supplier first.',
   dueDateBeforeDate: 'The due date cannot be before the bill’s date.',
   dateInFuture: 'The date cannot be after today.',
-  monthFiled: '{{date, date}} is in a month whose GST is filed, so nothing in it can be added, corrected or cancelled.',
+  monthFiled:
+    '{{date, date}} is in a month whose GST is filed, so nothing in it can be added, corrected or cancelled. Use a later date, or make a credit note.',
   monthNotEnded: 'A month can be marked as filed only after it ends.',
   alreadyCancelled: 'This entry is already cancelled.',
   documentCancelled: '{{number}} is already cancelled.',
@@ -32,7 +33,8 @@ export const hi: typeof en = {
   supplierRequired: 'पहले सप्लायर चुनें।',
   dueDateBeforeDate: 'भुगतान की तारीख बिल की तारीख से पहले नहीं हो सकती।',
   dateInFuture: 'तारीख आज के बाद की नहीं हो सकती।',
-  monthFiled: '{{date, date}} वाले महीने का GST फ़ाइल हो चुका है, इसलिए उसमें कुछ जोड़, सुधार या रद्द नहीं कर सकते।',
+  monthFiled:
+    '{{date, date}} वाले महीने का GST फ़ाइल हो चुका है, इसलिए उसमें कुछ जोड़, सुधार या रद्द नहीं कर सकते। बाद की तारीख चुनें, या क्रेडिट नोट बनाएँ।',
   monthNotEnded: 'महीना खत्म होने के बाद ही उसे फ़ाइल हुआ मान सकते हैं।',
   alreadyCancelled: 'यह एंट्री पहले ही रद्द हो चुकी है।',
   documentCancelled: '{{number}} पहले ही रद्द हो चुका है।',

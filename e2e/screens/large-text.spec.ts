@@ -1,0 +1,49 @@
+import { test } from '../preview-page';
+
+const FONT_SCALE = 1.3;
+
+/** React Native Web has no font scale, so this enlarges each text once, without the layouts that react to that setting. */
+function enlargeText(scale) {
+  const elements = [
+    ...document.querySelectorAll('[dir=auto]:not([data-enlarged]), [dir=auto] span:not([data-enlarged])'),
+  ];
+  const sizes = elements
+    .map((element) => getComputedStyle(element))
+    .map(({ fontSize, lineHeight }) => ({ fontSize, lineHeight }));
+  elements.forEach((element, index) => {
+    element.dataset.enlarged = 'true';
+    for (const [name, size] of Object.entries(sizes[index])) element.style[name] = `${parseFloat(size) * scale}px`;
+  });
+}
+
+test('the main screens with large text', async ({ app, page }) => {
+  async function captureScreen(name) {
+    await app.captureScreen(`large-text/${name}`);
+    await page.evaluate(enlargeText, FONT_SCALE);
+    await app.captureScreen(`large-text/${name}`);
+  }
+
+  await app.openSampleShop();
+  await app.press(/^Basmati Rice/);
+  await captureScreen('0-pos');
+  await app.press('View bill');
+  await captureScreen('1-cart');
+  await app.press(/^Pay/);
+  await captureScreen('2-payment');
+  await app.press('Complete sale');
+  await app.press('New sale');
+  await app.getText('Sales today').click();
+  await captureScreen('4-today');
+  await app.openTab('Documents');
+  await captureScreen('5-documents');
+  await app.openTab('More');
+  await captureScreen('6-more');
+  await app.openTab('Parties');
+  await captureScreen('7-parties');
+  await app.press(/Imran Qureshi/);
+  await captureScreen('8-ledger');
+  await app.press('Back');
+  await app.openTab('Products');
+  await app.press(/^Besan/);
+  await captureScreen('9-product');
+});
