@@ -6,8 +6,8 @@ export const FAKE_WEB_API_ENDPOINT: WebApiEndpoint = { url: 'https://shop.exampl
 export const FAKE_WEB_API_BEHAVIORS = ['accept', 'reject', 'fail'] as const;
 
 export function createFakeWebApi({ assertOnline }: FakeConnection) {
-  const state = createStore(() => ({
-    behavior: 'accept' as (typeof FAKE_WEB_API_BEHAVIORS)[number],
+  const state = createStore<{ behavior: (typeof FAKE_WEB_API_BEHAVIORS)[number]; acceptedRowCount: number }>(() => ({
+    behavior: 'accept',
     acceptedRowCount: 0,
   }));
   return {

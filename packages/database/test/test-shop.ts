@@ -12,7 +12,7 @@ export const RECOVERY_CODE = 'K7QM-42XD-9PLA';
 const derivedKeys = new Map();
 
 /** Makes real hashes with one fixed salt, so that the slow derivation runs once for each secret and not for each test. */
-const fixtureCryptography = {
+export const fixtureCryptography = {
   ...nodeCryptography,
   getRandomBytes: (byteCount) => new Uint8Array(byteCount),
   deriveKey(secret, salt, iterationCount) {

@@ -97,3 +97,12 @@ test('pages neither repeat nor skip entries with the same time', async () => {
   const keys = [...firstPage.items, ...secondPage.items].map(({ recordId, kind }) => recordId + kind);
   assert.deepEqual([keys.length, new Set(keys).size], [51, 51]);
 });
+
+test("a cancellation that another phone's replaces is logged once", async () => {
+  await cancelAsMistake(shop, await sellTea(), 'cash');
+  const { data } = await shop.executor.selectFrom('cancellationRecords').select('data').executeTakeFirstOrThrow();
+  await shop.database.runTransaction((transaction) =>
+    transaction.upsertRecords('cancellation', [{ ...JSON.parse(data), createdAt: 1000 }]),
+  );
+  await assertOnlyActivity({ kind: 'cancellation', createdAt: 1000 });
+});

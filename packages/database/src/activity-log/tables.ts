@@ -36,6 +36,11 @@ export const ACTIVITY_TABLES: TableDefinition[] = [
         PRIMARY KEY (createdAt, recordId, kind)
       ) STRICT, WITHOUT ROWID`,
       'CREATE INDEX activities_kind ON activities (kind, createdAt, recordId)',
+      "CREATE INDEX activities_cancellation ON activities (recordId) WHERE recordType = 'cancellation'",
+      // When two phones cancel one document, replication replaces one phone's cancellation with the other's.
+      `CREATE TRIGGER activities_replace BEFORE INSERT ON activities WHEN NEW.recordType = 'cancellation' BEGIN
+        DELETE FROM activities WHERE recordType = 'cancellation' AND recordId = NEW.recordId;
+      END`,
       'CREATE INDEX activities_staff ON activities (staffId, createdAt, recordId, kind)',
       'CREATE INDEX activities_staffKind ON activities (staffId, kind, createdAt, recordId)',
     ],

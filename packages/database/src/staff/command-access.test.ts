@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { test } from 'node:test';
 import { ASSIGNABLE_PERMISSIONS } from '@pos/domain';
 import { COMMAND_CASES, DEVICE_ACTION_NAMES } from '../../test/command-cases.ts';
-import { dumpDatabase, openTestDevice, OWNER_PIN, setUpTestShop } from '../../test/index.ts';
+import { dumpDatabase, fixtureCryptography, openTestShop, OWNER_PIN } from '../../test/index.ts';
 import * as commands from '../index.ts';
 
 const CASHIER_PERMISSIONS = [null, 'sell', 'addCustomers', 'collectPayments'];
@@ -41,15 +41,9 @@ function listRoleCases(permission) {
   ];
 }
 
-/** Every staff member has `OWNER_PIN`, under a one-iteration hash that keeps several hundred shops fast. */
+/** Every staff member has `OWNER_PIN`. */
 async function openShopWithStaff(fields) {
-  const device = await openTestDevice();
-  const cryptography = {
-    ...device.cryptography,
-    deriveKey: (secret, salt) => device.cryptography.deriveKey(secret, salt, 1),
-  };
-  const { id: ownerId } = await setUpTestShop({ ...device, cryptography });
-  const owner = { ...device, cryptography, staffId: ownerId };
+  const owner = { ...(await openTestShop()), cryptography: fixtureCryptography };
   if (!fields) return { owner, staff: owner };
 
   const id = owner.generateId();
