@@ -61,7 +61,13 @@ function OpenOverlay({ label, onClose, children }: OverlayProps) {
   // The portal renders its contents without keys, and would otherwise reuse a closed sheet for the next one.
   return (
     <Portal>
-      <View key={id} role="dialog" aria-label={label} aria-hidden={ids.at(-1) !== id} style={StyleSheet.absoluteFill}>
+      <View
+        key={id}
+        role="dialog"
+        aria-label={label}
+        aria-hidden={ids.slice(0, -1).includes(id)}
+        style={StyleSheet.absoluteFill}
+      >
         {children}
       </View>
     </Portal>
