@@ -2,6 +2,7 @@ import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flas
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { Divider } from '../primitives/layout';
+import { ListCell } from './list-cell';
 import { QueryFallback } from './query-content';
 
 interface PagedListProps<Item> extends Omit<FlashListProps<Item>, 'data'> {
@@ -35,6 +36,7 @@ export function PagedList<Item>({ query, emptyState, ...listProps }: PagedListPr
       data={query.data}
       onEndReached={handleEndReached}
       onEndReachedThreshold={1}
+      CellRendererComponent={ListCell}
       ItemSeparatorComponent={RowDivider}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
