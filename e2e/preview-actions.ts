@@ -1,7 +1,8 @@
 import { FAKE_SIGN_IN_CODE } from '../dev/fakes/cloud/fake-account-service';
 import type { PreviewPage } from './preview-page';
 
-export const toggleCondition = (app: PreviewPage, name: string) => app.withDevPanel(() => app.press(name, 'checkbox'));
+export const toggleCondition = (app: PreviewPage, name: string) =>
+  app.withDevPanel(() => app.pressControl(name, 'checkbox'));
 
 /** Makes the preview's SQLite answer the next statement that contains `sql` with `error`, after a delay. */
 export async function failNextStatement(app: PreviewPage, sql: string, error: string) {
@@ -20,12 +21,12 @@ export async function failNextStatement(app: PreviewPage, sql: string, error: st
 
 export async function requestCode(app: PreviewPage) {
   await app.fillFields({ 'Email address': 'tulsi.kirana@example.com' });
-  await app.press('Email me a code');
+  await app.pressControl('Email me a code');
 }
 
 export async function enterCode(app: PreviewPage, code = FAKE_SIGN_IN_CODE) {
   await app.fillFields({ 'Code from the email': code });
-  await app.press('Sign in');
+  await app.pressControl('Sign in');
 }
 
 export async function signInByEmail(app: PreviewPage) {
@@ -35,5 +36,5 @@ export async function signInByEmail(app: PreviewPage) {
 
 export async function enterVoucher(app: PreviewPage, code: string) {
   await app.fillFields({ 'Voucher code': code });
-  await app.press('Redeem voucher');
+  await app.pressControl('Redeem voucher');
 }

@@ -26,16 +26,16 @@ export class PreviewPage {
     return this.page.getByLabel(label, { exact: true }).filter({ visible: true }).last();
   }
 
-  async press(name: string | RegExp, role: Role = 'button') {
+  async pressControl(name: string | RegExp, role: Role = 'button') {
     await this.page.getByRole(role, { name, exact: true }).last().click();
   }
 
   async pressKeys(keys: string) {
-    for (const key of keys) await this.press(key);
+    for (const key of keys) await this.pressControl(key);
   }
 
   async openTab(name: string) {
-    await this.press(name, 'tab');
+    await this.pressControl(name, 'tab');
   }
 
   async fillFields(textsByLabel: Record<string, string>) {
@@ -51,18 +51,18 @@ export class PreviewPage {
   }
 
   async loadSampleShop() {
-    await this.withDevPanel(() => this.press('Load sample shop'));
+    await this.withDevPanel(() => this.pressControl('Load sample shop'));
     await expect(this.getText('Who is at the counter?')).toBeVisible({ timeout: FIRST_LOAD_TIMEOUT_MS });
   }
 
-  async unlock(pin = '1234') {
+  async unlockApp(pin = '1234') {
     await this.pressKeys(pin);
     await expect(this.getText('Who is at the counter?')).toBeHidden();
   }
 
   async openSampleShop() {
     await this.loadSampleShop();
-    await this.unlock();
+    await this.unlockApp();
   }
 
   /** Writes e2e/screenshots/`name`.png once the screen stops changing, and returns its bytes. */

@@ -93,18 +93,18 @@ test.describe('pages', () => {
 test('a created barcode is printed on a label that a scanner reads', async ({ app }) => {
   await app.openSampleShop();
   await app.openTab('More');
-  await app.press('Barcode labels');
-  await app.press('Add products');
-  await app.press(/^Agarbatti/);
-  await app.press('Done');
-  await app.press('Create 1 barcode');
+  await app.pressControl('Barcode labels');
+  await app.pressControl('Add products');
+  await app.pressControl(/^Agarbatti/);
+  await app.pressControl('Done');
+  await app.pressControl('Create 1 barcode');
   const barcode = await app.getText(/^20\d{11}$/).textContent();
-  await app.press('Printer roll', 'radio');
+  await app.pressControl('Printer roll', 'radio');
   await expect(app.getText('Alignment')).toBeHidden();
-  await app.press('Print 1 label');
-  await app.press('Set up a printer');
-  await app.press('Find printers');
-  await app.press(/^PT-210/);
+  await app.pressControl('Print 1 label');
+  await app.pressControl('Set up a printer');
+  await app.pressControl('Find printers');
+  await app.pressControl(/^PT-210/);
   await expect(app.getText('Barcode labels sent to the printer')).toBeVisible();
 
   await app.withDevPanel(() =>
@@ -114,11 +114,11 @@ test('a created barcode is printed on a label that a scanner reads', async ({ ap
 
 test('without a printer, Print offers the PDF', async ({ app, page }, testInfo) => {
   await app.openSampleShop();
-  await app.press(/^Chakki Atta/);
-  await app.press(/^Pay/);
-  await app.press('Complete sale');
-  await app.press('Print');
-  const [download] = await Promise.all([page.waitForEvent('download'), app.press('Share PDF')]);
+  await app.pressControl(/^Chakki Atta/);
+  await app.pressControl(/^Pay/);
+  await app.pressControl('Complete sale');
+  await app.pressControl('Print');
+  const [download] = await Promise.all([page.waitForEvent('download'), app.pressControl('Share PDF')]);
   const path = testInfo.outputPath(download.suggestedFilename());
   await download.saveAs(path);
 

@@ -8,10 +8,10 @@ const sumPaise = (rupeeValues) => rupeeValues.reduce((sum, rupees) => sum + Math
 test("the files in the accountant's zip agree on the taxable value", async ({ app, page }) => {
   await app.openSampleShop();
   await app.openTab('More');
-  await app.press(/^Reports/);
-  await app.press('Send to accountant');
+  await app.pressControl(/^Reports/);
+  await app.pressControl('Send to accountant');
   const download = page.waitForEvent('download');
-  await app.press('Send zip file');
+  await app.pressControl('Send zip file');
   const files = Object.entries(unzipSync(await readFile(await (await download).path())));
   const findFile = (pattern) => files.find(([name]) => pattern.test(name))[1];
 

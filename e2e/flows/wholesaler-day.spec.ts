@@ -10,15 +10,15 @@ async function expectLabel(app: PreviewPage, label: string | RegExp) {
 }
 
 async function startDocument(app: PreviewPage, typeName: string, partyName: string, gstin: string) {
-  await app.press('New');
-  await app.press(typeName);
-  await app.press(/^Choose (customer|supplier)/);
-  await app.press(/^New (customer|supplier)/);
+  await app.pressControl('New');
+  await app.pressControl(typeName);
+  await app.pressControl(/^Choose (customer|supplier)/);
+  await app.pressControl(/^New (customer|supplier)/);
   await app.fillFields({ Name: partyName, 'GSTIN (optional)': gstin });
-  await app.press('Save');
-  await app.press('Add item');
-  await app.press(/^Bath Soap/);
-  await app.press('carton (24 pcs)', 'radio');
+  await app.pressControl('Save');
+  await app.pressControl('Add item');
+  await app.pressControl(/^Bath Soap/);
+  await app.pressControl('carton (24 pcs)', 'radio');
 }
 
 test('a wholesaler’s day, from a fresh install to the accountant’s zip', async ({ app, page }) => {
@@ -28,71 +28,71 @@ test('a wholesaler’s day, from a fresh install to the accountant’s zip', asy
   await test.step('buy 10 cartons at ₹960 with 18% GST', async () => {
     await startDocument(app, 'Purchase', 'Malwa Agencies', '23AAACM5678K1Z7');
     await app.pressKeys('960');
-    await app.press('Quantity');
+    await app.pressControl('Quantity');
     await app.pressKeys('10');
-    await app.press(/^Add ·/);
-    await app.press('Finalise ₹11,328');
-    await app.press('Save purchase');
+    await app.pressControl(/^Add ·/);
+    await app.pressControl('Finalise ₹11,328');
+    await app.pressControl('Save purchase');
     await expectLabel(app, 'Balance due ₹11,328, Unpaid');
-    await app.press('Back');
+    await app.pressControl('Back');
   });
 
   await test.step('quote 5 cartons to another state, and invoice them with ₹2,000 paid', async () => {
     await startDocument(app, 'Quotation', 'Sahyadri Stores', BUYER_GSTIN);
     await app.pressKeys('5');
-    await app.press(/^Add ·/);
-    await app.press('Finalise ₹6,490');
-    await app.press('Convert to invoice');
-    await app.press('Finalise ₹6,490');
-    await app.press('Paid now', 'radio');
+    await app.pressControl(/^Add ·/);
+    await app.pressControl('Finalise ₹6,490');
+    await app.pressControl('Convert to invoice');
+    await app.pressControl('Finalise ₹6,490');
+    await app.pressControl('Paid now', 'radio');
     await app.pressKeys('2000');
-    await app.press('Save invoice');
+    await app.pressControl('Save invoice');
     await expectLabel(app, 'Balance due ₹4,490, Part paid');
   });
 
   await test.step('correct the invoice to 6 cartons', async () => {
-    await app.press('More actions');
-    await app.press(/^Correct bill/);
-    await app.press(/^Bath Soap ₹5,500/);
+    await app.pressControl('More actions');
+    await app.pressControl(/^Correct bill/);
+    await app.pressControl(/^Bath Soap ₹5,500/);
     await app.pressKeys('6');
-    await app.press(/^Save ·/);
-    await app.press('Finalise ₹7,788');
-    await app.press('Save invoice');
+    await app.pressControl(/^Save ·/);
+    await app.pressControl('Finalise ₹7,788');
+    await app.pressControl('Save invoice');
     await expectLabel(app, 'Balance due ₹5,788, Part paid');
   });
 
   await test.step('take back 29 of the 144 pieces', async () => {
-    await app.press('More actions');
-    await app.press('Return');
-    await app.press('0 pcs');
+    await app.pressControl('More actions');
+    await app.pressControl('Return');
+    await app.pressControl('0 pcs');
     await app.pressKeys('1');
-    await app.press('pcs');
+    await app.pressControl('pcs');
     await app.pressKeys('5');
-    await app.press('Save');
-    await app.press('Save · ₹1,568');
-    await app.press(/INV-0002/);
+    await app.pressControl('Save');
+    await app.pressControl('Save · ₹1,568');
+    await app.pressControl(/INV-0002/);
     await expectLabel(app, 'Balance due ₹4,220, Part paid');
   });
 
   await test.step('collect ₹1,220, despite a tap outside the sheet', async () => {
-    await app.press('Collect ₹4,220');
+    await app.pressControl('Collect ₹4,220');
     await app.pressKeys('1220');
     await page.getByRole('dialog', { name: 'Collect payment' }).click({ position: { x: 180, y: 60 } });
-    await app.press('Bank', 'radio');
-    await app.press('Save ₹1,220 received');
+    await app.pressControl('Bank', 'radio');
+    await app.pressControl('Save ₹1,220 received');
     await expectLabel(app, 'Balance due ₹3,000, Part paid');
   });
 
   await test.step('spend ₹500 with ₹90 GST', async () => {
     await page.goto('/expense/new');
-    await app.unlock();
+    await app.unlockApp();
     await app.fillFields({ Amount: '590', 'GST in it (optional)': '90' });
-    await app.press('Save expense');
+    await app.pressControl('Save expense');
   });
 
   await test.step('read the reports', async () => {
     await app.openTab('More');
-    await app.press(/^Reports/);
+    await app.pressControl(/^Reports/);
     for (const [title, expectedLabel] of [
       ['Sales', 'Net sales ₹6,220'],
       // ₹6,600 − ₹1,329.17 − 115 pieces at ₹40.
@@ -103,16 +103,16 @@ test('a wholesaler’s day, from a fresh install to the accountant’s zip', asy
       ['HSN', 'GST collected ₹948.75'],
       ['GST returns', 'Credit left over, estimated ₹779.25'],
     ]) {
-      await app.press(new RegExp(`^${title}`));
+      await app.pressControl(new RegExp(`^${title}`));
       await expectLabel(app, expectedLabel);
-      await app.press('Back');
+      await app.pressControl('Back');
     }
   });
 
   await test.step('send GSTR-1 to the accountant', async () => {
-    await app.press('Send to accountant');
+    await app.pressControl('Send to accountant');
     const download = page.waitForEvent('download');
-    await app.press('Send zip file');
+    await app.pressControl('Send zip file');
     const files = Object.entries(unzipSync(await readFile(await (await download).path())));
     const [, gstr1Bytes] = files.find(([name]) => name.endsWith('.json'));
     expect(JSON.parse(strFromU8(gstr1Bytes))).toMatchObject({

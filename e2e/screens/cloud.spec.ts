@@ -2,11 +2,11 @@ import { enterCode, enterVoucher, requestCode, signInByEmail, toggleCondition } 
 import { expect, test } from '../preview-page';
 
 test('cloud sync and a second phone', async ({ app }) => {
-  await app.withDevPanel(() => app.press('reject', 'radio'));
+  await app.withDevPanel(() => app.pressControl('reject', 'radio'));
   await app.openSampleShop();
   await app.openTab('More');
-  await app.press(/^Cloud sync/);
-  await app.press('Back up to the cloud', 'switch');
+  await app.pressControl(/^Cloud sync/);
+  await app.pressControl('Back up to the cloud', 'switch');
   await toggleCondition(app, 'Airplane mode');
   await requestCode(app);
   await app.captureScreen('cloud/1-sign-in-unavailable');
@@ -24,42 +24,42 @@ test('cloud sync and a second phone', async ({ app }) => {
     [/^Web API sync/, '5-web-api'],
     [/^Refused/, '6-rejected'],
   ]) {
-    await app.press(name);
+    await app.pressControl(name);
     await app.captureScreen(`cloud/${fileName}`);
-    await app.press(/^(Back|Close)$/);
+    await app.pressControl(/^(Back|Close)$/);
   }
 
-  await app.withDevPanel(() => app.press('Reinstall'));
-  await app.press('Join my shop');
+  await app.withDevPanel(() => app.pressControl('Reinstall'));
+  await app.pressControl('Join my shop');
   await app.captureScreen('cloud/7-join');
   await signInByEmail(app);
-  await app.unlock();
+  await app.unlockApp();
   await app.openTab('More');
-  await app.press(/^Cloud sync/);
-  await app.press(/^Phones in this shop/);
-  await app.press(/^Remove/);
+  await app.pressControl(/^Cloud sync/);
+  await app.pressControl(/^Phones in this shop/);
+  await app.pressControl(/^Remove/);
   await app.captureScreen('cloud/8-remove-phone');
 });
 
 test('license', async ({ app }) => {
   await app.openSampleShop();
-  await app.press(/^Chakki Atta/);
+  await app.pressControl(/^Chakki Atta/);
   await app.withDevPanel(() => app.fillFields({ 'Clock offset in days': '15' }));
   await expect(app.getText(/^Your license ends/)).toBeVisible();
   await app.captureScreen('license/1-warning');
-  await app.press('Extend');
+  await app.pressControl('Extend');
   await app.captureScreen('license/2-screen');
-  await app.press('Back');
+  await app.pressControl('Back');
   await app.withDevPanel(() => app.fillFields({ 'Clock offset in days': '40' }));
   await expect(app.getText('Your license has ended')).toBeVisible();
-  await app.press(/^Pay/);
+  await app.pressControl(/^Pay/);
   await app.captureScreen('license/3-expired');
 
   await toggleCondition(app, 'Airplane mode');
   await enterVoucher(app, 'USED-USED-2345');
   await app.captureScreen('license/4-offline');
   await toggleCondition(app, 'Airplane mode');
-  await app.press('Redeem voucher');
+  await app.pressControl('Redeem voucher');
   await app.captureScreen('license/5-sign-in');
   await signInByEmail(app);
   await expect(app.getText('This voucher has already been used.')).toBeVisible();
@@ -73,23 +73,23 @@ test('license', async ({ app }) => {
 });
 
 test('sync failures', async ({ app }) => {
-  await app.press('Join my shop');
+  await app.pressControl('Join my shop');
   await signInByEmail(app);
   await app.captureScreen('sync-failures/no-shop-to-join');
 
   await app.openSampleShop();
   await app.openTab('More');
-  await app.press(/^Cloud sync/);
-  await app.withDevPanel(() => app.press('fail', 'radio'));
+  await app.pressControl(/^Cloud sync/);
+  await app.withDevPanel(() => app.pressControl('fail', 'radio'));
   for (const [fileName, apiKey] of Object.entries({ paused: 'wrong-key', backoff: 'fake-key' })) {
-    await app.press(/^Web API sync/);
+    await app.pressControl(/^Web API sync/);
     await app.fillFields({ 'Server address': 'https://example.com/sync', 'API key': apiKey });
-    await app.press(/^Test/);
+    await app.pressControl(/^Test/);
     await app.captureScreen(`sync-failures/${fileName}-test`);
-    await app.press('Save');
+    await app.pressControl('Save');
     await app.captureScreen(`sync-failures/${fileName}`);
   }
   await toggleCondition(app, 'Airplane mode');
-  await app.press('Sync now');
+  await app.pressControl('Sync now');
   await app.captureScreen('sync-failures/offline');
 });

@@ -3,15 +3,15 @@ import { test } from '../preview-page';
 test('expenses', async ({ app, page }) => {
   await app.loadSampleShop();
   await page.goto('/expenses');
-  await app.unlock();
+  await app.unlockApp();
   await app.captureScreen('expenses/1-empty');
-  await app.press('Add expense');
+  await app.pressControl('Add expense');
   await app.fillFields({ Amount: '2,360', 'GST in it (optional)': '360', 'Note (optional)': 'Freezer gas refill' });
-  await app.press('Repairs');
+  await app.pressControl('Repairs');
   await app.captureScreen('expenses/2-new');
-  await app.press('Save expense');
+  await app.pressControl('Save expense');
   await app.captureScreen('expenses/3-list');
-  await app.press(/^Repairs/);
+  await app.pressControl(/^Repairs/);
   await app.captureScreen('expenses/4-expense');
 });
 
@@ -20,19 +20,19 @@ test('a long category and crores on a small dark screen in Hindi', async ({ app,
   await page.setViewportSize({ width: 320, height: 640 });
   await app.loadSampleShop();
   await page.goto('/expense/new');
-  await app.unlock();
+  await app.unlockApp();
   await app.fillFields({
     Amount: '1,23,45,678.50',
     'GST in it (optional)': '18,83,239',
     'Or type a category': 'Godown construction and cold storage fittings',
   });
-  await app.press('Save expense');
+  await app.pressControl('Save expense');
   await app.openTab('More');
-  await app.press(/^Language/);
-  await app.press('हिन्दी');
-  await app.press(/^खर्च/);
+  await app.pressControl(/^Language/);
+  await app.pressControl('हिन्दी');
+  await app.pressControl(/^खर्च/);
   await app.getText(/saved$/).waitFor({ state: 'hidden' });
   await app.captureScreen('expenses/5-small-list');
-  await app.press('खर्च जोड़ें');
+  await app.pressControl('खर्च जोड़ें');
   await app.captureScreen('expenses/6-small-new');
 });

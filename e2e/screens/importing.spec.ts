@@ -22,8 +22,8 @@ function createLines(rowCount: number) {
 
 async function openProductImport(app: PreviewPage) {
   await app.openTab('Products');
-  await app.press('More options');
-  await app.press('Import and export');
+  await app.pressControl('More options');
+  await app.pressControl('Import and export');
 }
 
 test.beforeEach(({ app }) => app.openSampleShop());
@@ -32,16 +32,16 @@ test('importing products', async ({ app }) => {
   await openProductImport(app);
   await app.captureScreen('importing/1-start');
   await chooseFile(app, PRODUCT_LINES);
-  await app.press('Preview', 'radio');
+  await app.pressControl('Preview', 'radio');
   await app.captureScreen('importing/2-preview');
-  await app.press(/^Problems/, 'radio');
+  await app.pressControl(/^Problems/, 'radio');
   await app.captureScreen('importing/3-problems');
-  await app.press('Columns', 'radio');
+  await app.pressControl('Columns', 'radio');
   await app.captureScreen('importing/4-columns');
-  await app.press('Sale price');
+  await app.pressControl('Sale price');
   await app.captureScreen('importing/5-column-choice');
-  await app.press('Close');
-  await app.press('Import 4 products');
+  await app.pressControl('Close');
+  await app.pressControl('Import 4 products');
   await expect(app.getText('4 products imported')).toBeVisible();
   await app.captureScreen('importing/6-result');
 });
@@ -52,23 +52,23 @@ test('large files', async ({ app }) => {
   await expect(app.getText(/more than 50,000 rows/)).toBeVisible();
   await app.captureScreen('importing-states/1-refused');
   await chooseFile(app, createLines(40_000));
-  await app.press(/^Import 4/);
+  await app.pressControl(/^Import 4/);
   await app.captureScreen('importing-states/2-progress');
-  await app.press('Cancel');
+  await app.pressControl('Cancel');
   await expect(app.getText(/was cancelled/)).toBeVisible();
-  await app.press(/^Problems/, 'radio');
+  await app.pressControl(/^Problems/, 'radio');
   await app.captureScreen('importing-states/3-cancelled');
 });
 
 test('importing parties', async ({ app, page }) => {
   await page.goto('/import/parties');
-  await app.unlock();
+  await app.unlockApp();
   await chooseFile(app, PARTY_LINES);
-  await app.press('Preview', 'radio');
+  await app.pressControl('Preview', 'radio');
   await app.captureScreen('importing/7-parties');
-  await app.press('Back');
+  await app.pressControl('Back');
   await chooseFile(app, ['Kavita Rathore,9000000011']);
-  await app.press('Columns', 'radio');
+  await app.pressControl('Columns', 'radio');
   await app.captureScreen('importing/8-no-headings');
 });
 
@@ -76,13 +76,13 @@ test('dark Hindi on a small phone', async ({ app, page }) => {
   await page.setViewportSize({ width: 320, height: 640 });
   await page.emulateMedia({ colorScheme: 'dark' });
   await app.openTab('More');
-  await app.press(/^Language/);
-  await app.press('हिन्दी');
+  await app.pressControl(/^Language/);
+  await app.pressControl('हिन्दी');
   await app.openTab('सामान');
-  await app.press('और विकल्प');
-  await app.press('इंपोर्ट और एक्सपोर्ट');
+  await app.pressControl('और विकल्प');
+  await app.pressControl('इंपोर्ट और एक्सपोर्ट');
   await app.captureScreen('importing-states/4-hindi-start');
   await chooseFile(app, PRODUCT_LINES, 'फ़ाइल चुनें');
-  await app.press(/^दिक्कतें/, 'radio');
+  await app.pressControl(/^दिक्कतें/, 'radio');
   await app.captureScreen('importing-states/5-hindi-problems');
 });

@@ -24,14 +24,14 @@ test('the main screens with large text', async ({ app, page }) => {
   }
 
   await app.openSampleShop();
-  await app.press(/^Basmati Rice/);
+  await app.pressControl(/^Basmati Rice/);
   await captureScreen('0-pos');
-  await app.press('View bill');
+  await app.pressControl('View bill');
   await captureScreen('1-cart');
-  await app.press(/^Pay/);
+  await app.pressControl(/^Pay/);
   await captureScreen('2-payment');
-  await app.press('Complete sale');
-  await app.press('New sale');
+  await app.pressControl('Complete sale');
+  await app.pressControl('New sale');
   await app.getText('Sales today').click();
   await captureScreen('4-today');
   await app.openTab('Documents');
@@ -40,10 +40,10 @@ test('the main screens with large text', async ({ app, page }) => {
   await captureScreen('6-more');
   await app.openTab('Parties');
   await captureScreen('7-parties');
-  await app.press(/Imran Qureshi/);
+  await app.pressControl(/Imran Qureshi/);
   await captureScreen('8-ledger');
-  await app.press('Back');
+  await app.pressControl('Back');
   await app.openTab('Products');
-  await app.press(/^Besan/);
+  await app.pressControl(/^Besan/);
   await captureScreen('9-product');
 });

@@ -13,7 +13,7 @@ const SETTINGS_ROWS = {
 async function captureMainScreens(app: PreviewPage, directory: string) {
   await app.captureScreen(`${directory}/more`);
   for (const [fileName, rowName] of Object.entries(SETTINGS_ROWS)) {
-    await app.press(rowName);
+    await app.pressControl(rowName);
     await app.captureScreen(`${directory}/${fileName}`);
     await app.page.goBack();
   }
@@ -36,12 +36,12 @@ test('More and Today on a tablet', async ({ app, page }) => {
 test('More and Today in Hindi and dark on a small phone', async ({ app, page }) => {
   await page.setViewportSize({ width: 320, height: 640 });
   await page.emulateMedia({ colorScheme: 'dark' });
-  await app.press('हिन्दी', 'radio');
+  await app.pressControl('हिन्दी', 'radio');
   await app.captureScreen('settings-small/welcome');
   await app.openSampleShop();
   await app.openTab('More');
-  await app.press(/^Language/);
-  await app.press('हिन्दी');
+  await app.pressControl(/^Language/);
+  await app.pressControl('हिन्दी');
   await captureMainScreens(app, 'settings-small');
 });
 
@@ -54,14 +54,14 @@ test('an unknown link', async ({ app, page }) => {
 test('a database that does not open', async ({ app, page }) => {
   await app.openSampleShop();
   await app.openTab('More');
-  await app.press(/^Backup/);
-  await app.press('Back up now');
-  await app.press(/^Restore from a backup/);
-  await app.press(/Backup · /);
-  await app.press('Replace and restore');
+  await app.pressControl(/^Backup/);
+  await app.pressControl('Back up now');
+  await app.pressControl(/^Restore from a backup/);
+  await app.pressControl(/Backup · /);
+  await app.pressControl('Replace and restore');
   await app.getText('Your shop is back').waitFor();
   await failNextStatement(app, 'user_version', 'disk I/O error');
-  await app.press('Open my shop');
+  await app.pressControl('Open my shop');
   await expect(app.getText('Your shop’s data did not open')).toBeVisible();
   await page.setViewportSize({ width: 320, height: 640 });
   await app.captureScreen('shell/database-failure');
@@ -70,17 +70,17 @@ test('a database that does not open', async ({ app, page }) => {
 test('oversold stock on Today', async ({ app, page }) => {
   await app.openSampleShop();
   await app.fillFields({ 'Name or barcode': 'salt' });
-  await app.press(/^Iodised Salt/);
-  await app.press('Allow selling without stock');
-  await app.press(/^Pay/);
-  await app.press('Complete sale');
-  await app.press('New sale');
+  await app.pressControl(/^Iodised Salt/);
+  await app.pressControl('Allow selling without stock');
+  await app.pressControl(/^Pay/);
+  await app.pressControl('Complete sale');
+  await app.pressControl('New sale');
   await app.openTab('More');
-  await app.press(/^Stock/);
-  await app.press(/without stock/, 'switch');
-  await app.press('Back');
+  await app.pressControl(/^Stock/);
+  await app.pressControl(/without stock/, 'switch');
+  await app.pressControl('Back');
   await app.openTab('POS');
-  await app.press(/^Sales today/);
+  await app.pressControl(/^Sales today/);
   await expect(page.getByRole('button', { name: /has a stock of/ })).toBeVisible();
   await app.captureScreen('shell/today-oversold');
 });
@@ -97,7 +97,7 @@ test('a screen that fails to render', async ({ app, page }) => {
       return at.call(this, index);
     };
   });
-  await app.press(/^Sales today/);
+  await app.pressControl(/^Sales today/);
   await app.getText('Back to POS').waitFor();
   await app.captureScreen('shell/crash');
 });

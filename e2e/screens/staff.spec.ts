@@ -5,40 +5,40 @@ const NEW_PIN_FIELDS = { 'New PIN': '2468', 'New PIN again': '2468' };
 
 async function openRoute(app, url) {
   await app.page.goto(url);
-  await app.unlock();
+  await app.unlockApp();
 }
 
 test('staff and roles', async ({ app }) => {
   await app.loadSampleShop();
   await openRoute(app, '/settings/staff');
-  await app.press('Add staff');
+  await app.pressControl('Add staff');
   await app.fillFields({
     Name: 'Venkatanarasimha Raghavendra Subramaniam',
     ...NEW_PIN_FIELDS,
     'New PIN again': '2469',
   });
-  await app.press('Save');
+  await app.pressControl('Save');
   await app.captureScreen('staff/1-new');
   await app.fillFields(NEW_PIN_FIELDS);
-  await app.press('Save');
+  await app.pressControl('Save');
   await app.getText(/can now unlock/).waitFor();
   await app.page.goto('/settings/staff');
   await app.getText('Forgot PIN?').waitFor();
   await app.captureScreen('lock/9-four-people');
-  await app.unlock();
-  await app.press(/^Venkata/);
-  await app.press('Can unlock the app', 'switch');
-  await app.press('Back');
+  await app.unlockApp();
+  await app.pressControl(/^Venkata/);
+  await app.pressControl('Can unlock the app', 'switch');
+  await app.pressControl('Back');
   await app.captureScreen('staff/2-list');
-  await app.press(/^Arjun Yadav/);
-  await app.press('Take returns', 'switch');
+  await app.pressControl(/^Arjun Yadav/);
+  await app.pressControl('Take returns', 'switch');
   await app.captureScreen('staff/3-permissions');
-  await app.press('Change PIN');
+  await app.pressControl('Change PIN');
   await app.captureScreen('staff/4-reset-pin');
-  await app.press('Close');
-  await app.press('Back');
-  await app.press(/^Ramesh Tiwari/);
-  await app.press('Change name');
+  await app.pressControl('Close');
+  await app.pressControl('Back');
+  await app.pressControl(/^Ramesh Tiwari/);
+  await app.pressControl('Change name');
   await app.captureScreen('staff/5-owner');
 });
 
@@ -46,57 +46,57 @@ test('app lock', async ({ app, page }) => {
   await app.loadSampleShop();
   await openRoute(app, '/settings/lock');
   await app.captureScreen('lock/1-settings');
-  await app.press('Change PIN');
+  await app.pressControl('Change PIN');
   await app.fillFields({ 'Current PIN': '0000', ...NEW_PIN_FIELDS });
-  await app.press('Save new PIN');
+  await app.pressControl('Save new PIN');
   await expect(app.getText(/^Wrong PIN/)).toBeVisible();
   await app.captureScreen('lock/2-change-pin');
-  await app.press('Close');
-  await app.press(/^New recovery code/);
+  await app.pressControl('Close');
+  await app.pressControl(/^New recovery code/);
   await app.captureScreen('lock/3-recovery-code');
-  await app.press('Close');
-  await app.press('Fingerprint or face', 'switch');
+  await app.pressControl('Close');
+  await app.pressControl('Fingerprint or face', 'switch');
   await app.fillFields({ 'Current PIN': '1234' });
   await app.captureScreen('lock/4-biometrics');
-  await app.press('Turn on');
-  await app.press('Lock now');
+  await app.pressControl('Turn on');
+  await app.pressControl('Lock now');
   await app.captureScreen('lock/5-lock');
   await page.setViewportSize({ width: 320, height: 640 });
   await app.captureScreen('lock/6-lock-small');
-  await app.press('Arjun Yadav', 'radio');
-  await app.press('Forgot PIN?');
+  await app.pressControl('Arjun Yadav', 'radio');
+  await app.pressControl('Forgot PIN?');
   await app.captureScreen('lock/7-forgot-staff');
-  await app.press('OK');
-  await app.unlock('5678');
+  await app.pressControl('OK');
+  await app.unlockApp('5678');
   await expect(app.getText('Changing these needs Ramesh’s PIN.')).toBeVisible();
   await app.captureScreen('lock/8-settings-cashier');
-  await app.press('Hide in recent apps', 'switch');
+  await app.pressControl('Hide in recent apps', 'switch');
   await app.captureScreen('access/1-approval');
   for (let attemptCount = 0; attemptCount < 5; attemptCount++) {
     await app.pressKeys('0000');
     await expect(app.getLabelled('0 of 4 digits entered')).toBeVisible();
   }
   await app.captureScreen('access/2-lockout');
-  await app.press('Close');
-  await app.press('Back');
+  await app.pressControl('Close');
+  await app.pressControl('Back');
   await app.openTab('More');
   await app.captureScreen('access/3-more-cashier');
-  await app.press('Reports');
+  await app.pressControl('Reports');
   await app.captureScreen('access/4-denied');
 });
 
 test('forgotten owner PIN', async ({ app, page }) => {
   await app.loadSampleShop();
   await openRoute(app, '/settings/sync');
-  await app.press('Back up to the cloud', 'switch');
+  await app.pressControl('Back up to the cloud', 'switch');
   await signInByEmail(app);
   await expect(page.getByRole('switch', { name: 'Back up to the cloud' })).toBeChecked();
-  await app.press('Sign out');
+  await app.pressControl('Sign out');
   await app.captureScreen('cloud/9-sign-out');
   await page.goto('/');
-  await app.press('Forgot PIN?');
+  await app.pressControl('Forgot PIN?');
   await app.captureScreen('staff/6-forgot-owner');
-  await app.press(/^Email a code/);
+  await app.pressControl(/^Email a code/);
   await app.captureScreen('staff/7-forgot-email');
 });
 
@@ -105,25 +105,25 @@ test('activity log', async ({ app }) => {
   await openRoute(app, '/settings/activity');
   await app.getText(/^Stock changed/).waitFor();
   await app.captureScreen('activity-log/1-list');
-  await app.press('All activity');
+  await app.pressControl('All activity');
   await app.captureScreen('activity-log/2-filter');
-  await app.press('Returns');
+  await app.pressControl('Returns');
   await app.captureScreen('activity-log/3-no-results');
 });
 
 test('a new shop has no staff and no activity', async ({ app }) => {
-  await app.press('Set up my shop');
+  await app.pressControl('Set up my shop');
   await app.fillFields({ 'Shop name': 'Tulsi Kirana Store' });
-  await app.press('State');
-  await app.press('Madhya Pradesh (23)');
-  await app.press('Next: choose a PIN');
+  await app.pressControl('State');
+  await app.pressControl('Madhya Pradesh (23)');
+  await app.pressControl('Next: choose a PIN');
   await app.fillFields({ 'Your name': 'Ramesh Tiwari', 'PIN (4 to 6 digits)': '1234', 'Repeat the PIN': '1234' });
-  await app.press('Next: recovery code');
-  await app.press('I have written it down');
+  await app.pressControl('Next: recovery code');
+  await app.pressControl('I have written it down');
   await app.openTab('More');
-  await app.press(/^Staff and roles/);
+  await app.pressControl(/^Staff and roles/);
   await app.captureScreen('staff/9-owner-only');
-  await app.press('Back');
-  await app.press('Activity log');
+  await app.pressControl('Back');
+  await app.pressControl('Activity log');
   await app.captureScreen('activity-log/5-empty');
 });

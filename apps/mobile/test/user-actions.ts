@@ -9,18 +9,18 @@ export async function advanceTimers(durationMs = 50) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
-export async function press(name: string | RegExp, role = 'button') {
+export async function pressControl(name: string | RegExp, role = 'button') {
   const elements = await screen.findAllByRole(role, { name, disabled: false });
   await fireEvent.press(elements.at(-1));
   await advanceTimers();
 }
 
 export async function pressKeys(keys: string) {
-  for (const key of keys) await press(key);
+  for (const key of keys) await pressControl(key);
 }
 
 export function openTab(name: string) {
-  return press(name, 'tab');
+  return pressControl(name, 'tab');
 }
 
 export async function fillFields(textsByLabel: Record<string, string>) {
@@ -33,7 +33,7 @@ export async function fillFields(textsByLabel: Record<string, string>) {
 }
 
 export async function unlockApp(pin = OWNER_PIN, staffName?: string) {
-  if (staffName) await press(staffName, 'radio');
+  if (staffName) await pressControl(staffName, 'radio');
   await pressKeys(pin);
   await waitFor(() => expect(screen.queryByText('Who is at the counter?')).toBeNull());
 }

@@ -1,5 +1,5 @@
 import { addProduct } from '@pos/database/testing';
-import { expectText, openShop, openTab, press } from '../../test';
+import { expectText, openShop, openTab, pressControl } from '../../test';
 import { leaveApp } from '../features/lock/test/app-state';
 
 jest.mock('../features/more', () => ({
@@ -12,10 +12,10 @@ beforeEach(() => jest.spyOn(console, 'error').mockImplementation(() => {}));
 
 test('after a screen crashes, the POS opens again with its cart', async () => {
   await openShop((shop) => addProduct(shop));
-  await press('Assam Tea, ₹100');
+  await pressControl('Assam Tea, ₹100');
   await openTab('More');
 
-  await press('Back to POS');
+  await pressControl('Back to POS');
   await expectText('Pay ₹100');
 });
 
@@ -24,6 +24,6 @@ test('five minutes in the background lock the app after a crash too', async () =
   await openTab('More');
   await leaveApp(phone, 300);
 
-  await press('Back to POS');
+  await pressControl('Back to POS');
   await expectText('Who is at the counter?');
 });

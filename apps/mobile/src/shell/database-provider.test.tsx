@@ -1,5 +1,5 @@
 import { readFileSync, writeFileSync } from 'node:fs';
-import { createTestPhone, expectText, press } from '../../test';
+import { createTestPhone, expectText, pressControl } from '../../test';
 
 const CORRUPT_BYTES = Buffer.alloc(8192, 'not a database');
 
@@ -19,6 +19,6 @@ test('a database that cannot be opened is left unchanged', () => {
 
 test('"Try again" opens the shop once the fault has passed', async () => {
   writeFileSync(phone.databasePath, intactBytes);
-  await press('Try again');
+  await pressControl('Try again');
   await expectText('Tulsi Kirana Store');
 });

@@ -1,15 +1,15 @@
-import { createTestPhone, expectLabel, expectText, fillFields, openTab, press } from '..';
+import { createTestPhone, expectLabel, expectText, fillFields, openTab, pressControl } from '..';
 
 beforeEach(async () => {
   await createTestPhone().launchApp();
-  await press('Set up my shop');
+  await pressControl('Set up my shop');
   await fillFields({ 'Shop name': 'Corner Store' });
-  await press('State');
-  await press('Goa (30)');
-  await press('Next: choose a PIN');
+  await pressControl('State');
+  await pressControl('Goa (30)');
+  await pressControl('Next: choose a PIN');
   await fillFields({ 'Your name': 'Ramesh', 'PIN (4 to 6 digits)': '123456', 'Repeat the PIN': '123456' });
-  await press('Next: recovery code');
-  await press('I have written it down');
+  await pressControl('Next: recovery code');
+  await pressControl('I have written it down');
 });
 
 test('Home shows ₹0 sales', async () => {

@@ -1,16 +1,16 @@
-import { expectLabel, expectText, fillFields, openShop, openTab, press } from '..';
+import { expectLabel, expectText, fillFields, openShop, openTab, pressControl } from '..';
 
 beforeEach(async () => {
   await openShop();
-  await press('Add first product');
+  await pressControl('Add first product');
   await fillFields({ Name: 'Steel Glass', 'Sale price': '100', 'Opening stock': '10' });
-  await press('18%', 'radio');
-  await press('Save product');
+  await pressControl('18%', 'radio');
+  await pressControl('Save product');
 
-  await press('Steel Glass, ₹100');
-  await press('Steel Glass, ₹100');
-  await press('Pay ₹236');
-  await press('Complete sale');
+  await pressControl('Steel Glass, ₹100');
+  await pressControl('Steel Glass, ₹100');
+  await pressControl('Pay ₹236');
+  await pressControl('Complete sale');
 });
 
 test('two units at ₹100 plus 18% total ₹236, with CGST ₹18 and SGST ₹18', async () => {
@@ -20,7 +20,7 @@ test('two units at ₹100 plus 18% total ₹236, with CGST ₹18 and SGST ₹18'
 });
 
 test('the stock falls from 10 to 8', async () => {
-  await press('New sale');
+  await pressControl('New sale');
   await openTab('Products');
   await expectText('8 pcs');
 });

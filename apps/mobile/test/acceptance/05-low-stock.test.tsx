@@ -1,6 +1,6 @@
 import { addProduct } from '@pos/database/testing';
 import { screen } from '@testing-library/react-native';
-import { expectText, openShop, openTab, press } from '..';
+import { expectText, openShop, openTab, pressControl } from '..';
 
 beforeEach(() => openShop((shop) => addProduct(shop, { openingStockMilli: 6000, reorderLevelMilli: 5000 })));
 
@@ -11,10 +11,10 @@ test('a product above its reorder level has no badge', async () => {
 });
 
 test('selling down to the reorder level shows the low-stock badge', async () => {
-  await press('Assam Tea, ₹100');
-  await press('Pay ₹100');
-  await press('Complete sale');
-  await press('New sale');
+  await pressControl('Assam Tea, ₹100');
+  await pressControl('Pay ₹100');
+  await pressControl('Complete sale');
+  await pressControl('New sale');
 
   await openTab('Products');
   await expectText('Low stock');

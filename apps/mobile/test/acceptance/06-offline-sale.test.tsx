@@ -1,13 +1,13 @@
 import { PRINTER_SETTING, saveSetting } from '@pos/database';
 import { addProduct } from '@pos/database/testing';
-import { expectText, openShop, openTab, press, setAirplaneMode, turnOnCloudBackup, turnOnWebApiSync } from '..';
+import { expectText, openShop, openTab, pressControl, setAirplaneMode, turnOnCloudBackup, turnOnWebApiSync } from '..';
 import { getPrintedText } from '../../../../dev/fakes/printing/decode-esc-pos';
 import { CLASSIC_PRINTER } from '../../../../dev/fakes/printing/fake-bluetooth';
 
 async function openInvoice() {
-  await press('New sale');
+  await pressControl('New sale');
   await openTab('Documents');
-  await press(/INV-0001/);
+  await pressControl(/INV-0001/);
 }
 
 describe.each([
@@ -22,17 +22,17 @@ describe.each([
     });
     await turnOnSync();
     await expectText('Up to date');
-    await press('Back');
+    await pressControl('Back');
 
     await setAirplaneMode(phone, true);
     await openTab('POS');
-    await press('Assam Tea, ₹100');
-    await press('Pay ₹100');
-    await press('Complete sale');
+    await pressControl('Assam Tea, ₹100');
+    await pressControl('Pay ₹100');
+    await pressControl('Complete sale');
   });
 
   test('prints', async () => {
-    await press('Print');
+    await pressControl('Print');
     await expectText('INV-0001 sent to the printer');
     expect(phone.services.printer.listPrintouts().map(getPrintedText)).toEqual([expect.stringContaining('INV-0001')]);
   });

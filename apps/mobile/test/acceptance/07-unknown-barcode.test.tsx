@@ -1,11 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
-import { expectText, fillFields, openShop, press } from '..';
+import { expectText, fillFields, openShop, pressControl } from '..';
 
 const BARCODE = '8900000999996';
 
 beforeEach(async () => {
   const phone = await openShop();
-  await press('Scan');
+  await pressControl('Scan');
   await act(() => phone.services.barcodeScanner.showCode(BARCODE));
 });
 
@@ -15,6 +15,6 @@ test('an unknown barcode opens the product form with the barcode filled in', asy
 
 test('saving the form returns to the sale with the product added', async () => {
   await fillFields({ Name: 'Poha', 'Sale price': '42' });
-  await press('Save product');
+  await pressControl('Save product');
   await expectText('Pay ₹42');
 });

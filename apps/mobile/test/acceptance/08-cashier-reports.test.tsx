@@ -1,5 +1,5 @@
 import { addStaff, STAFF_PIN } from '@pos/database/testing';
-import { expectText, openShop, openTab, press } from '..';
+import { expectText, openShop, openTab, pressControl } from '..';
 
 const openAsCashier = (url?: string) =>
   openShop((shop) => addStaff(shop, 'cashier'), { url, staffName: 'Arjun Yadav', pin: STAFF_PIN });
@@ -7,7 +7,7 @@ const openAsCashier = (url?: string) =>
 test('a cashier who opens Reports is denied', async () => {
   await openAsCashier();
   await openTab('More');
-  await press(/^Reports/);
+  await pressControl(/^Reports/);
   await expectText('You cannot open Reports');
 });
 

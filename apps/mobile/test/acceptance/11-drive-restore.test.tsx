@@ -1,7 +1,7 @@
 import { runInThisContext } from 'node:vm';
 import { createDriveClient } from '@pos/api-clients';
 import { screen } from '@testing-library/react-native';
-import { createTestPhone, expectText, openTab, press, unlockApp } from '..';
+import { createTestPhone, expectText, openTab, pressControl, unlockApp } from '..';
 import { startDriveServer } from '../../../../packages/api-clients/src/drive/test/drive-server';
 import { readShopData } from '../../../../packages/database/src/backup/test/backup-phone';
 import { addSaleWithPhoto } from '../../../../packages/database/src/backup/test/shop-history';
@@ -28,23 +28,23 @@ beforeEach(async () => {
   await phone.launchApp();
   await unlockApp();
   await openTab('More');
-  await press(/^Backup/);
-  await press('Off', 'radio');
-  await press('Connect Google Drive');
-  await press('Back up now');
+  await pressControl(/^Backup/);
+  await pressControl('Off', 'radio');
+  await pressControl('Connect Google Drive');
+  await pressControl('Back up now');
   await waitForReply(/^Google Drive · /);
   originalData = await readPhoneData();
 
   await phone.uninstallApp();
   await server.authorizer.signOut();
   await phone.launchApp();
-  await press('Restore from a backup');
-  await press('Connect Google Drive');
+  await pressControl('Restore from a backup');
+  await pressControl('Connect Google Drive');
   await waitForReply(/^Tulsi Kirana Store/);
-  await press(/Tulsi Kirana Store/);
+  await pressControl(/Tulsi Kirana Store/);
   await waitForReply('Restore this shop?');
-  await press('Restore this shop');
-  await press('Open my shop');
+  await pressControl('Restore this shop');
+  await pressControl('Open my shop');
 });
 
 afterEach(() => server.stopServer());
@@ -56,7 +56,7 @@ test('a Drive backup restores identical records and images after a reinstall', a
 
 test('the restored shop unlocks with the old PIN and shows its documents', async () => {
   await unlockApp();
-  await press('Start billing');
+  await pressControl('Start billing');
   await openTab('Documents');
   await expectText(/INV-0001/);
 });

@@ -1,6 +1,6 @@
 import { addProduct, sellItems } from '@pos/database/testing';
 import { waitFor } from '@testing-library/react-native';
-import { openShop, openTab, press } from '..';
+import { openShop, openTab, pressControl } from '..';
 
 test('the HSN-wise CSV has one row for each HSN and rate, with its totals', async () => {
   const phone = await openShop(async (shop) => {
@@ -11,9 +11,9 @@ test('the HSN-wise CSV has one row for each HSN and rate, with its totals', asyn
     await sellItems(shop, { items: [{ product: tea }, { product: handWash, quantityMilli: 2000 }] });
   });
   await openTab('More');
-  await press(/^Reports/);
-  await press(/^HSN-wise sales/);
-  await press('Export CSV');
+  await pressControl(/^Reports/);
+  await pressControl(/^HSN-wise sales/);
+  await pressControl('Export CSV');
 
   const { sharedFiles } = phone.services.fileExchange;
   await waitFor(() => expect(sharedFiles.map((file) => file.name)).toEqual(['HSN-wise-sales-Jan-2027.csv']));

@@ -1,5 +1,5 @@
 import { addProduct, addStaff, sellItems } from '@pos/database/testing';
-import { expectText, openShop, press } from '../../../test';
+import { expectText, openShop, pressControl } from '../../../test';
 
 beforeEach(() =>
   openShop(
@@ -18,13 +18,13 @@ test('an entry says what changed, who did it and who allowed it', async () => {
 });
 
 test('an entry opens its bill', async () => {
-  await press(/^Price changed · INV-0001/);
+  await pressControl(/^Price changed · INV-0001/);
   await expectText('INV-0001');
 });
 
 test('a filter without results can be cleared', async () => {
-  await press('All activity');
-  await press('Cancellations');
-  await press('Show everything');
+  await pressControl('All activity');
+  await pressControl('Cancellations');
+  await pressControl('Show everything');
   await expectText('Price changed · INV-0001');
 });

@@ -2,7 +2,15 @@ import { listLocalBackups } from '@pos/database';
 import { addProduct, addStaff, STAFF_PIN } from '@pos/database/testing';
 import { act } from '@testing-library/react-native';
 import { AppState } from 'react-native';
-import { advanceTimers, createTestPhone, expectText, openShop, press, setAirplaneMode, unlockApp } from '../../../test';
+import {
+  advanceTimers,
+  createTestPhone,
+  expectText,
+  openShop,
+  pressControl,
+  setAirplaneMode,
+  unlockApp,
+} from '../../../test';
 
 const AUTOMATIC_START_DELAY_MS = 11_000;
 
@@ -41,18 +49,18 @@ test('an automatic backup that failed runs when the app resumes an hour later', 
 
 test('connecting Drive on the first day uploads a backup', async () => {
   await openBackupScreen();
-  await press('Connect Google Drive');
+  await pressControl('Connect Google Drive');
   await expectText(/^Google Drive · /);
 });
 
 test('a sale completes while a backup is uploading', async () => {
   const phone = await openBackupScreen((shop) => addProduct(shop));
   phone.services.driveService.state.setState({ isSlow: true });
-  await press('Connect Google Drive');
-  await press('Continue billing');
-  await press('Assam Tea, ₹100');
-  await press('Pay ₹100');
-  await press('Complete sale');
+  await pressControl('Connect Google Drive');
+  await pressControl('Continue billing');
+  await pressControl('Assam Tea, ₹100');
+  await pressControl('Pay ₹100');
+  await pressControl('Complete sale');
   await expectText(/INV-0001/);
   expect(await phone.services.driveService.listBackups()).toEqual([]);
 });
@@ -61,9 +69,9 @@ describe('a backup in airplane mode', () => {
   let phone;
   beforeEach(async () => {
     phone = await openBackupScreen();
-    await press('Connect Google Drive');
+    await pressControl('Connect Google Drive');
     await setAirplaneMode(phone, true);
-    await press('Back up now');
+    await pressControl('Back up now');
   });
 
   test('is logged as kept on the phone, with the reason', async () => {
@@ -79,9 +87,9 @@ describe('a backup in airplane mode', () => {
 
 test('a backup can be shared', async () => {
   const phone = await openBackupScreen();
-  await press('Back up now');
-  await press(/This phone · /);
-  await press(/^Share/);
+  await pressControl('Back up now');
+  await pressControl(/This phone · /);
+  await pressControl(/^Share/);
   expect(phone.services.fileExchange.sharedFiles.map((file) => file.name)).toEqual([
     expect.stringMatching(/^backup-2027-01-09-\d{6}\.zip$/),
   ]);
@@ -91,7 +99,7 @@ describe('Today', () => {
   let phone;
   beforeEach(async () => {
     phone = await openBackupScreen();
-    await press('Back up now');
+    await pressControl('Back up now');
   });
 
   test('asks for a copy while the only backup is private', async () => {
@@ -100,13 +108,13 @@ describe('Today', () => {
   });
 
   test('stops asking once a copy is saved', async () => {
-    await press('Save a copy');
+    await pressControl('Save a copy');
     await openToday(phone);
     await expectText('Your shop is backed up');
   });
 
   test('asks again seven days after the copy', async () => {
-    await press('Save a copy');
+    await pressControl('Save a copy');
     phone.services.clock.advanceTime({ days: 7 });
     await openToday(phone);
     await expectText('Keep a backup safe');

@@ -8,7 +8,7 @@ import {
   fillFields,
   openShop,
   openTab,
-  press,
+  pressControl,
   setAirplaneMode,
   turnOnCloudBackup,
   unlockApp,
@@ -34,19 +34,19 @@ async function launchAt(url) {
 
 async function chooseBackup(name = /Backup · /) {
   await launchAt('/settings/backup/restore');
-  await press(name);
+  await pressControl(name);
 }
 
 async function confirmRestore(label = 'Replace and restore') {
-  await press(label);
-  await press('Open my shop');
+  await pressControl(label);
+  await pressControl('Open my shop');
   await unlockApp();
 }
 
 async function sellTea() {
-  await press('Assam Tea, ₹100');
-  await press('Pay ₹100');
-  await press('Complete sale');
+  await pressControl('Assam Tea, ₹100');
+  await pressControl('Pay ₹100');
+  await pressControl('Complete sale');
 }
 
 async function listInvoiceNumbers() {
@@ -64,7 +64,7 @@ test('the confirmation shows what the backup holds and what will be lost', async
 
 test('"Keep current data" changes nothing', async () => {
   await chooseBackup();
-  await press('Keep current data');
+  await pressControl('Keep current data');
   expect(await listInvoiceNumbers()).toEqual(['INV-0001', 'INV-0002']);
 });
 
@@ -72,7 +72,7 @@ test('billing continues from the confirmed number', async () => {
   await chooseBackup();
   await confirmRestore();
   await fillFields({ 'Next invoice number': '41' });
-  await press('Start billing');
+  await pressControl('Start billing');
   await sellTea();
   expect(await listInvoiceNumbers()).toEqual(['INV-0001', 'INV-0041']);
 });
@@ -87,8 +87,8 @@ test('the number of a removed invoice is refused', async () => {
 test('a new series starts when the old phone still bills', async () => {
   await chooseBackup();
   await confirmRestore();
-  await press('Yes, it does', 'radio');
-  await press('Start billing');
+  await pressControl('Yes, it does', 'radio');
+  await pressControl('Start billing');
   await sellTea();
   expect(await listInvoiceNumbers()).toEqual(['INV-0001', 'INV-Z-0001']);
 });
@@ -103,7 +103,7 @@ test('the numbering question survives a restart', async () => {
 test('the safety copy undoes a restore', async () => {
   await chooseBackup();
   await confirmRestore();
-  await press('Start billing');
+  await pressControl('Start billing');
   await chooseBackup(/Safety copy/);
   await confirmRestore();
   expect(await listInvoiceNumbers()).toEqual(['INV-0001', 'INV-0002']);
@@ -112,7 +112,7 @@ test('the safety copy undoes a restore', async () => {
 test('a file that is not a backup is refused', async () => {
   phone.services.fileExchange.filesToPick.push({ name: 'photo.jpg', bytes: new Uint8Array(100) });
   await launchAt('/settings/backup/restore');
-  await press('Choose a backup file');
+  await pressControl('Choose a backup file');
   await expectText(/^This file is not a backup from this app/);
 });
 
@@ -120,7 +120,7 @@ test('a disk without room for the safety copy stops the restore', async () => {
   await chooseBackup();
   await expectText('Replace all data?');
   phone.services.fileStore.getFreeByteCount = async () => 0;
-  await press('Replace and restore');
+  await pressControl('Replace and restore');
   await expectText(/^The phone’s storage is full/);
   expect(await listInvoiceNumbers()).toEqual(['INV-0001', 'INV-0002']);
 });
@@ -137,8 +137,8 @@ test('a staff member who may change settings is denied the restore screen', asyn
 test('a database that does not open is restored from its failure screen, and kept', async () => {
   writeFileSync(phone.databasePath, 'not a database');
   await phone.launchApp();
-  await press('Restore from a backup');
-  await press(/Backup · /);
+  await pressControl('Restore from a backup');
+  await pressControl(/Backup · /);
   await confirmRestore('Restore this shop');
   expect(await listInvoiceNumbers()).toEqual(['INV-0001']);
   expect(readFileSync(phone.databasePath, 'utf8')).toBe('not a database');
@@ -150,8 +150,8 @@ test('a restore over a database that does not open ends the backend session', as
   await phone.inspectDatabase(() => {});
   writeFileSync(phone.databasePath, 'not a database');
   await phone.launchApp();
-  await press('Restore from a backup');
-  await press(/Backup · /);
+  await pressControl('Restore from a backup');
+  await pressControl(/Backup · /);
   await confirmRestore('Restore this shop');
   await expect(phone.services.licenseService.getLicenseStatus()).rejects.toMatchObject({ code: 'unauthorized' });
 });
@@ -162,7 +162,7 @@ describe('a phone with cloud backup', () => {
     await launchAt('/');
     await turnOnCloudBackup();
     await expectText('Up to date');
-    await press('Back');
+    await pressControl('Back');
     await setAirplaneMode(phone, true);
     await openTab('POS');
     await sellTea();
@@ -185,7 +185,7 @@ describe('a phone with cloud backup', () => {
   });
 
   test('does not get its replication checkpoints back from the safety copy', async () => {
-    await press('Start billing');
+    await pressControl('Start billing');
     await chooseBackup(/Safety copy/);
     await confirmRestore();
     expect(

@@ -1,6 +1,6 @@
 import { addProduct } from '@pos/database/testing';
 import { screen } from '@testing-library/react-native';
-import { expectText, fillFields, openShop, press } from '../../../test';
+import { expectText, fillFields, openShop, pressControl } from '../../../test';
 
 async function openLabels(barcode) {
   const phone = await openShop((shop) => addProduct(shop, { id: 'tea', barcode }), { url: '/labels?productId=tea' });
@@ -9,18 +9,18 @@ async function openLabels(barcode) {
 
 test('the typed number of labels is printed', async () => {
   const { pdfRenderer } = await openLabels('8900000123483');
-  await press(/^Quantity of Assam Tea/);
+  await pressControl(/^Quantity of Assam Tea/);
   await fillFields({ 'Number of labels': '12' });
-  await press('Done');
-  await press('Print 12 labels');
+  await pressControl('Done');
+  await pressControl('Print 12 labels');
 
   expect(pdfRenderer.printedBodies[0].match(/8900000123483/g)).toHaveLength(12);
 });
 
 test('a product without a barcode gets one before its label prints', async () => {
   const { pdfRenderer } = await openLabels(null);
-  await press('Create 1 barcode');
-  await press('Print 1 label');
+  await pressControl('Create 1 barcode');
+  await pressControl('Print 1 label');
 
   expect(pdfRenderer.printedBodies[0]).toMatch(/>20\d{11}</);
 });
@@ -29,22 +29,22 @@ describe('from the product editor', () => {
   let phone;
   beforeEach(async () => {
     phone = await openShop((shop) => addProduct(shop), { url: '/products' });
-    await press(/^Assam Tea/);
+    await pressControl(/^Assam Tea/);
   });
 
   test('the label has the price that was just typed', async () => {
     await fillFields({ 'Sale price': '125' });
-    await press('Labels');
-    await press('Create 1 barcode');
-    await press('Print 1 label');
+    await pressControl('Labels');
+    await pressControl('Create 1 barcode');
+    await pressControl('Print 1 label');
 
     expect(phone.services.pdfRenderer.printedBodies[0]).toContain('₹125');
   });
 
   test('going back does not return to a form that would erase the new barcode', async () => {
-    await press('Labels');
-    await press('Create 1 barcode');
-    await press('Back');
+    await pressControl('Labels');
+    await pressControl('Create 1 barcode');
+    await pressControl('Back');
 
     await expectText('1 product');
     expect(screen.queryByText('Edit product')).toBeNull();

@@ -4,7 +4,7 @@ import { act } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { getPrintedText } from '../../../../../dev/fakes/printing/decode-esc-pos';
 import { CLASSIC_PRINTER } from '../../../../../dev/fakes/printing/fake-bluetooth';
-import { expectLabel, expectText, fillFields, openShop, press } from '../../../test';
+import { expectLabel, expectText, fillFields, openShop, pressControl } from '../../../test';
 
 let services;
 beforeEach(async () => {
@@ -23,7 +23,7 @@ beforeEach(async () => {
 
 async function closeShortByTwenty() {
   await fillFields({ 'Opening cash': '500', 'Counted cash': '580' });
-  await press('Close the day');
+  await pressControl('Close the day');
   await expectText('Day close 1');
 }
 
@@ -34,12 +34,12 @@ test('the difference is shown before saving', async () => {
 
 test('the first close can include earlier days', async () => {
   await expectLabel('Expected cash ₹100');
-  await press('Include the past week', 'switch');
+  await pressControl('Include the past week', 'switch');
   await expectLabel('Expected cash ₹200');
 });
 
 test('a close needs the counted cash', async () => {
-  await press('Close the day');
+  await pressControl('Close the day');
   await expectText('Fill this in.');
 });
 
@@ -52,13 +52,13 @@ test('the next period opens with the counted cash and no sales', async () => {
 test('a saved close opens from the history', async () => {
   await closeShortByTwenty();
   await act(() => router.replace('/day-close/history'));
-  await press(/Short by ₹20/);
+  await pressControl(/Short by ₹20/);
   await expectLabel('Counted cash ₹580');
 });
 
 test('a saved close prints its totals and difference', async () => {
   await closeShortByTwenty();
-  await press('Print');
+  await pressControl('Print');
   await expectText('Day close 1 sent to the printer');
   expect(getPrintedText(services.printer.listPrintouts()[0])).toMatch(
     /Paid sales +200.00\s+Cash +100.00\s+UPI +100.00.*Ramesh Tiwari +200.00.*Expected cash +600.00.*Short by +20.00/s,
@@ -67,6 +67,6 @@ test('a saved close prints its totals and difference', async () => {
 
 test('a saved close is shared as a PDF', async () => {
   await closeShortByTwenty();
-  await press('Share PDF');
+  await pressControl('Share PDF');
   expect(services.fileExchange.sharedFiles).toMatchObject([{ name: 'Day-close-1.pdf' }]);
 });

@@ -1,10 +1,10 @@
-import { expectLabel, expectText, fillFields, openShop, press } from '../../../test';
+import { expectLabel, expectText, fillFields, openShop, pressControl } from '../../../test';
 
 beforeEach(async () => {
   await openShop(undefined, { url: '/expenses' });
-  await press('Add expense');
+  await pressControl('Add expense');
   await fillFields({ Amount: '1,180', 'GST in it (optional)': '180', 'Or type a category': 'Internet' });
-  await press('Save expense');
+  await pressControl('Save expense');
 });
 
 test('an expense counts in the month’s total with its GST', async () => {
@@ -13,14 +13,14 @@ test('an expense counts in the month’s total with its GST', async () => {
 });
 
 test('a typed category is offered for the next expense', async () => {
-  await press('Add expense');
+  await pressControl('Add expense');
   await expectLabel('Internet');
 });
 
 test('a cancelled expense leaves the list', async () => {
-  await press(/Internet/);
-  await press('Cancel this entry');
+  await pressControl(/Internet/);
+  await pressControl('Cancel this entry');
   await fillFields({ Reason: 'Entered twice' });
-  await press('Cancel this entry');
+  await pressControl('Cancel this entry');
   await expectText('No expenses in these dates');
 });

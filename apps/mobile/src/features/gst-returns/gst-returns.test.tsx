@@ -1,7 +1,7 @@
 import { addProduct, addStaff, sellItems, STAFF_PIN } from '@pos/database/testing';
 import { screen, waitFor } from '@testing-library/react-native';
 import { unzipSync } from 'fflate';
-import { expectLabel, expectText, fillFields, openShop, press } from '../../../test';
+import { expectLabel, expectText, fillFields, openShop, pressControl } from '../../../test';
 
 async function sellTea(shop, hsn = '0902') {
   await sellItems(shop, { items: [{ product: await addProduct(shop, { hsn, gstRateBasisPoints: 500 }) }] });
@@ -15,8 +15,8 @@ async function waitForSharedFile(phone) {
 
 test("the month's GSTR-1 is shared as JSON", async () => {
   const phone = await openShop(sellTea, { url: '/reports/gst' });
-  await press('Export return');
-  await press(/^GSTR-1 JSON/);
+  await pressControl('Export return');
+  await pressControl(/^GSTR-1 JSON/);
   const gstr1 = JSON.parse(new TextDecoder().decode(await waitForSharedFile(phone)));
   expect(gstr1).toMatchObject({ gstin: '23ABCPT1234K1ZT', fp: '012027', b2cs: [{ rt: 5, txval: 100 }] });
 });
@@ -30,7 +30,7 @@ test('the returns open on the month that has just ended', async () => {
 test('a shop without a GSTIN is asked for it, and is offered no JSON', async () => {
   await openShop(sellTea, { url: '/reports/gst', profile: { gstin: null } });
   await expectText('1 thing to check before filing');
-  await press('Export return');
+  await pressControl('Export return');
   await expectText('GSTR-1 Excel');
   expect(screen.queryByText('GSTR-1 JSON')).toBeNull();
 });
@@ -43,7 +43,7 @@ test('a composition shop gets its quarterly turnover', async () => {
 
 test("the accountant gets one zip with the period's files", async () => {
   const phone = await openShop(sellTea, { url: '/reports/accountant' });
-  await press('Send zip file');
+  await pressControl('Send zip file');
   expect(Object.keys(unzipSync(await waitForSharedFile(phone))).sort()).toEqual([
     'Dues-to-collect-9-Jan-2027.csv',
     'Dues-to-pay-9-Jan-2027.csv',
@@ -66,14 +66,14 @@ test('the zip of staff who may not see costs has no cost report', async () => {
     staffName: 'Arjun Yadav',
     pin: STAFF_PIN,
   });
-  await press('Send zip file');
+  await pressControl('Send zip file');
   expect(Object.keys(unzipSync(await waitForSharedFile(phone))).join()).not.toMatch(/Profit|Stock|Purchase|to-pay/);
 });
 
 test('a missing HSN opens its product, and saving one clears the check', async () => {
   await openShop((shop) => sellTea(shop, null), { url: '/reports/accountant' });
-  await press(/^Assam Tea/);
+  await pressControl(/^Assam Tea/);
   await fillFields({ HSN: '0902' });
-  await press('Save product');
+  await pressControl('Save product');
   await expectText('No problems found in these bills.');
 });

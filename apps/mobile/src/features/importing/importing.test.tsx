@@ -1,17 +1,17 @@
 import { addParty, addProduct } from '@pos/database/testing';
 import { waitFor } from '@testing-library/react-native';
-import { expectLabel, expectText, openShop, press, pressKeys } from '../../../test';
+import { expectLabel, expectText, openShop, pressControl, pressKeys } from '../../../test';
 
 let phone;
 
 async function chooseFile(content) {
   phone.services.fileExchange.filesToPick.push({ name: 'items', bytes: Uint8Array.from(Buffer.from(content)) });
-  await press('Choose file');
+  await pressControl('Choose file');
 }
 
 async function exportFile(buttonName) {
   const { sharedFiles } = phone.services.fileExchange;
-  await press(buttonName);
+  await pressControl(buttonName);
   await waitFor(() => expect(sharedFiles).toHaveLength(1));
   return Buffer.from(sharedFiles[0].bytes);
 }
@@ -19,25 +19,25 @@ async function exportFile(buttonName) {
 describe('in an empty shop', () => {
   beforeEach(async () => {
     phone = await openShop();
-    await press('Import products');
+    await pressControl('Import products');
   });
 
   test('an imported product without a price asks for one at the counter', async () => {
     await chooseFile('Name,Price\nPoha,');
-    await press('Import 1 product');
-    await press('Done');
-    await press('Poha, No price');
+    await pressControl('Import 1 product');
+    await pressControl('Done');
+    await pressControl('Poha, No price');
     await pressKeys('42');
-    await press('Add · ₹42');
+    await pressControl('Add · ₹42');
     await expectText('Pay ₹42');
   });
 
   test('negative stock sells once the owner allows it after the import', async () => {
     await chooseFile('Name,Price,Stock\nPoha,42,-3');
-    await press('Import 1 product');
-    await press('Allow selling without stock');
-    await press('Done');
-    await press('Poha, ₹42');
+    await pressControl('Import 1 product');
+    await pressControl('Allow selling without stock');
+    await pressControl('Done');
+    await pressControl('Poha, ₹42');
     await expectText('Pay ₹42');
   });
 
@@ -45,16 +45,16 @@ describe('in an empty shop', () => {
     beforeEach(() => chooseFile('Name,Price,MRP,Unit,Secondary Unit,Conversion Rate\nWafer,10,10,BOX,PCS,20'));
 
     test('leaves the piece price to the counter', async () => {
-      await press('Import 1 product');
-      await press('Done');
-      await press('Wafer, No price');
+      await pressControl('Import 1 product');
+      await pressControl('Done');
+      await pressControl('Wafer, No price');
       await pressKeys('10');
-      await press('Add · ₹10');
+      await pressControl('Add · ₹10');
       await expectText('Pay ₹10');
     });
 
     test('is divided when the user asks for it', async () => {
-      await press('Keep piece prices under ₹1', 'switch');
+      await pressControl('Keep piece prices under ₹1', 'switch');
       await expectText('₹0.50');
     });
   });
@@ -66,15 +66,15 @@ describe('in an empty shop', () => {
 
   test('a problem is shown with its row and column', async () => {
     await chooseFile('Name,EAN\nPoha,8.9E+12');
-    await press('Problems (1)', 'radio');
+    await pressControl('Problems (1)', 'radio');
     await expectText('Row 2 · EAN');
   });
 
   test('the user can map a file that has no headings', async () => {
     await chooseFile('1,Poha');
-    await press('Name');
-    await press(/^Column B/);
-    await press('Import 1 product');
+    await pressControl('Name');
+    await pressControl(/^Column B/);
+    await pressControl('Import 1 product');
     await expectText('1 product imported');
   });
 

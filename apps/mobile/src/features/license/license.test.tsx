@@ -1,12 +1,20 @@
 import { recordClockDate } from '@pos/database';
 import { addToDate, getBusinessDate } from '@pos/domain';
-import { advanceTimers, expectText, fillFields, openShop, press, setAirplaneMode, signInByEmail } from '../../../test';
+import {
+  advanceTimers,
+  expectText,
+  fillFields,
+  openShop,
+  pressControl,
+  setAirplaneMode,
+  signInByEmail,
+} from '../../../test';
 
 const openLicenseScreen = () => openShop(undefined, { url: '/settings/license' });
 
 async function enterVoucher(code) {
   await fillFields({ 'Voucher code': code });
-  await press('Redeem voucher');
+  await pressControl('Redeem voucher');
 }
 
 test("a voucher adds its days to the trial's", async () => {

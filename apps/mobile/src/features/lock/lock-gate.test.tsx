@@ -3,7 +3,7 @@ import { addProduct, addStaff, STAFF_PIN } from '@pos/database/testing';
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { CLASSIC_PRINTER } from '../../../../../dev/fakes/printing/fake-bluetooth';
-import { advanceTimers, expectText, fillFields, openShop, press, unlockApp } from '../../../test';
+import { advanceTimers, expectText, fillFields, openShop, pressControl, unlockApp } from '../../../test';
 import * as connectionModule from '../../data/connection';
 import { leaveApp, setAppState } from './test/app-state';
 
@@ -24,8 +24,8 @@ test('five minutes in the background hide the open screen', async () => {
 
 test('the timeout follows its setting', async () => {
   const phone = await openShop(undefined, { url: '/settings/lock' });
-  await press(/^Lock when away/);
-  await press('After 1 minute');
+  await pressControl(/^Lock when away/);
+  await pressControl('After 1 minute');
   await leaveApp(phone, 60);
   await expectText(LOCK_QUESTION);
 });
@@ -48,7 +48,7 @@ test('unlocking returns to the same screen with its input', async () => {
 
 test("another user does not see the owner's open sheet", async () => {
   const phone = await openShop((shop) => addStaff(shop, 'cashier'), { url: '/settings/lock' });
-  await press(/^New recovery code/);
+  await pressControl(/^New recovery code/);
   await leaveApp(phone, 300);
   await unlockApp(STAFF_PIN, 'Arjun Yadav');
   await expectText('Changing these needs Ramesh’s PIN.');
@@ -66,7 +66,7 @@ test("another user is denied the owner's open screen", async () => {
 
 test('the cart survives a switch of user', async () => {
   const phone = await openShop((shop) => Promise.all([addStaff(shop, 'cashier'), addProduct(shop)]));
-  await press(/^Assam Tea/);
+  await pressControl(/^Assam Tea/);
   await leaveApp(phone, 300);
   await unlockApp(STAFF_PIN, 'Arjun Yadav');
   await expectText('Pay ₹100');
@@ -78,7 +78,7 @@ test('a switch of user does not print an open receipt again', async () => {
     await saveSetting(shop.database, PRINTER_SETTING, CLASSIC_PRINTER);
     await saveSetting(shop.database, AUTO_PRINT_SETTING, true);
   });
-  for (const name of [/^Assam Tea/, /^Pay/, 'Complete sale']) await press(name);
+  for (const name of [/^Assam Tea/, /^Pay/, 'Complete sale']) await pressControl(name);
   await expectText('INV-0001 sent to the printer');
   await leaveApp(phone, 300);
   await unlockApp(STAFF_PIN, 'Arjun Yadav');
@@ -90,7 +90,7 @@ test('a switch of user does not print an open receipt again', async () => {
 test('a switch of user cancels a waiting approval', async () => {
   const options = { url: '/settings/lock', staffName: 'Arjun Yadav', pin: STAFF_PIN };
   const phone = await openShop((shop) => addStaff(shop, 'cashier'), options);
-  await press('Hide in recent apps', 'switch');
+  await pressControl('Hide in recent apps', 'switch');
   await expectText('Approval needed');
   await leaveApp(phone, 300);
   await unlockApp(undefined, 'Ramesh Tiwari');

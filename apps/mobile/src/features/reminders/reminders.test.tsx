@@ -1,5 +1,5 @@
 import { addParty, addProduct, addStaff, OWNER_PIN, sellItems, STAFF_PIN } from '@pos/database/testing';
-import { expectText, openShop, press, pressKeys } from '../../../test';
+import { expectText, openShop, pressControl, pressKeys } from '../../../test';
 
 const CUSTOMERS = [
   { name: 'Asha', phone: '9000000001' },
@@ -18,29 +18,29 @@ const listMessagedPhones = ({ messenger }) => messenger.getState().openedMessage
 
 test('"Remind all" steps through the customers who have a phone number', async () => {
   const { services } = await openShop(addOverdueInvoices, { url: '/reminders' });
-  await press('Remind 2 customers');
-  await press('Open WhatsApp');
+  await pressControl('Remind 2 customers');
+  await pressControl('Open WhatsApp');
   await expectText(/^Namaste Chetan/);
-  await press('Open WhatsApp');
+  await pressControl('Open WhatsApp');
 
   expect(listMessagedPhones(services)).toEqual(['919000000001', '919000000003']);
 });
 
 test('a skipped customer gets no message', async () => {
   const { services } = await openShop(addOverdueInvoices, { url: '/reminders' });
-  await press('Remind 2 customers');
-  await press('Skip');
+  await pressControl('Remind 2 customers');
+  await pressControl('Skip');
   await expectText(/^Namaste Chetan/);
-  await press('Open WhatsApp');
+  await pressControl('Open WhatsApp');
 
   expect(listMessagedPhones(services)).toEqual(['919000000003']);
 });
 
 test('an opened reminder is recorded', async () => {
   await openShop(addOverdueInvoices, { url: '/reminders' });
-  await press(/Chetan/);
-  await press('SMS', 'radio');
-  await press('Open SMS');
+  await pressControl(/Chetan/);
+  await pressControl('SMS', 'radio');
+  await pressControl('Open SMS');
 
   await expectText('1 of 2 reminded today');
 });
@@ -51,8 +51,8 @@ test("a cashier's reminder opens only after an approval", async () => {
     await addStaff(shop, 'cashier');
   }
   const { services } = await openShop(seedShop, { url: '/party/meena', staffName: /Arjun/, pin: STAFF_PIN });
-  await press('Remind');
-  await press('Open WhatsApp');
+  await pressControl('Remind');
+  await pressControl('Open WhatsApp');
   expect(listMessagedPhones(services)).toEqual([]);
   await pressKeys(OWNER_PIN);
   await expectText('Reminder opened for Meena Joshi');

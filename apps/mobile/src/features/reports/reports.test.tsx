@@ -1,7 +1,7 @@
 import { recordExpense } from '@pos/database';
 import { addParty, addProduct, addStaff, sellItems, STAFF_PIN } from '@pos/database/testing';
 import { screen } from '@testing-library/react-native';
-import { expectLabel, expectText, openShop, press } from '../../../test';
+import { expectLabel, expectText, openShop, pressControl } from '../../../test';
 
 /** INV-0001 is tea on credit, with an HSN and a cost. INV-0002 is a candle with neither. */
 async function seedSales(shop) {
@@ -21,14 +21,14 @@ const openReport = (name: string, options = {}) => openShop(seedSales, { url: `/
 
 test("a day's row leads to its bills, and a bill's row to the document", async () => {
   await openReport('sales');
-  await press('Date 9 Jan 2027, Bills 2, Net sales ₹147');
-  await press(/^Number INV-0002/);
+  await pressControl('Date 9 Jan 2027, Bills 2, Net sales ₹147');
+  await pressControl(/^Number INV-0002/);
   await expectText('Candle');
 });
 
 test('the row without an HSN opens only its own bills', async () => {
   await openReport('hsn');
-  await press(/^HSN No HSN/);
+  await pressControl(/^HSN No HSN/);
   await expectText('INV-0002 · Today');
   expect(screen.queryByText(/INV-0001/)).toBeNull();
 });
@@ -41,27 +41,27 @@ async function seedExpenses(shop) {
 
 test("an expense's row opens that expense", async () => {
   await openShop(seedExpenses, { url: '/reports/expenseEntries' });
-  await press(/^Category Rent/);
+  await pressControl(/^Category Rent/);
   await expectText('5 Jan 2027 · Cash');
 });
 
 test('an expense category opens only its own entries', async () => {
   await openShop(seedExpenses, { url: '/reports/expenses' });
-  await press(/^Category Bags/);
+  await pressControl(/^Category Bags/);
   await expectText('Carry bags');
   expect(screen.queryByText('Godown')).toBeNull();
 });
 
 test('an empty range shows an empty state and no export', async () => {
   await openReport('sales');
-  await press('Last month');
+  await pressControl('Last month');
   await expectText('Nothing in these dates');
   expect(screen.queryByText('Export CSV')).toBeNull();
 });
 
 test('sales without a cost are named and left out of the profit', async () => {
   await openReport('profit');
-  await press('By product', 'radio');
+  await pressControl('By product', 'radio');
   await expectLabel('Profit before expenses ₹20');
   await expectLabel('Item Candle, Sales ₹40, Profit Cost unknown');
   await expectText(/^Sales of ₹40 had no purchase price/);
@@ -95,6 +95,6 @@ test('profit is denied to staff who may not see costs', async () => {
 test('a failed export says what to do', async () => {
   const phone = await openReport('sales');
   jest.spyOn(phone.services.fileStore, 'appendText').mockRejectedValue(new Error('ENOSPC'));
-  await press('Export CSV');
+  await pressControl('Export CSV');
   await expectText(/^The file could not be made/);
 });

@@ -2,7 +2,7 @@ import { HARDWARE_SCANNER_SETTING, saveSetting } from '@pos/database';
 import { addProduct } from '@pos/database/testing';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Keyboard, TextInput } from 'react-native';
-import { advanceTimers, expectText, fillFields, openShop, press } from '../../../test';
+import { advanceTimers, expectText, fillFields, openShop, pressControl } from '../../../test';
 
 const TEA_CODE = '0012345678905';
 const SALT_CODE = '8900000123483';
@@ -27,7 +27,7 @@ async function showCode(code) {
 describe('the camera at the counter', () => {
   beforeEach(async () => {
     await openStockedShop();
-    await press('Scan');
+    await pressControl('Scan');
   });
 
   test('a code that stays in view adds its product once', async () => {
@@ -44,19 +44,19 @@ describe('the camera at the counter', () => {
 
   test('a code of two products asks which', async () => {
     await showCode('SHARED');
-    await press(/^Salt/);
+    await pressControl(/^Salt/);
     await expectText('Pay ₹20');
   });
 
   test('the torch turns on', async () => {
-    await press('Torch');
+    await pressControl('Torch');
     expect(phone.services.barcodeScanner.openCamera.getState().isTorchOn).toBe(true);
   });
 
   test('a new product is not added twice while its code is still in view', async () => {
     await showCode('8900000999996');
     await fillFields({ Name: 'Poha', 'Sale price': '42' });
-    await press('Save product');
+    await pressControl('Save product');
     for (const code of ['8900000999996', SALT_CODE]) await showCode(code);
     await expectText('Pay ₹62');
   });
@@ -65,11 +65,11 @@ describe('the camera at the counter', () => {
 test('a denied camera leaves manual entry', async () => {
   await openStockedShop();
   await act(() => phone.services.conditions.setState({ arePermissionsDenied: true }));
-  await press('Scan');
+  await pressControl('Scan');
   await expectText('Open settings');
-  await press('Type code');
+  await pressControl('Type code');
   await fillFields({ 'Barcode or SKU': SALT_CODE });
-  await press('Use this code');
+  await pressControl('Use this code');
   await expectText('Pay ₹20');
 });
 
@@ -91,14 +91,14 @@ describe('a hardware scanner', () => {
 
   test('tapping a search result selects the text, so that the next code replaces it', async () => {
     await fireEvent.changeText(searchBox, 'salt');
-    await press('Salt, ₹20');
+    await pressControl('Salt, ₹20');
     expect(searchBox).toHaveProp('selection', { start: 0, end: 4 });
   });
 
   test('the search box takes the focus back when a sheet closes', async () => {
-    await press('Custom item');
+    await pressControl('Custom item');
     TextInput.prototype.focus.mockClear();
-    await press('Close');
+    await pressControl('Close');
     expect(TextInput.prototype.focus).toHaveBeenCalled();
   });
 
@@ -119,17 +119,17 @@ describe('a hardware scanner', () => {
 
 test('the product editor takes its barcode from the camera', async () => {
   await openStockedShop('/product/new');
-  await press('Scan a barcode');
+  await pressControl('Scan a barcode');
   await showCode('8900000999996');
   expect(await screen.findByLabelText('Barcode')).toHaveDisplayValue('8900000999996');
 });
 
 test('a product created from a document’s scanner is added to the document', async () => {
   await openStockedShop('/document/new?type=quotation');
-  await press('Scan');
+  await pressControl('Scan');
   await showCode('8900000999996');
   await fillFields({ Name: 'Poha', 'Sale price': '42' });
-  await press('Save product');
-  await press('Done');
+  await pressControl('Save product');
+  await pressControl('Done');
   expect(await screen.findByLabelText('Total ₹42')).toBeOnTheScreen();
 });

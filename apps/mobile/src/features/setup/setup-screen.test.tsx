@@ -1,9 +1,9 @@
-import { createTestPhone, expectText, fillFields, press } from '../../../test';
+import { createTestPhone, expectText, fillFields, pressControl } from '../../../test';
 
 beforeEach(() => createTestPhone().launchApp());
 
 test('choosing Hindi translates the screen', async () => {
-  await press('हिन्दी', 'radio');
+  await pressControl('हिन्दी', 'radio');
   await expectText('मेरी दुकान बनाएँ');
 });
 
@@ -12,13 +12,13 @@ test.each([
   ['GSTIN (optional)', '23ABCPT1234K1ZA', 'One character of this GSTIN is wrong. Check it again.'],
   ['UPI ID (optional)', 'corner store', 'A UPI ID looks like name@bank.'],
 ])('%s "%s" gets a message', async (label, text, message) => {
-  await press('Set up my shop');
+  await pressControl('Set up my shop');
   await fillFields({ [label]: text });
   await expectText(message);
 });
 
 test('a GSTIN fills in the state', async () => {
-  await press('Set up my shop');
+  await pressControl('Set up my shop');
   await fillFields({ 'GSTIN (optional)': '23abcpt1234k1zt' });
   await expectText('Madhya Pradesh (23)');
 });

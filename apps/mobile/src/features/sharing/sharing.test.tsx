@@ -2,7 +2,7 @@ import { saveParty } from '@pos/database';
 import { addParty, addProduct, sellItems } from '@pos/database/testing';
 import { screen } from '@testing-library/react-native';
 import { createFakePhoto } from '../../../../../dev/fakes/catalogue/fake-photos';
-import { createTestPhone, expectText, fillFields, openShop, press, unlockApp } from '../../../test';
+import { createTestPhone, expectText, fillFields, openShop, pressControl, unlockApp } from '../../../test';
 
 /** Opens the receipt of a sale. `laterFields` are saved on the customer after it. */
 async function openReceipt(customerFields?, laterFields?) {
@@ -20,9 +20,9 @@ async function openReceipt(customerFields?, laterFields?) {
 
 test("a walk-in's receipt goes to the number that is typed", async () => {
   const { messenger } = await openReceipt();
-  await press('WhatsApp');
+  await pressControl('WhatsApp');
   await fillFields({ 'Customer’s mobile number': '098765 43210' });
-  await press('Open WhatsApp');
+  await pressControl('Open WhatsApp');
 
   expect(messenger.getState().openedMessages).toEqual([
     { channel: 'whatsapp', phone: '919876543210', text: expect.stringContaining('Total: ₹100') },
@@ -31,17 +31,17 @@ test("a walk-in's receipt goes to the number that is typed", async () => {
 
 test('a bill goes to the number that the customer has now', async () => {
   const { messenger } = await openReceipt({ phone: '9000000001' }, { phone: '9000000002' });
-  await press('SMS');
-  await press('Open SMS');
+  await pressControl('SMS');
+  await pressControl('Open SMS');
 
   expect(messenger.getState().openedMessages).toMatchObject([{ phone: '919000000002' }]);
 });
 
 test('WhatsApp can carry the PDF', async () => {
   const { messenger } = await openReceipt({ phone: '9000000001' });
-  await press('WhatsApp');
-  await press('Attach PDF', 'switch');
-  await press('Open WhatsApp');
+  await pressControl('WhatsApp');
+  await pressControl('Attach PDF', 'switch');
+  await pressControl('Open WhatsApp');
 
   expect(messenger.getState().openedMessages).toMatchObject([{ fileName: 'Bill-of-Supply-INV-0001.pdf' }]);
 });
@@ -49,8 +49,8 @@ test('WhatsApp can carry the PDF', async () => {
 test('without WhatsApp, the message opens as an SMS', async () => {
   const { messenger } = await openReceipt({ phone: '9000000001' });
   messenger.setState({ hasWhatsApp: false });
-  await press('WhatsApp');
-  await press('Open SMS');
+  await pressControl('WhatsApp');
+  await pressControl('Open SMS');
 
   expect(messenger.getState().openedMessages).toMatchObject([
     { channel: 'sms', text: expect.stringContaining('Total: Rs 100') },
@@ -60,8 +60,8 @@ test('without WhatsApp, the message opens as an SMS', async () => {
 test('without WhatsApp and SMS, the sheet says so', async () => {
   const { messenger } = await openReceipt({ phone: '9000000001' });
   messenger.setState({ hasWhatsApp: false, hasSms: false });
-  await press('WhatsApp');
-  await press('Open SMS');
+  await pressControl('WhatsApp');
+  await pressControl('Open SMS');
 
   await expectText(/^This phone has no WhatsApp and cannot send SMS/);
 });
@@ -76,16 +76,16 @@ test('without a phone number, WhatsApp is disabled and says why', async () => {
 test('a new bill has the logo, terms and language of the bill design', async () => {
   const { services } = await openShop(addProduct, { url: '/settings/bill' });
   services.photoPicker.photosToPick.push(createFakePhoto(2000, 1000));
-  await press('Choose');
+  await pressControl('Choose');
   await fillFields({ 'Terms (optional)': 'No returns' });
-  await press(/^Language of bills/);
-  await press('हिन्दी');
-  await press('Save');
-  await press(/^Assam Tea/);
-  await press(/^Pay/);
-  await press('Complete sale');
-  await press('PDF');
-  await press('Print on A4 paper');
+  await pressControl(/^Language of bills/);
+  await pressControl('हिन्दी');
+  await pressControl('Save');
+  await pressControl(/^Assam Tea/);
+  await pressControl(/^Pay/);
+  await pressControl('Complete sale');
+  await pressControl('PDF');
+  await pressControl('Print on A4 paper');
 
   expect(services.pdfRenderer.printedBodies).toEqual([expect.stringMatching(/<img.*शर्तें.*No returns/s)]);
 });
@@ -93,9 +93,9 @@ test('a new bill has the logo, terms and language of the bill design', async () 
 test("a statement goes to WhatsApp as a PDF with today's balance", async () => {
   const seedShop = (shop) => addParty(shop, { id: 'meena', phone: '9000000001', openingBalancePaise: 500_00 });
   const { services } = await openShop(seedShop, { url: '/party/meena' });
-  await press('Share statement');
-  await press('Send');
-  await press('Open WhatsApp');
+  await pressControl('Share statement');
+  await pressControl('Send');
+  await pressControl('Open WhatsApp');
 
   expect(services.messenger.getState().openedMessages).toMatchObject([
     { fileName: 'Statement-Meena-Joshi-2027-01-09.pdf', text: expect.stringContaining('Closing balance: ₹500') },

@@ -1,23 +1,23 @@
 import { listStaff } from '@pos/database';
 import { addStaff, STAFF_PIN } from '@pos/database/testing';
 import { screen } from '@testing-library/react-native';
-import { expectText, fillFields, openShop, press, unlockApp } from '../../../test';
+import { expectText, fillFields, openShop, pressControl, unlockApp } from '../../../test';
 
 const url = '/settings/staff';
 const NEW_PIN_FIELDS = { 'New PIN': '2468', 'New PIN again': '2468' };
 
 async function openCashier() {
   const phone = await openShop((shop) => addStaff(shop, 'cashier'), { url });
-  await press(/Arjun Yadav/);
+  await pressControl(/Arjun Yadav/);
   return phone;
 }
 
 async function submitNewStaff(fields) {
   const phone = await openShop(undefined, { url });
-  await press('Add staff');
+  await pressControl('Add staff');
   await fillFields({ Name: 'Sunita Tiwari', ...NEW_PIN_FIELDS, ...fields });
-  await press('Manager', 'radio');
-  await press('Save');
+  await pressControl('Manager', 'radio');
+  await pressControl('Save');
   return phone;
 }
 
@@ -41,7 +41,7 @@ test('a repeated name is refused', async () => {
 
 test('one more permission turns a cashier into a custom role', async () => {
   const phone = await openCashier();
-  await press('See reports', 'switch');
+  await pressControl('See reports', 'switch');
   await expectText('Permissions saved');
   expect((await phone.inspectDatabase(listStaff))[1]).toMatchObject({
     role: 'custom',
@@ -51,9 +51,9 @@ test('one more permission turns a cashier into a custom role', async () => {
 
 test("the owner replaces a cashier's forgotten PIN", async () => {
   const phone = await openCashier();
-  await press('Change PIN');
+  await pressControl('Change PIN');
   await fillFields(NEW_PIN_FIELDS);
-  await press('Save new PIN');
+  await pressControl('Save new PIN');
   await expectText('PIN changed');
   await phone.launchApp();
   await unlockApp('2468', 'Arjun Yadav');
@@ -61,7 +61,7 @@ test("the owner replaces a cashier's forgotten PIN", async () => {
 
 test('a deactivated cashier leaves the lock screen', async () => {
   const phone = await openCashier();
-  await press('Can unlock the app', 'switch');
+  await pressControl('Can unlock the app', 'switch');
   await expectText('Arjun Yadav can no longer unlock the app');
   await phone.launchApp();
   await expectText('Who is at the counter?');
@@ -70,8 +70,8 @@ test('a deactivated cashier leaves the lock screen', async () => {
 
 test('switching to the owner on a denied screen opens it', async () => {
   await openShop((shop) => addStaff(shop, 'cashier'), { url, staffName: 'Arjun Yadav', pin: STAFF_PIN });
-  await press('Switch user');
+  await pressControl('Switch user');
   await unlockApp(undefined, 'Ramesh Tiwari');
-  await press('Add staff');
+  await pressControl('Add staff');
   await expectText('Role');
 });

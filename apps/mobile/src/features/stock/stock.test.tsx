@@ -1,6 +1,6 @@
 import { addProduct } from '@pos/database/testing';
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { expectText, fillFields, openShop, openTab, press } from '../../../test';
+import { expectText, fillFields, openShop, openTab, pressControl } from '../../../test';
 
 let notifier;
 beforeEach(async () => {
@@ -13,11 +13,11 @@ beforeEach(async () => {
 });
 
 async function enterStock(mode, textsByLabel) {
-  await press('Stock entry');
-  await press(/^Assam Tea/);
-  await press(mode, 'radio');
+  await pressControl('Stock entry');
+  await pressControl(/^Assam Tea/);
+  await pressControl(mode, 'radio');
   await fillFields(textsByLabel);
-  await press('Save stock');
+  await pressControl('Save stock');
 }
 
 function expectScheduledTitles(expectedTitles) {
@@ -46,9 +46,9 @@ test('restocking cancels the notification', async () => {
 });
 
 test('turning the reminder off cancels the notification', async () => {
-  await press('More options');
-  await press('Stock and scanning');
-  await press('Low-stock reminder', 'switch');
+  await pressControl('More options');
+  await pressControl('Stock and scanning');
+  await pressControl('Low-stock reminder', 'switch');
   await expectScheduledTitles([]);
 });
 

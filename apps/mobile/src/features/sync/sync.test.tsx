@@ -6,7 +6,7 @@ import {
   fillFields,
   openCloudSync,
   openShop,
-  press,
+  pressControl,
   setAirplaneMode,
   signInByEmail,
   turnOnCloudBackup,
@@ -17,9 +17,9 @@ import {
 test('sign-in says that it is unavailable when the backend cannot be reached', async () => {
   await setAirplaneMode(await openShop(), true);
   await openCloudSync();
-  await press('Back up to the cloud', 'switch');
+  await pressControl('Back up to the cloud', 'switch');
   await fillFields({ 'Email address': 'owner@example.com' });
-  await press('Email me a code');
+  await pressControl('Email me a code');
   await expectText('Sign-in unavailable');
 });
 
@@ -32,9 +32,9 @@ test('a wrong API key pauses the sync', async () => {
 test('saving the right key resumes a paused sync', async () => {
   await openShop();
   await turnOnWebApiSync('wrong-key');
-  await press(/^Web API sync/);
+  await pressControl(/^Web API sync/);
   await fillFields({ 'API key': 'fake-key' });
-  await press('Save');
+  await pressControl('Save');
   await expectText('Up to date');
 });
 
@@ -42,7 +42,7 @@ test("rejected rows are listed with the server's reason", async () => {
   const phone = await openShop();
   phone.services.webApiService.state.setState({ behavior: 'reject' });
   await turnOnWebApiSync();
-  await press(/^Refused by the server/);
+  await pressControl(/^Refused by the server/);
   await expectText('Shop: The period is closed');
 });
 
@@ -58,7 +58,7 @@ async function uploadShop() {
 async function joinOnNewPhone(backend) {
   const phone = createTestPhone(backend);
   await phone.launchApp();
-  await press('Join my shop');
+  await pressControl('Join my shop');
   await signInByEmail();
   return phone;
 }
@@ -70,7 +70,7 @@ test('a join that finds no owner on the server can be continued', async () => {
     .mockResolvedValueOnce({ formatVersion: 1, sequences: { shop: 1 } });
   await joinOnNewPhone(backend);
   await expectText(/^Your other phone has not sent the whole shop yet/);
-  await press(/^Continue/);
+  await pressControl(/^Continue/);
   await expectText('Who is at the counter?');
 });
 
@@ -81,7 +81,7 @@ test('an interrupted join refuses another account', async () => {
     .mockRejectedValueOnce(new DomainError({ code: 'unauthorized' }));
   await joinOnNewPhone(backend);
   await expectText('This phone is signed out. Sign in again.');
-  await press('Get a new code');
+  await pressControl('Get a new code');
   await signInByEmail('other@example.com');
   await expectText(/^This shop belongs to owner@example.com/);
 });
@@ -91,17 +91,17 @@ test('a phone that found no shop to join recognizes itself in the shop that it t
   await phone.createShop();
   await phone.launchApp('/settings/sync');
   await unlockApp();
-  await press('Back up to the cloud', 'switch');
-  await press(/^Phones in this shop/);
+  await pressControl('Back up to the cloud', 'switch');
+  await pressControl(/^Phones in this shop/);
   await expectText('This phone');
 });
 
 test('a second phone joins from the first screen and bills in its own series', async () => {
   await joinOnNewPhone(await uploadShop());
   await unlockApp();
-  await press('Assam Tea, ₹100');
-  await press('Pay ₹100');
-  await press('Complete sale');
+  await pressControl('Assam Tea, ₹100');
+  await pressControl('Pay ₹100');
+  await pressControl('Complete sale');
   await expectText('INV-B-0001');
 });
 

@@ -1,11 +1,11 @@
 import { addDocument, addParty, addProduct, addStaff, STAFF_PIN } from '@pos/database/testing';
 import { screen } from '@testing-library/react-native';
-import { expectLabel, expectText, fillFields, openShop, press, pressKeys, unlockApp } from '../../../../test';
+import { expectLabel, expectText, fillFields, openShop, pressControl, pressKeys, unlockApp } from '../../../../test';
 
 async function addTea() {
-  await press('Add item');
-  await press(/Assam Tea/);
-  await press(/^Add ·/);
+  await pressControl('Add item');
+  await pressControl(/Assam Tea/);
+  await pressControl(/^Add ·/);
 }
 
 test('a half-typed document survives a restart', async () => {
@@ -15,7 +15,7 @@ test('a half-typed document survives a restart', async () => {
 
   await phone.launchApp('/documents');
   await unlockApp();
-  await press(/Draft/);
+  await pressControl(/Draft/);
   await expectText('Finalise ₹100');
   expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Deliver on Mon');
 });
@@ -30,18 +30,18 @@ test('an invoice of ₹50,000 asks for the buyer’s address until it has one', 
   );
   await addTea();
   await expectText(/^From ₹50,000 before GST/);
-  await press('State, delivery and vehicle');
+  await pressControl('State, delivery and vehicle');
   await fillFields({ 'Delivery address': '4 Mill Road, Dewas' });
   expect(screen.queryByText(/^From ₹50,000 before GST/)).toBeNull();
 });
 
 test('a deleted draft leaves the list', async () => {
   await openShop(addProduct, { url: '/documents' });
-  await press('New');
-  await press('Invoice');
+  await pressControl('New');
+  await pressControl('Invoice');
   await addTea();
-  await press('Delete draft');
-  await press('Delete draft');
+  await pressControl('Delete draft');
+  await pressControl('Delete draft');
   await expectText('No bills yet');
 });
 
@@ -54,18 +54,18 @@ test('adding a product shows the price last charged to the customer', async () =
       }),
     { url: '/document/new?type=invoice&partyId=meena' },
   );
-  await press('Add item');
-  await press(/Assam Tea/);
+  await pressControl('Add item');
+  await pressControl(/Assam Tea/);
   await expectText('Last charged ₹92 each on 9 Jan 2027');
 });
 
 test('missing stock can be added without leaving the invoice', async () => {
   await openShop((shop) => addProduct(shop, { openingStockMilli: 0 }), { url: '/document/new?type=invoice' });
   await addTea();
-  await press('Finalise ₹100');
-  await press('Save invoice');
-  await press('Add stock');
-  await press('Save invoice');
+  await pressControl('Finalise ₹100');
+  await pressControl('Save invoice');
+  await pressControl('Add stock');
+  await pressControl('Save invoice');
   await expectLabel('Total ₹100, Paid');
 });
 
@@ -89,11 +89,11 @@ describe('a purchase', () => {
 
   test('can match the total of the supplier’s bill', async () => {
     await addTea();
-    await press('Match supplier’s total');
+    await pressControl('Match supplier’s total');
     await pressKeys('81');
-    await press('Save');
-    await press('Finalise ₹81');
-    await press('Save purchase');
+    await pressControl('Save');
+    await pressControl('Finalise ₹81');
+    await pressControl('Save purchase');
     await expectLabel('Balance due ₹81, Unpaid');
   });
 });
@@ -103,8 +103,8 @@ test('one action drafts an order for the low-stock products', async () => {
     (shop) => addProduct(shop, { openingStockMilli: 2000, reorderLevelMilli: 5000, purchasePricePaise: 80_00 }),
     { url: '/documents' },
   );
-  await press('New');
-  await press(/Order low stock/);
+  await pressControl('New');
+  await pressControl(/Order low stock/);
   await expectText('8 × ₹80');
 });
 

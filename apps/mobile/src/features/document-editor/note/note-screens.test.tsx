@@ -1,6 +1,6 @@
 import { addParty, addProduct, sellItems } from '@pos/database/testing';
 import { screen } from '@testing-library/react-native';
-import { expectLabel, expectText, openShop, press, pressKeys } from '../../../../test';
+import { expectLabel, expectText, openShop, pressControl, pressKeys } from '../../../../test';
 
 beforeEach(async () => {
   await openShop(
@@ -11,29 +11,29 @@ beforeEach(async () => {
       }),
     { url: '/document/new?type=return' },
   );
-  await press(/INV-0001/);
+  await pressControl(/INV-0001/);
 });
 
 test('a partial return of a paid invoice is refunded', async () => {
-  await press('More Assam Tea');
-  await press('Save · ₹100');
-  await press('UPI', 'radio');
-  await press('Save · ₹100');
+  await pressControl('More Assam Tea');
+  await pressControl('Save · ₹100');
+  await pressControl('UPI', 'radio');
+  await pressControl('Save · ₹100');
   await expectText('SR-0001');
   await expectText('UPI refund');
 });
 
 test('the money can stay as an advance', async () => {
-  await press('Everything');
-  await press('Save · ₹200');
-  await press('Keep as advance', 'radio');
-  await press('Save · ₹200');
-  await press(/Meena Joshi$/);
+  await pressControl('Everything');
+  await pressControl('Save · ₹200');
+  await pressControl('Keep as advance', 'radio');
+  await pressControl('Save · ₹200');
+  await pressControl(/Meena Joshi$/);
   await expectLabel('You will give ₹200');
 });
 
 test('a quantity above the sale names the limit and cannot be saved', async () => {
-  await press('Quantity of Assam Tea: 0');
+  await pressControl('Quantity of Assam Tea: 0');
   await pressKeys('3');
   await expectText('Only 2 of Assam Tea can still be returned on this bill.');
   expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();

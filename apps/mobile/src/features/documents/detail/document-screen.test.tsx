@@ -1,6 +1,6 @@
 import { setMonthFiled } from '@pos/database';
 import { addDocument, addParty, addProduct } from '@pos/database/testing';
-import { expectLabel, expectText, fillFields, openShop, press, pressKeys } from '../../../../test';
+import { expectLabel, expectText, fillFields, openShop, pressControl, pressKeys } from '../../../../test';
 
 /** Opens a ₹100 invoice of 20 December. */
 function openInvoice({ payment = null, isFiled = false } = {}) {
@@ -21,41 +21,41 @@ function openInvoice({ payment = null, isFiled = false } = {}) {
 
 test('confirming the UPI QR pays the amount due', async () => {
   await openInvoice();
-  await press('UPI QR');
+  await pressControl('UPI QR');
   await expectLabel('UPI QR code');
-  await press('Save ₹100 received');
+  await pressControl('Save ₹100 received');
   await expectLabel('Total ₹100, Paid');
 });
 
 test('cancelling asks for a reason, and then shows it', async () => {
   await openInvoice();
-  await press('More actions');
-  await press('Cancel INV-0001');
-  await press('Cancel INV-0001');
+  await pressControl('More actions');
+  await pressControl('Cancel INV-0001');
+  await pressControl('Cancel INV-0001');
   await expectText('Fill this in.');
 
   await fillFields({ Reason: 'Billed twice' });
-  await press('Cancel INV-0001');
+  await pressControl('Cancel INV-0001');
   await expectLabel('Total ₹100, Cancelled');
   await expectText('Billed twice');
 });
 
 test('a corrected bill leaves only the difference due', async () => {
   await openInvoice({ payment: { mode: 'cash', amountPaise: 100_00 } });
-  await press('More actions');
-  await press(/Correct bill/);
-  await press(/Assam Tea/);
+  await pressControl('More actions');
+  await pressControl(/Correct bill/);
+  await pressControl(/Assam Tea/);
   await pressKeys('3');
-  await press('Save · ₹300');
-  await press('Finalise ₹300');
-  await press('Save invoice');
+  await pressControl('Save · ₹300');
+  await pressControl('Finalise ₹300');
+  await pressControl('Save invoice');
   await expectLabel(/^Balance due ₹200/);
 });
 
 test('a filed month offers a credit note in place of cancelling', async () => {
   await openInvoice({ isFiled: true });
-  await press('More actions');
-  await press('Cancel INV-0001');
-  await press('Make a credit note');
+  await pressControl('More actions');
+  await pressControl('Cancel INV-0001');
+  await pressControl('Make a credit note');
   await expectText('INV-0001 · Meena Joshi');
 });

@@ -1,6 +1,6 @@
 import { addDocument, addParty, addProduct, addStaff, sellItems, STAFF_PIN } from '@pos/database/testing';
 import { screen } from '@testing-library/react-native';
-import { advanceTimers, expectText, fillFields, openShop, press } from '../../../../test';
+import { advanceTimers, expectText, fillFields, openShop, pressControl } from '../../../../test';
 
 async function addDocuments(shop) {
   const items = [{ product: await addProduct(shop), unitPricePaise: 100_00 }];
@@ -27,18 +27,18 @@ test.each([
 
 test('a custom range can be picked from its last day', async () => {
   await openShop(addDocuments, { url: '/documents' });
-  await press('Date');
-  await press('Choose dates');
-  await press('5 Jan 2027');
-  await press('1 Jan 2027');
-  await press('Show 1 Jan – 5 Jan 2027');
+  await pressControl('Date');
+  await pressControl('Choose dates');
+  await pressControl('5 Jan 2027');
+  await pressControl('1 Jan 2027');
+  await pressControl('Show 1 Jan – 5 Jan 2027');
   expect(await listNumbers()).toEqual(['INV-0001']);
 });
 
 test('a search without results can be cleared', async () => {
   await openShop(addDocuments, { url: '/documents?type=purchase' });
   await fillFields({ 'Name or number': 'Meena' });
-  await press('Show all documents');
+  await pressControl('Show all documents');
   expect(await listNumbers()).toHaveLength(3);
 });
 
@@ -51,7 +51,7 @@ test('an expired license stops a new invoice before anything is typed', async ()
   const phone = await openShop(undefined, { url: '/documents' });
   phone.services.clock.advanceTime({ days: 31 });
   await advanceTimers(5000);
-  await press('New');
-  await press('Invoice');
+  await pressControl('New');
+  await pressControl('Invoice');
   await expectText('Your license has ended');
 });

@@ -1,31 +1,31 @@
 import { addNote, addParty, addPayment, addProduct, sellItems } from '@pos/database/testing';
-import { expectLabel, expectText, fillFields, openShop, openTab, press, pressKeys } from '../../../../test';
+import { expectLabel, expectText, fillFields, openShop, openTab, pressControl, pressKeys } from '../../../../test';
 
 const openLedger = (openingBalancePaise, url = '/party/meena') =>
   openShop((shop) => addParty(shop, { id: 'meena', openingBalancePaise }), { url });
 
 test('an amount-only entry raises the running balance', async () => {
   await openLedger(100_00);
-  await press('You gave');
+  await pressControl('You gave');
   await pressKeys('40');
-  await press('Save ₹40');
+  await pressControl('Save ₹40');
   await expectLabel('On credit, You gave ₹40, Today · Bal. ₹140');
 });
 
 test('Collect picks a customer and records a lump sum', async () => {
   await openLedger(100_00, '/collect');
-  await press(/Meena Joshi/);
-  await press('Bank', 'radio');
-  await press('Save ₹100 received');
+  await pressControl(/Meena Joshi/);
+  await pressControl('Bank', 'radio');
+  await pressControl('Save ₹100 received');
   await expectLabel('Bank received, You got ₹100, Today · Bal. ₹0');
 });
 
 test('a refund above the advance names the limit', async () => {
   await openLedger(-100_00);
-  await press('More actions');
-  await press('Refund advance');
+  await pressControl('More actions');
+  await pressControl('Refund advance');
   await pressKeys('150');
-  await press('Save ₹150 paid');
+  await pressControl('Save ₹150 paid');
   await expectText('Only ₹100 was paid in advance, so no more can be refunded.');
 });
 
@@ -40,8 +40,8 @@ test('a refund starts at the paid part of an advance', async () => {
     },
     { url: '/party/meena' },
   );
-  await press('More actions');
-  await press('Refund advance');
+  await pressControl('More actions');
+  await pressControl('Refund advance');
   await expectText(/^₹40 of this advance was written off/);
   await expectText('Save ₹60 paid');
 });
@@ -56,13 +56,13 @@ describe('Call', () => {
   });
 
   test('dials the number with the country code', async () => {
-    await press('Call');
+    await pressControl('Call');
     expect(openDialer).toHaveBeenCalledWith('919000000009');
   });
 
   test('says what to do on a device without a dialer', async () => {
     openDialer.mockRejectedValue(new Error('No activity handles tel:'));
-    await press('Call');
+    await pressControl('Call');
     await expectText(/^This device cannot make calls/);
   });
 });
@@ -75,18 +75,18 @@ test('cancelling a payment restores the balance', async () => {
     },
     { url: '/party/meena' },
   );
-  await press(/^Cash received/);
-  await press('Cancel this entry');
+  await pressControl(/^Cash received/);
+  await pressControl('Cancel this entry');
   await fillFields({ Reason: 'Wrong customer' });
-  await press('Cancel this entry');
+  await pressControl('Cancel this entry');
   await expectLabel('You will get ₹100');
 });
 
 test('a new supplier’s opening balance is money to give', async () => {
   await openShop(undefined, { url: '/parties' });
   await openTab('Suppliers');
-  await press('Add');
+  await pressControl('Add');
   await fillFields({ Name: 'Malwa Wholesale', 'Opening balance': '12,400' });
-  await press('Save');
+  await pressControl('Save');
   await expectLabel('You will give ₹12,400');
 });

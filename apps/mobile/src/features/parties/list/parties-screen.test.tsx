@@ -1,7 +1,7 @@
 import { setPartyArchived } from '@pos/database';
 import { addParty } from '@pos/database/testing';
 import { screen } from '@testing-library/react-native';
-import { expectText, openShop, press } from '../../../../test';
+import { expectText, openShop, pressControl } from '../../../../test';
 
 beforeEach(async () => {
   await openShop(
@@ -11,7 +11,7 @@ beforeEach(async () => {
     },
     { url: '/parties' },
   );
-  await press('Show archived');
+  await pressControl('Show archived');
 });
 
 test('the archived list has only archived parties', async () => {

@@ -1,6 +1,6 @@
 import { addProduct } from '@pos/database/testing';
 import { screen } from '@testing-library/react-native';
-import { expectLabel, expectText, fillFields, openShop, press, pressKeys, unlockApp } from '../../../../test';
+import { expectLabel, expectText, fillFields, openShop, pressControl, pressKeys, unlockApp } from '../../../../test';
 
 let phone;
 beforeEach(async () => {
@@ -13,16 +13,16 @@ beforeEach(async () => {
 });
 
 async function openCartWithTea() {
-  await press('Assam Tea, ₹100');
-  await press('View bill');
+  await pressControl('Assam Tea, ₹100');
+  await pressControl('View bill');
 }
 
 async function editTeaLine(controlName, keys, role = 'button') {
   await openCartWithTea();
-  await press('Quantity of Assam Tea: 1');
-  await press(controlName, role);
+  await pressControl('Quantity of Assam Tea: 1');
+  await pressControl(controlName, role);
   await pressKeys(keys);
-  await press(/^Save/);
+  await pressControl(/^Save/);
 }
 
 test('search hides the products that do not match', async () => {
@@ -33,7 +33,7 @@ test('search hides the products that do not match', async () => {
 
 test('the stepper raises the quantity', async () => {
   await openCartWithTea();
-  await press('More Assam Tea');
+  await pressControl('More Assam Tea');
   await expectLabel('Total ₹200');
 });
 
@@ -51,48 +51,48 @@ test.each([
   ['Discount in %', '₹190'],
   ['Discount in ₹', '₹195'],
 ])('"%s" on the bill changes the total', async (discountType, expectedTotal) => {
-  await press('Assam Tea, ₹100');
+  await pressControl('Assam Tea, ₹100');
   await openCartWithTea();
-  await press('Discount on bill');
-  await press(discountType, 'radio');
+  await pressControl('Discount on bill');
+  await pressControl(discountType, 'radio');
   await pressKeys('5');
-  await press('Apply discount');
+  await pressControl('Apply discount');
   await expectLabel(`Total ${expectedTotal}`);
 });
 
 test('a loose product sells by weight', async () => {
-  await press('Toor Dal, ₹160');
+  await pressControl('Toor Dal, ₹160');
   await pressKeys('.75');
-  await press('Add 750 g · ₹120');
+  await pressControl('Add 750 g · ₹120');
   await expectText('Pay ₹120');
 });
 
 test('a loose product sells by amount', async () => {
-  await press('Toor Dal, ₹160');
-  await press('By amount', 'radio');
-  await press('₹20', 'radio');
-  await press('Add 125 g · ₹20');
+  await pressControl('Toor Dal, ₹160');
+  await pressControl('By amount', 'radio');
+  await pressControl('₹20', 'radio');
+  await pressControl('Add 125 g · ₹20');
   await expectText('Pay ₹20');
 });
 
 test('a custom item sells at the chosen GST rate', async () => {
-  await press('Custom item');
+  await pressControl('Custom item');
   await pressKeys('50');
-  await press('18%', 'radio');
-  await press('Add · ₹59');
+  await pressControl('18%', 'radio');
+  await pressControl('Add · ₹59');
   await expectText('Pay ₹59');
 });
 
 test('a product without a price asks for one', async () => {
-  await press('Broom, No price');
+  await pressControl('Broom, No price');
   await pressKeys('85');
-  await press('Add · ₹85');
+  await pressControl('Add · ₹85');
   await expectText('Pay ₹85');
 });
 
 test.each(['Add stock', 'Allow selling without stock'])('"%s" lets a blocked product into the cart', async (action) => {
-  await press('Salt, ₹26');
-  await press(action);
+  await pressControl('Salt, ₹26');
+  await pressControl(action);
   await expectText('Pay ₹26');
 });
 
@@ -103,20 +103,20 @@ test('a price above the MRP is refused with the MRP named', async () => {
 
 test('"Update MRP" lets the refused price through', async () => {
   await editTeaLine('Price', '120');
-  await press('Update MRP');
+  await pressControl('Update MRP');
   await expectLabel('Total ₹120');
 });
 
 test('a product created from an empty search is added to the cart', async () => {
   await fillFields({ 'Name or barcode': 'Sabudana' });
-  await press('Create product');
+  await pressControl('Create product');
   await fillFields({ 'Sale price': '70' });
-  await press('Save product');
+  await pressControl('Save product');
   await expectText('Pay ₹70');
 });
 
 test('the cart survives a restart', async () => {
-  await press('Assam Tea, ₹100');
+  await pressControl('Assam Tea, ₹100');
   await phone.launchApp();
   await unlockApp();
   await expectText('Pay ₹100');
@@ -124,11 +124,11 @@ test('the cart survives a restart', async () => {
 
 test('a held bill can be resumed after a restart', async () => {
   await openCartWithTea();
-  await press('Hold bill');
+  await pressControl('Hold bill');
   await phone.launchApp();
   await unlockApp();
 
-  await press('1 held');
-  await press(/Walk-in customer/);
+  await pressControl('1 held');
+  await pressControl(/Walk-in customer/);
   await expectText('Pay ₹100');
 });

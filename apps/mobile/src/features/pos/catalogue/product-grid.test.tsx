@@ -1,7 +1,7 @@
 import { writeFileSync } from 'node:fs';
 import { createCategory } from '@pos/database';
 import { addProduct } from '@pos/database/testing';
-import { expectLabel, fillFields, openShop, press } from '../../../../test';
+import { expectLabel, fillFields, openShop, pressControl } from '../../../../test';
 import { ProductTile } from './product-tile';
 
 jest.mock('./product-tile', () => ({ ProductTile: jest.fn(jest.requireActual('./product-tile').ProductTile) }));
@@ -13,7 +13,7 @@ test('adding a product to the cart renders only its tile', async () => {
   await expectLabel('Soap 1, ₹100');
 
   ProductTile.mockClear();
-  await press('Soap 1, ₹100');
+  await pressControl('Soap 1, ₹100');
   await expectLabel('Pay ₹100');
 
   const renderCount = ProductTile.mock.calls.length;
@@ -29,7 +29,7 @@ describe('with a category selected', () => {
       await addProduct(shop, { name: 'Ghee', categoryId });
       await addProduct(shop);
     });
-    await press('Dairy');
+    await pressControl('Dairy');
   });
 
   test('a search looks in all categories', async () => {
@@ -38,9 +38,9 @@ describe('with a category selected', () => {
   });
 
   test('the next bill starts with all categories', async () => {
-    await press('Ghee, ₹100');
-    await press('View bill');
-    await press('Hold bill');
+    await pressControl('Ghee, ₹100');
+    await pressControl('View bill');
+    await pressControl('Hold bill');
     await expectLabel('Assam Tea, ₹100');
   });
 });

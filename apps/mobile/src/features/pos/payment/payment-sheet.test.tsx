@@ -1,7 +1,7 @@
 import { getRecord } from '@pos/database';
 import { addParty, addProduct, addStaff, OWNER_PIN, STAFF_PIN } from '@pos/database/testing';
 import { act, screen } from '@testing-library/react-native';
-import { expectLabel, expectText, fillFields, openShop, press, pressKeys } from '../../../../test';
+import { expectLabel, expectText, fillFields, openShop, pressControl, pressKeys } from '../../../../test';
 
 async function openPaymentSheet(options?) {
   const phone = await openShop(async (shop) => {
@@ -9,8 +9,8 @@ async function openPaymentSheet(options?) {
     await addParty(shop, { name: 'Imran Qureshi', openingBalancePaise: 2950_00, creditLimitPaise: 3500_00 });
     await addStaff(shop, 'cashier');
   }, options);
-  await press('Assam Tea, ₹787');
-  await press('Pay ₹787');
+  await pressControl('Assam Tea, ₹787');
+  await pressControl('Pay ₹787');
   return phone;
 }
 
@@ -23,7 +23,7 @@ function listInvoices(phone) {
 
 test('an exact cash sale takes two taps after the last item', async () => {
   await openPaymentSheet();
-  await press('Complete sale');
+  await pressControl('Complete sale');
   await expectText('₹787 paid in cash');
 });
 
@@ -41,14 +41,14 @@ test('a double tap saves one sale', async () => {
 test('the receipt shows the change', async () => {
   await openPaymentSheet();
   await pressKeys('1000');
-  await press('Complete sale');
+  await pressControl('Complete sale');
   await expectLabel('Change 213.00');
 });
 
 test('a card payment is saved as card', async () => {
   await openPaymentSheet();
-  await press('Card', 'radio');
-  await press('Complete sale');
+  await pressControl('Card', 'radio');
+  await pressControl('Complete sale');
   await expectText('₹787 paid by card');
 });
 
@@ -60,19 +60,19 @@ test('UPI is hidden without a UPI ID', async () => {
 
 test('backing out of the QR code consumes no number', async () => {
   await openPaymentSheet();
-  await press('UPI', 'radio');
-  await press('Pay another way');
-  await press('Complete sale');
+  await pressControl('UPI', 'radio');
+  await pressControl('Pay another way');
+  await pressControl('Complete sale');
   await expectText('INV-0001');
 });
 
 test("a split saves the UPI share with the QR code's note", async () => {
   const phone = await openPaymentSheet();
-  await press('Split', 'radio');
+  await pressControl('Split', 'radio');
   await pressKeys('300');
-  await press('UPI');
-  await press('Show QR for ₹487');
-  await press('Mark ₹487 received');
+  await pressControl('UPI');
+  await pressControl('Show QR for ₹487');
+  await pressControl('Mark ₹487 received');
 
   const [invoice] = await listInvoices(phone);
   expect(invoice.payments).toMatchObject([
@@ -83,58 +83,58 @@ test("a split saves the UPI share with the QR code's note", async () => {
 
 test('credit goes to a customer who is added inline', async () => {
   await openPaymentSheet();
-  await press('Credit', 'radio');
-  await press('New customer');
+  await pressControl('Credit', 'radio');
+  await pressControl('New customer');
   await fillFields({ Name: 'Meena Joshi' });
-  await press('Save');
-  await press('Save with ₹787 on credit');
+  await pressControl('Save');
+  await pressControl('Save with ₹787 on credit');
   await expectLabel('New balance 787.00');
 });
 
 test("a payment can include the customer's old dues", async () => {
   await openPaymentSheet();
-  await press('Credit', 'radio');
-  await press(/Imran Qureshi/);
-  await press('Cash', 'radio');
-  await press('Also collect old dues of ₹2,950', 'switch');
-  await press('Complete sale');
+  await pressControl('Credit', 'radio');
+  await pressControl(/Imran Qureshi/);
+  await pressControl('Cash', 'radio');
+  await pressControl('Also collect old dues of ₹2,950', 'switch');
+  await pressControl('Complete sale');
   await expectLabel('New balance 0.00');
 });
 
 test("a cashier goes over a credit limit with the owner's PIN", async () => {
   await openPaymentSheet({ staffName: 'Arjun Yadav', pin: STAFF_PIN });
-  await press('Credit', 'radio');
-  await press(/Imran Qureshi/);
-  await press('Allow with owner PIN');
+  await pressControl('Credit', 'radio');
+  await pressControl(/Imran Qureshi/);
+  await pressControl('Allow with owner PIN');
   await pressKeys(OWNER_PIN);
   await expectText('Sale saved');
 });
 
 test('approval is asked before the QR code, and not again after the customer has paid', async () => {
   await openPaymentSheet({ staffName: 'Arjun Yadav', pin: STAFF_PIN });
-  await press('Credit', 'radio');
-  await press(/Imran Qureshi/);
-  await press('Split', 'radio');
-  await press('UPI');
+  await pressControl('Credit', 'radio');
+  await pressControl(/Imran Qureshi/);
+  await pressControl('Split', 'radio');
+  await pressControl('UPI');
   await pressKeys('10');
-  await press('Show QR for ₹10');
+  await pressControl('Show QR for ₹10');
   await pressKeys(OWNER_PIN);
-  await press('Mark ₹10 received');
+  await pressControl('Mark ₹10 received');
   await expectText('Sale saved');
 });
 
 test('a walk-in sale of ₹50,000 asks for the customer’s address', async () => {
   await openShop((shop) => addProduct(shop, { name: 'Fridge', salePricePaise: 50_000_00 }));
-  await press('Fridge, ₹50,000');
-  await press('Pay ₹50,000');
+  await pressControl('Fridge, ₹50,000');
+  await pressControl('Pay ₹50,000');
   await expectText(/needs a customer with an address/);
 });
 
 test('five wrong PINs at an approval lock the entry', async () => {
   await openPaymentSheet({ staffName: 'Arjun Yadav', pin: STAFF_PIN });
-  await press('Credit', 'radio');
-  await press(/Imran Qureshi/);
-  await press('Allow with owner PIN');
+  await pressControl('Credit', 'radio');
+  await pressControl(/Imran Qureshi/);
+  await pressControl('Allow with owner PIN');
   for (let remainingCount = 4; remainingCount > 0; remainingCount--) {
     await pressKeys('0000');
     await expectText(`Wrong PIN. Tries left: ${remainingCount}.`);

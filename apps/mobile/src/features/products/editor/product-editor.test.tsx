@@ -1,11 +1,11 @@
 import { addProduct } from '@pos/database/testing';
 import { screen } from '@testing-library/react-native';
-import { expectText, fillFields, openShop, openTab, press } from '../../../../test';
+import { expectText, fillFields, openShop, openTab, pressControl } from '../../../../test';
 
 describe('a new product', () => {
   beforeEach(async () => {
     await openShop();
-    await press('Add first product');
+    await pressControl('Add first product');
   });
 
   test.each([
@@ -20,22 +20,22 @@ describe('a new product', () => {
 
   test('the price with GST is shown while it is typed', async () => {
     await fillFields({ 'Sale price': '100' });
-    await press('18%', 'radio');
+    await pressControl('18%', 'radio');
     await expectText(/^Customer pays ₹118/);
   });
 
   test('the next product starts with the last choice of "Price includes GST"', async () => {
     await fillFields({ Name: 'Soap', 'Sale price': '100' });
-    await press(/^Price includes GST/, 'switch');
-    await press('Save product');
+    await pressControl(/^Price includes GST/, 'switch');
+    await pressControl('Save product');
     await openTab('Products');
-    await press('Add');
+    await pressControl('Add');
     expect(await screen.findByRole('switch', { name: /^Price includes GST/ })).toBeChecked();
   });
 
   test('a refused save keeps what was typed', async () => {
     await fillFields({ 'Sale price': '10.005' });
-    await press('Save product');
+    await pressControl('Save product');
     expect(screen.getByLabelText('Sale price')).toHaveDisplayValue('10.005');
   });
 
@@ -45,7 +45,7 @@ describe('a new product', () => {
     ['७५', '₹75'],
   ])('the price "%s" is saved as %s', async (text, expectedPrice) => {
     await fillFields({ Name: 'Jaggery', 'Sale price': text });
-    await press('Save product');
+    await pressControl('Save product');
     expect(await screen.findByRole('button', { name: `Jaggery, ${expectedPrice}` })).toBeOnTheScreen();
   });
 
@@ -56,19 +56,19 @@ describe('a new product', () => {
 
   test('a category created in the editor appears on the POS', async () => {
     await fillFields({ Name: 'Jaggery', 'Sale price': '60' });
-    await press('Category');
-    await press('New category');
+    await pressControl('Category');
+    await pressControl('New category');
     await fillFields({ 'Category name': 'Staples' });
-    await press('Add');
-    await press('Save product');
-    await press('Staples');
+    await pressControl('Add');
+    await pressControl('Save product');
+    await pressControl('Staples');
     await expectText('Jaggery');
   });
 
   test('closing with unsaved input leaves only after a confirmation', async () => {
     await fillFields({ Name: 'Jaggery' });
-    await press('Close');
-    await press('Leave without saving');
+    await pressControl('Close');
+    await pressControl('Leave without saving');
     await expectText('Your shelf is empty');
   });
 });
@@ -81,10 +81,10 @@ test('Today leads to setting the GST rate of several products at once', async ()
     },
     { url: '/today' },
   );
-  await press(/2 products have no GST rate/);
+  await pressControl(/2 products have no GST rate/);
   await expectText('Jaggery');
-  await press('Select all');
-  await press('5%', 'radio');
-  await press('Set 5% on 2 products');
+  await pressControl('Select all');
+  await pressControl('5%', 'radio');
+  await pressControl('Set 5% on 2 products');
   await expectText('Nothing left to set');
 });

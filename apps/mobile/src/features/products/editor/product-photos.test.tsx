@@ -1,18 +1,18 @@
 import { IMAGE_DIRECTORY } from '@pos/domain';
 import { screen, waitFor } from '@testing-library/react-native';
 import { createFakePhoto } from '../../../../../../dev/fakes/catalogue/fake-photos';
-import { expectLabel, expectText, fillFields, openShop, press, unlockApp } from '../../../../test';
+import { expectLabel, expectText, fillFields, openShop, pressControl, unlockApp } from '../../../../test';
 
 let phone;
 beforeEach(async () => {
   phone = await openShop();
-  await press('Add first product');
+  await pressControl('Add first product');
   await fillFields({ Name: 'Jaggery' });
 });
 
 async function pickPhotos(photos) {
   phone.services.photoPicker.photosToPick.push(...photos);
-  await press('Gallery');
+  await pressControl('Gallery');
   await expectLabel('Photo 1');
 }
 
@@ -25,7 +25,7 @@ async function readImageFiles() {
 
 test('saved photos are at most 1024 px on their longest side, at 80% quality', async () => {
   await pickPhotos([createFakePhoto(3000, 4000), createFakePhoto(400, 300)]);
-  await press('Save product');
+  await pressControl('Save product');
   await expectText('Jaggery saved');
   expect(await readImageFiles()).toEqual([
     { width: 768, height: 1024, quality: 0.8 },
@@ -41,14 +41,14 @@ test('a product takes at most five photos', async () => {
 
 test('leaving without saving deletes the new photo', async () => {
   await pickPhotos([createFakePhoto(100, 100)]);
-  await press('Close');
-  await press('Leave without saving');
+  await pressControl('Close');
+  await pressControl('Leave without saving');
   await waitFor(async () => expect(await readImageFiles()).toEqual([]));
 });
 
 test('the form and the photo return after Android ends the app behind the camera', async () => {
   phone.services.photoPicker.takePhoto = () => new Promise(() => {});
-  await press('Camera');
+  await pressControl('Camera');
   phone.services.photoPicker.photosToPick.push(createFakePhoto(100, 100));
   await phone.launchApp();
   await unlockApp();
