@@ -1,3 +1,4 @@
+import { useCalendar } from '@marceloterreiro/flash-calendar';
 import {
   addToDate,
   formatDate,
@@ -10,7 +11,6 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Calendar as MonthGrid, type DateData } from 'react-native-calendars';
 import { useLanguage } from '../../i18n/use-language';
 import { Column, Row } from '../primitives/layout';
 import { Text } from '../primitives/text';
@@ -51,7 +51,31 @@ function CalendarDay({
   );
 }
 
-/** The header is ours because the library takes month and day names from a global locale. */
+function MonthGrid({ visibleDate, ...props }: CalendarProps & { visibleDate: BusinessDate }) {
+  const styles = useStyles();
+  const { weeksList } = useCalendar({
+    calendarMonthId: visibleDate,
+    calendarFirstDayOfWeek: 'monday',
+    // The library's labels are not shown, and its own formatters would create an Intl.DateTimeFormat for each day.
+    getCalendarDayFormat: () => '',
+    getCalendarWeekDayFormat: () => '',
+    getCalendarMonthFormat: () => '',
+  });
+  return (
+    <Column style={styles.grid}>
+      {weeksList.map((days, weekIndex) => (
+        <Row key={weekIndex}>
+          {days.map(({ id, isDifferentMonth }) => (
+            <Column key={id} flex={1}>
+              {!isDifferentMonth && <CalendarDay date={id} {...props} />}
+            </Column>
+          ))}
+        </Row>
+      ))}
+    </Column>
+  );
+}
+
 export function Calendar(props: CalendarProps) {
   const { t } = useTranslation();
   const language = useLanguage();
@@ -80,21 +104,13 @@ export function Calendar(props: CalendarProps) {
           </Text>
         ))}
       </Row>
-      <MonthGrid
-        initialDate={visibleDate}
-        firstDay={1}
-        hideExtraDays
-        customHeader={() => null}
-        dayComponent={({ date }: { date?: DateData }) => date && <CalendarDay date={date.dateString} {...props} />}
-        theme={{ calendarBackground: 'transparent', weekVerticalMargin: 0 }}
-        style={styles.grid}
-      />
+      <MonthGrid visibleDate={visibleDate} {...props} />
     </Column>
   );
 }
 
 const useStyles = createStyles((colors) => ({
-  grid: { height: 6 * MIN_TOUCH_SIZE, paddingLeft: 0, paddingRight: 0 },
+  grid: { height: 6 * MIN_TOUCH_SIZE },
   day: { height: MIN_TOUCH_SIZE, alignSelf: 'stretch', alignItems: 'center', justifyContent: 'center' },
   selectedDay: { backgroundColor: colors.primaryContainer },
   endpointDay: { backgroundColor: colors.primary, borderRadius: RADII.control },
