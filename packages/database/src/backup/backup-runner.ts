@@ -2,6 +2,7 @@ import { getBackupKind, isBackupDue, isBackupUploaded, isBackupWritten, type Bac
 import { BehaviorSubject } from 'rxjs';
 import { readSetting } from '../settings/index.ts';
 import { getShop } from '../shop/queries.ts';
+import { createTaskQueue } from '../task-queue.ts';
 import { backUpShop, uploadBackup, type BackupContext, type BackupProgress, type JobOptions } from './backup-jobs.ts';
 import { BACKUP_LOG_SETTING } from './backup-log.ts';
 import { findDriveEmail } from './drive-account.ts';
@@ -31,15 +32,13 @@ async function runScheduledJob(context: BackupContext, options: JobOptions): Pro
 export function createBackupRunner(context: BackupContext) {
   const progress = new BehaviorSubject<BackupProgress | null>(null);
   let abortController = new AbortController();
-  let queue: Promise<unknown> = Promise.resolve();
+  const enqueueTask = createTaskQueue();
 
   function enqueueJob(runJob: (options: JobOptions) => Promise<void>): Promise<void> {
     const { signal } = abortController;
-    const job = queue
-      .then(() => runJob({ signal, onProgress: (value) => progress.next(value) }))
-      .finally(() => progress.next(null));
-    queue = Promise.allSettled([job]);
-    return job;
+    return enqueueTask(() =>
+      runJob({ signal, onProgress: (value) => progress.next(value) }).finally(() => progress.next(null)),
+    );
   }
 
   return {
@@ -50,7 +49,7 @@ export function createBackupRunner(context: BackupContext) {
     stopJobs: async () => {
       abortController.abort();
       abortController = new AbortController();
-      await queue;
+      await enqueueTask(async () => {});
     },
     /** Returns null while no job runs. */
     getProgress: () => progress.value,

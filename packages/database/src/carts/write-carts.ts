@@ -1,11 +1,11 @@
 import { cartSchema, DomainError, parseInput, type Cart } from '@pos/domain';
 import { sql } from 'kysely';
 import type { DeviceContext } from '../commands/index.ts';
-import { executeSql, type Executor } from '../sql/index.ts';
+import { type Executor } from '../sql/index.ts';
 import { parseCart } from './queries.ts';
 
 export async function deleteCart(executor: Executor, cartId: string): Promise<void> {
-  await executeSql(executor, 'DELETE FROM carts WHERE id = ?', [cartId]);
+  await executor.executeSql('DELETE FROM carts WHERE id = ?', [cartId]);
 }
 
 /** Replaces the active cart with `cart`, which stays active when `suspendedAt` is null. A sold cart is not stored. */

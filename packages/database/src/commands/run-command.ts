@@ -13,7 +13,7 @@ import type { Transaction } from '../database.ts';
 import { getLicenseDates, LICENSE_SETTING } from '../license/license-cache.ts';
 import { findRecords, parseRecord } from '../records/read-records.ts';
 import { DEVICE_SETTING, parseSetting, type Device } from '../settings/index.ts';
-import { executeSql, type Executor } from '../sql/index.ts';
+import { type Executor } from '../sql/index.ts';
 import type { CommandContext } from './command-context.ts';
 import { createRecordWriter, type RecordWriter } from './record-writer.ts';
 
@@ -32,8 +32,7 @@ export interface Command extends RecordWriter, Pick<Transaction, 'executor' | 'p
 }
 
 async function readCommandState(executor: Executor, staffId: string) {
-  const [row] = await executeSql<Record<'shop' | 'staff' | 'device' | 'license', string | null>>(
-    executor,
+  const [row] = await executor.executeSql<Record<'shop' | 'staff' | 'device' | 'license', string | null>>(
     `SELECT
       (SELECT data FROM shopRecords) AS shop,
       (SELECT data FROM staffRecords WHERE id = ?) AS staff,

@@ -1,7 +1,7 @@
 import { formatDocumentNumber, getFinancialYear, type BusinessDate, type DocumentType, type Shop } from '@pos/domain';
 import { z } from 'zod';
 import { defineSetting, parseSetting } from '../settings/index.ts';
-import { executeSql, type Executor } from '../sql/index.ts';
+import { type Executor } from '../sql/index.ts';
 
 /** The lowest sequence number that this phone may issue, by `getSeriesKey`. */
 export const MIN_SEQUENCE_NUMBERS_SETTING = defineSetting(
@@ -24,8 +24,7 @@ export function getSeriesKey({ type, seriesLetter, date }: NumberSeries): string
 /** The number follows from the saved documents, so reading it consumes nothing and a failed save leaves no gap. */
 export async function getNextDocumentNumber(executor: Executor, shop: Shop, series: NumberSeries) {
   const { type, seriesLetter, date } = series;
-  const [row] = await executeSql<{ lastSequenceNumber: number | null; minimums: string | null }>(
-    executor,
+  const [row] = await executor.executeSql<{ lastSequenceNumber: number | null; minimums: string | null }>(
     `SELECT
       (SELECT max(sequenceNumber) FROM documents
         WHERE type = +? AND seriesLetter = +? AND financialYear = +?) AS lastSequenceNumber,

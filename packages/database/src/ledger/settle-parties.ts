@@ -1,5 +1,5 @@
 import { allocateBalance } from '@pos/domain';
-import { executeSql, type Executor } from '../sql/index.ts';
+import { type Executor } from '../sql/index.ts';
 import type { LedgerTables } from './tables.ts';
 
 type Debit = Pick<LedgerTables['debits'], 'settlementId' | 'date' | 'amountPaise' | 'outstandingPaise'>;
@@ -10,8 +10,7 @@ const FIRST_PAGE_SIZE = 4;
 const NEXT_PAGE_SIZE = 500;
 
 function listDebitsBefore(executor: Executor, partyId: string, cursor: Debit | undefined): Promise<Debit[]> {
-  return executeSql(
-    executor,
+  return executor.executeSql(
     `SELECT settlementId, date, amountPaise, outstandingPaise FROM debits
     WHERE partyId = +? AND (date, settlementId) < (+?, +?)
     ORDER BY date DESC, settlementId DESC LIMIT ${cursor ? NEXT_PAGE_SIZE : FIRST_PAGE_SIZE}`,
@@ -41,8 +40,7 @@ async function settleParty(executor: Executor, balance: PartyBalance, newDebitId
       unvisitedOutstandingPaise -= debit.outstandingPaise;
       if (outstandingPaise !== debit.outstandingPaise) changedAmounts[debit.settlementId] = outstandingPaise;
     }
-    await executeSql(
-      executor,
+    await executor.executeSql(
       'UPDATE debits SET outstandingPaise = changed.value FROM json_each(?) AS changed WHERE settlementId = changed.key',
       [JSON.stringify(changedAmounts)],
     );
@@ -55,8 +53,7 @@ export async function settleParties(
   partyIds: readonly string[],
   newDebits: readonly { settlementId: string; partyId: string | null }[],
 ): Promise<void> {
-  const balances = await executeSql<PartyBalance>(
-    executor,
+  const balances = await executor.executeSql<PartyBalance>(
     'SELECT partyBalances.* FROM json_each(?) CROSS JOIN partyBalances ON partyId = value',
     [JSON.stringify(partyIds)],
   );

@@ -1,4 +1,4 @@
-import { createValueList, executeSql, insertRows, type Executor } from '../sql/index.ts';
+import { createValueList, insertRows, type Executor } from '../sql/index.ts';
 import { settleParties } from './settle-parties.ts';
 import type { LedgerEntryRow } from './tables.ts';
 
@@ -8,13 +8,12 @@ type EntryKey = Pick<LedgerEntryRow, 'settlementId' | 'partyId'>;
 async function refreshDebits(executor: Executor, changedEntries: readonly EntryKey[]): Promise<void> {
   if (changedEntries.length === 0) return;
   const settlementIds = JSON.stringify([...new Set(changedEntries.map((entry) => entry.settlementId))]);
-  await executeSql(executor, 'DELETE FROM debits WHERE settlementId IN (SELECT value FROM json_each(?))', [
+  await executor.executeSql('DELETE FROM debits WHERE settlementId IN (SELECT value FROM json_each(?))', [
     settlementIds,
   ]);
 
   // A walk-in has no other credits, so the whole sum is outstanding. settleParties sets it for a party.
-  const newDebits = await executeSql<EntryKey>(
-    executor,
+  const newDebits = await executor.executeSql<EntryKey>(
     `INSERT INTO debits (settlementId, partyId, partyType, date, dueDate, documentId, amountPaise, outstandingPaise)
     SELECT settlementId, max(partyId), max(partyType),
       coalesce(max(date) FILTER (WHERE kind IN ('invoice', 'purchase')), min(date)),

@@ -1,11 +1,10 @@
 import { DomainError, type PartyType, type PartyWithBalance } from '@pos/domain';
 import { parseRecord } from '../records/read-records.ts';
-import { executeSql, type Executor } from '../sql/index.ts';
+import { type Executor } from '../sql/index.ts';
 
 /** Returns parties, archived ones included, in the order of `ids`. Omits the ids that do not exist. */
 export async function findParties(executor: Executor, ids: readonly string[]): Promise<PartyWithBalance[]> {
-  const rows = await executeSql<{ data: string; balancePaise: number | null }>(
-    executor,
+  const rows = await executor.executeSql<{ data: string; balancePaise: number | null }>(
     `SELECT party.data, (SELECT balancePaise FROM partyBalances WHERE partyId = party.id) AS balancePaise
     FROM json_each(?) AS requested
     JOIN partyRecords AS party ON party.id = requested.value

@@ -1,6 +1,6 @@
 import { DomainError, getBarcodeKey, type StockedProduct } from '@pos/domain';
 import { parseRecord } from '../records/read-records.ts';
-import { executeSql, type Executor } from '../sql/index.ts';
+import { type Executor } from '../sql/index.ts';
 import { getLatestCostSql } from './unit-cost.ts';
 
 interface StockedProductRow {
@@ -18,7 +18,7 @@ const FIND_PRODUCTS_STATEMENT = `
 
 /** Returns products, archived ones included, in the order of `ids`. Omits the ids that do not exist. */
 export async function findProducts(executor: Executor, ids: readonly string[]): Promise<StockedProduct[]> {
-  const rows = await executeSql<StockedProductRow>(executor, FIND_PRODUCTS_STATEMENT, [JSON.stringify(ids)]);
+  const rows = await executor.executeSql<StockedProductRow>(FIND_PRODUCTS_STATEMENT, [JSON.stringify(ids)]);
   return rows.map(({ data, stockMilli, latestCostPaise }) => {
     const product = parseRecord<'product'>(data);
     return {

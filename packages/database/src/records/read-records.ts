@@ -1,5 +1,5 @@
 import { DomainError, type RecordByType, type RecordType } from '@pos/domain';
-import { executeSql, type Executor } from '../sql/index.ts';
+import { type Executor } from '../sql/index.ts';
 import { getRecordTableName } from './tables.ts';
 
 const RECORD_BATCH_SIZE = 500;
@@ -19,8 +19,7 @@ export async function findRecords<Type extends RecordType>(
   recordType: Type,
   ids: readonly string[],
 ) {
-  const rows = await executeSql<{ data: string }>(
-    executor,
+  const rows = await executor.executeSql<{ data: string }>(
     `SELECT data FROM json_each(?) CROSS JOIN ${getRecordTableName(recordType)} AS record ON record.id = value`,
     [JSON.stringify([...new Set(ids)])],
   );
@@ -32,8 +31,7 @@ export async function findRecord<Type extends RecordType>(
   recordType: Type,
   id: string,
 ): Promise<RecordByType[Type] | null> {
-  const [row] = await executeSql<{ data: string }>(
-    executor,
+  const [row] = await executor.executeSql<{ data: string }>(
     `SELECT data FROM ${getRecordTableName(recordType)} WHERE id = ?`,
     [id],
   );

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import type { Executor } from '../sql/index.ts';
+import type { Connection, Executor } from '../sql/index.ts';
 import { createDeviceTables, createProjectionTables } from './create-tables.ts';
 
 async function createInitialSchema(executor: Executor): Promise<void> {
@@ -28,9 +28,9 @@ export async function getSupportedSchemaVersion(executor: Executor): Promise<num
   return version;
 }
 
-export async function migrateDatabase(executor: Executor, currentVersion: number): Promise<void> {
+export async function migrateDatabase(connection: Connection, currentVersion: number): Promise<void> {
   if (currentVersion === SCHEMA_VERSION) return;
-  await executor.transaction().execute(async (transaction) => {
+  await connection.runTransaction(async (transaction) => {
     for (const migrate of MIGRATIONS.slice(currentVersion)) await migrate(transaction);
     await sql`PRAGMA user_version = ${sql.lit(SCHEMA_VERSION)}`.execute(transaction);
   });

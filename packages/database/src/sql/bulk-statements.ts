@@ -1,5 +1,5 @@
 /** A long list travels as one JSON parameter, so the call count does not depend on its length. */
-import { CompiledQuery, sql, type Insertable } from 'kysely';
+import { sql, type Insertable } from 'kysely';
 import type { Tables } from '../schema/tables.ts';
 import type { Executor } from './create-executor.ts';
 import type { SqlValue } from './sql-driver.ts';
@@ -9,15 +9,6 @@ const MAX_BOUND_ROW_COUNT = 10;
 /** Returns the right-hand side of an `in` comparison. */
 export function createValueList<Value extends string | number>(values: readonly Value[]) {
   return sql<Value>`(SELECT value FROM json_each(${JSON.stringify(values)}))`;
-}
-
-/**
- * Runs fixed SQL text. For the statements of a checkout, where building a query costs more than running it.
- * A parameter written `+?` is hidden from the planner, which may otherwise prepare the statement again for each value.
- */
-export async function executeSql<Row>(executor: Executor, statement: string, parameters: SqlValue[]): Promise<Row[]> {
-  const { rows } = await executor.executeQuery<Row>(CompiledQuery.raw(statement, parameters));
-  return rows;
 }
 
 /** The rows of a usual sale are bound directly, because SQLite would spend longer on their JSON than on writing them. */
@@ -43,5 +34,5 @@ export async function insertRows<Table extends keyof Tables>(
   const source = createRowSource(
     rows.map((row: Record<string, unknown>) => columns.map((column) => row[column] as SqlValue)),
   );
-  await executeSql(executor, `INSERT INTO ${table} (${columns.join()}) ${source.text}`, source.parameters);
+  await executor.executeSql(`INSERT INTO ${table} (${columns.join()}) ${source.text}`, source.parameters);
 }

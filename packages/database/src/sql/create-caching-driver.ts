@@ -7,13 +7,13 @@ export interface PreparedStatement {
   finalize(): Promise<void>;
 }
 
-export interface SqlConnection {
+interface NativeConnection {
   prepare(sql: string): Promise<PreparedStatement>;
   close(): Promise<void>;
 }
 
 /** Reuses prepared statements. Preparing an insert also compiles its triggers, which costs more than running it. */
-export function createCachingDriver(connection: SqlConnection): SqlDriver {
+export function createCachingDriver(connection: NativeConnection): SqlDriver {
   const statements = new Map<string, PreparedStatement>();
 
   async function finalizeStatements() {

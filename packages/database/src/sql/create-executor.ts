@@ -1,4 +1,5 @@
 import {
+  DummyDriver,
   Kysely,
   SqliteAdapter,
   SqliteIntrospector,
@@ -7,50 +8,39 @@ import {
   type DatabaseConnection,
 } from 'kysely';
 import type { Tables } from '../schema/tables.ts';
-import { classifySqlError } from './classify-sql-error.ts';
 import type { SqlDriver, SqlValue } from './sql-driver.ts';
 
 /** Runs queries, either on the database or inside one transaction. */
-export type Executor = Kysely<Tables>;
+export interface Executor extends Omit<Kysely<Tables>, 'transaction' | 'startTransaction' | 'connection' | 'destroy'> {
+  /**
+   * Runs fixed SQL text. For the statements of a checkout, where building a query costs more than running it.
+   * A parameter written `+?` is hidden from the planner, which may otherwise prepare the statement again for each value.
+   */
+  executeSql: <Row>(statement: string, parameters?: readonly SqlValue[]) => Promise<Row[]>;
+}
 
-/** Kysely serializes statements and transactions on the single connection with its own mutex. */
-export function createExecutor(driver: SqlDriver): Executor {
-  async function executeQuery(statement: string, parameters: readonly unknown[] = []) {
-    try {
-      return await driver.executeQuery(statement, parameters as SqlValue[]);
-    } catch (error) {
-      throw classifySqlError(error);
-    }
+/** Kysely only builds the queries. `Connection` owns the driver and its transactions. */
+export function createExecutor(executeQuery: SqlDriver['executeQuery']): Executor {
+  function executeSql<Row>(statement: string, parameters: readonly SqlValue[] = []) {
+    return executeQuery(statement, parameters) as Promise<Row[]>;
   }
 
   const connection: DatabaseConnection = {
     async executeQuery<Row>(query: CompiledQuery) {
-      return { rows: (await executeQuery(query.sql, query.parameters)) as Row[] };
+      return { rows: await executeSql<Row>(query.sql, query.parameters as SqlValue[]) };
     },
     streamQuery() {
       throw new Error('streamQuery is not supported; use keyset pagination');
     },
   };
 
-  async function executeStatement(statement: string) {
-    await executeQuery(statement);
-  }
-
-  return new Kysely<Tables>({
+  const queryBuilder = new Kysely<Tables>({
     dialect: {
       createAdapter: () => new SqliteAdapter(),
       createIntrospector: (database) => new SqliteIntrospector(database),
       createQueryCompiler: () => new SqliteQueryCompiler(),
-      createDriver: () => ({
-        init: async () => {},
-        acquireConnection: async () => connection,
-        releaseConnection: async () => {},
-        beginTransaction: () => executeStatement('BEGIN IMMEDIATE'),
-        commitTransaction: () => executeStatement('COMMIT'),
-        // SQLite rolls back by itself on SQLITE_FULL; the failed ROLLBACK must not mask that error.
-        rollbackTransaction: () => executeStatement('ROLLBACK').catch(() => {}),
-        destroy: () => driver.close(),
-      }),
+      createDriver: () => Object.assign(new DummyDriver(), { acquireConnection: async () => connection }),
     },
   });
+  return Object.assign(queryBuilder, { executeSql });
 }

@@ -1,6 +1,7 @@
 export * from './bulk-statements.ts';
 export * from './create-caching-driver.ts';
-export * from './create-executor.ts';
+export * from './create-connection.ts';
+export type { Executor } from './create-executor.ts';
 export * from './exceeds-row-count.ts';
 export * from './name-list.ts';
 export * from './page.ts';

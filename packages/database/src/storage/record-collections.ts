@@ -16,7 +16,7 @@ import {
 } from 'rxdb/plugins/core';
 import type { Cryptography } from '../cryptography.ts';
 import { projectRecords } from '../schema/projections.ts';
-import type { Executor } from '../sql/index.ts';
+import type { Connection } from '../sql/index.ts';
 import { SqliteStorageInstance, type WriteListener } from './sqlite-storage-instance.ts';
 
 /** All that RxDB knows about a record. zod validates the rest, because editing an RxDB schema throws DB6. */
@@ -49,14 +49,14 @@ const projectWrittenRecords: WriteListener = async (executor, collectionName, do
 };
 
 export async function openRecordCollections(
-  executor: Executor,
+  connection: Connection,
   cryptography: Cryptography,
 ): Promise<RxDatabase<RecordCollections>> {
   const storage: RxStorage<object, object> = {
     name: 'sqlite',
     rxdbVersion: RXDB_VERSION,
     async createStorageInstance(parameters) {
-      const instance = new SqliteStorageInstance(executor, parameters, projectWrittenRecords);
+      const instance = new SqliteStorageInstance(connection, parameters, projectWrittenRecords);
       await instance.createTable();
       return instance;
     },

@@ -2,20 +2,20 @@ import { parseInput, RECORD_SCHEMAS, type RecordType } from '@pos/domain';
 import { createRevision, now, type RxDatabase, type RxDocumentData } from 'rxdb/plugins/core';
 import type { ChangeTopic } from '../changes.ts';
 import type { Database, Transaction } from '../database.ts';
-import type { Executor } from '../sql/index.ts';
+import type { Connection } from '../sql/index.ts';
 import type { RecordCollections, RecordEnvelope } from './record-collections.ts';
 import type { SqliteStorageInstance } from './sqlite-storage-instance.ts';
 
 /** RxDB has no transaction across collections, so this writes to their storage inside one SQLite transaction. */
 export function createTransactionRunner(
-  databaseExecutor: Executor,
+  connection: Connection,
   rxDatabase: RxDatabase<RecordCollections>,
   publishTopics: (topics: ChangeTopic[]) => void,
 ): Database['runTransaction'] {
   return async (callback) => {
     const commitListeners: (() => void)[] = [];
 
-    const result = await databaseExecutor.transaction().execute((executor) => {
+    const result = await connection.runTransaction((executor) => {
       async function writeRecords<Type extends RecordType>(recordType: Type, inputs: unknown[], mayExist: boolean) {
         const records = inputs.map((input) => parseInput(RECORD_SCHEMAS[recordType], input));
         const { originalStorageInstance } = rxDatabase.collections[recordType].storageInstance;

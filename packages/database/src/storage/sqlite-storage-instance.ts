@@ -16,7 +16,7 @@ import {
 } from 'rxdb/plugins/core';
 import { Subject } from 'rxjs';
 import { getRecordTableName } from '../records/tables.ts';
-import { createRowSource, createValueList, executeSql, type Executor } from '../sql/index.ts';
+import { createRowSource, createValueList, type Connection, type Executor } from '../sql/index.ts';
 
 /** The commit order. RxDB's default wall-clock checkpoint skips writes after the clock is set back. */
 interface Checkpoint {
@@ -39,14 +39,18 @@ export class SqliteStorageInstance<Data> implements RxStorageInstance<Data, obje
   readonly collectionName;
   readonly schema;
   readonly options;
-  private readonly executor;
+  private readonly connection;
   private readonly onWrite;
   private readonly primaryPath;
   private readonly table;
   private readonly changes = new Subject<EventBulk<RxStorageChangeEvent<Data>, Checkpoint>>();
 
-  constructor(executor: Executor, parameters: RxStorageInstanceCreationParams<Data, object>, onWrite: WriteListener) {
-    this.executor = executor;
+  constructor(
+    connection: Connection,
+    parameters: RxStorageInstanceCreationParams<Data, object>,
+    onWrite: WriteListener,
+  ) {
+    this.connection = connection;
     this.onWrite = onWrite;
     this.databaseName = parameters.databaseName;
     this.collectionName = parameters.collectionName;
@@ -59,11 +63,11 @@ export class SqliteStorageInstance<Data> implements RxStorageInstance<Data, obje
   async createTable() {
     await sql`CREATE TABLE IF NOT EXISTS ${this.table} (
       sequence INTEGER PRIMARY KEY, id TEXT NOT NULL UNIQUE, metadata TEXT NOT NULL, data TEXT NOT NULL
-    ) STRICT`.execute(this.executor);
+    ) STRICT`.execute(this.connection.executor);
   }
 
   async bulkWrite(rows: BulkWriteRow<Data>[], context: string) {
-    const { errors, emitEvents } = await this.executor.transaction().execute(async (transaction) => {
+    const { errors, emitEvents } = await this.connection.runTransaction(async (transaction) => {
       const storedById = await this.readDocuments(
         transaction,
         rows.map((row) => this.getId(row.document)),
@@ -101,8 +105,7 @@ export class SqliteStorageInstance<Data> implements RxStorageInstance<Data, obje
     const source = createRowSource(values);
     // A replaced row takes a new sequence, because SQLite assigns it before it deletes the old row.
     const verb = bulkUpdateDocs.length > 0 ? 'REPLACE' : 'INSERT';
-    const writtenRows = await executeSql<Checkpoint>(
-      transaction,
+    const writtenRows = await transaction.executeSql<Checkpoint>(
       `${verb} INTO "${getRecordTableName(this.collectionName)}" (id, metadata, data) ${source.text} RETURNING sequence`,
       source.parameters,
     );
@@ -120,13 +123,13 @@ export class SqliteStorageInstance<Data> implements RxStorageInstance<Data, obje
   }
 
   async findDocumentsById(ids: string[], withDeleted: boolean) {
-    const documentsById = await this.readDocuments(this.executor, ids);
+    const documentsById = await this.readDocuments(this.connection.executor, ids);
     return [...documentsById.values()].filter((document) => withDeleted || !document._deleted);
   }
 
   /** Reads the whole table. Only RxDB's small internal collection is queried this way; screens read projections. */
   async query({ query }: PreparedQuery<Data>) {
-    const { rows } = await sql<StoredRow>`SELECT * FROM ${this.table}`.execute(this.executor);
+    const { rows } = await sql<StoredRow>`SELECT * FROM ${this.table}`.execute(this.connection.executor);
     const documents = this.parseRows(rows)
       .filter(getQueryMatcher(this.schema, query))
       .sort(getSortComparator(this.schema, query));
@@ -141,7 +144,9 @@ export class SqliteStorageInstance<Data> implements RxStorageInstance<Data, obje
   async getChangedDocumentsSince(limit: number, checkpoint?: Checkpoint) {
     const sequence = checkpoint?.sequence ?? 0;
     const { rows } = await sql<StoredRow>`
-      SELECT * FROM ${this.table} WHERE sequence > ${sequence} ORDER BY sequence LIMIT ${limit}`.execute(this.executor);
+      SELECT * FROM ${this.table} WHERE sequence > ${sequence} ORDER BY sequence LIMIT ${limit}`.execute(
+      this.connection.executor,
+    );
     return { documents: this.parseRows(rows), checkpoint: { sequence: rows.at(-1)?.sequence ?? sequence } };
   }
 
@@ -159,13 +164,13 @@ export class SqliteStorageInstance<Data> implements RxStorageInstance<Data, obje
   }
 
   async remove() {
-    await sql`DROP TABLE IF EXISTS ${this.table}`.execute(this.executor);
+    await sql`DROP TABLE IF EXISTS ${this.table}`.execute(this.connection.executor);
     await this.close();
   }
 
   async close() {
     // Queues behind pending writes, so that their events are emitted before the stream completes.
-    await this.executor.connection().execute(async () => {});
+    await this.connection.waitUntilIdle();
     this.changes.complete();
   }
 

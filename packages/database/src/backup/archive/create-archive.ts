@@ -14,7 +14,6 @@ import {
   type FilePath,
   type FileStore,
 } from '@pos/domain';
-import { executeSql } from '../../sql/index.ts';
 import { getDatabasePath } from '../files/database-files.ts';
 import { assertFreeSpace, classifyFileError } from '../files/free-space.ts';
 import { assertIntegrity, withPlainConnection } from '../files/plain-connection.ts';
@@ -45,7 +44,7 @@ async function estimateRequiredByteCount(fileStore: FileStore): Promise<number> 
 async function copyDatabase(context: StorageContext, destination: FilePath): Promise<void> {
   const { fileStore } = context;
   await withPlainConnection(context, await getDatabasePath(fileStore), (executor) =>
-    executeSql(executor, 'VACUUM INTO ?', [fileStore.getSystemPath(destination)]),
+    executor.executeSql('VACUUM INTO ?', [fileStore.getSystemPath(destination)]),
   );
   await withPlainConnection(context, destination, assertIntegrity);
 }

@@ -1,5 +1,5 @@
 import { DomainError, getErrorDetails, type FilePath } from '@pos/domain';
-import { createExecutor, executeSql, type Executor } from '../../sql/index.ts';
+import { createConnection, type Executor } from '../../sql/index.ts';
 import type { DatabaseStorage } from './storage-context.ts';
 
 /** Runs `callback` on a connection of its own and without RxDB, so the shop's database can stay open. */
@@ -8,19 +8,19 @@ export async function withPlainConnection<Result>(
   path: FilePath,
   callback: (executor: Executor) => Promise<Result>,
 ): Promise<Result> {
-  const executor = createExecutor(await openSqlDriver(path));
+  const connection = createConnection(await openSqlDriver(path));
   try {
     // Android has no directory for SQLite's temporary files.
-    await executeSql(executor, 'PRAGMA temp_store = MEMORY', []);
-    return await callback(executor);
+    await connection.executor.executeSql('PRAGMA temp_store = MEMORY');
+    return await callback(connection.executor);
   } finally {
-    await executor.destroy();
+    await connection.close();
   }
 }
 
 /** Reads every page. Throws `databaseCorrupt`. */
 export async function assertIntegrity(executor: Executor): Promise<void> {
-  const [row] = await executeSql<{ quick_check: string }>(executor, 'PRAGMA quick_check(1)', []);
+  const [row] = await executor.executeSql<{ quick_check: string }>('PRAGMA quick_check(1)');
   if (row?.quick_check !== 'ok') throw new DomainError({ code: 'databaseCorrupt' }, { cause: row });
 }
 

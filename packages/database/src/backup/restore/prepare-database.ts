@@ -3,7 +3,7 @@ import { runCommand, type DeviceContext } from '../../commands/index.ts';
 import { appendAuditEntry } from '../../events/append-audit-entry.ts';
 import { rebuildProjections } from '../../schema/rebuild-projections.ts';
 import { PROJECTION_TABLES } from '../../schema/tables.ts';
-import { executeSql, type Executor } from '../../sql/index.ts';
+import { type Executor } from '../../sql/index.ts';
 import { findOwner } from '../../staff/find-owner.ts';
 import { openDatabase } from '../../storage/open-database.ts';
 import { appendLogEntry } from '../backup-log.ts';
@@ -15,7 +15,7 @@ import type { StagedBackup } from './stage-backup.ts';
 
 /** Returns false when the release that made the backup defined a projection differently. */
 async function hasCurrentProjections(executor: Executor): Promise<boolean> {
-  const rows = await executeSql<{ sql: string | null }>(executor, 'SELECT sql FROM sqlite_schema', []);
+  const rows = await executor.executeSql<{ sql: string | null }>('SELECT sql FROM sqlite_schema');
   const storedStatements = new Set(rows.map((row) => row.sql));
   return PROJECTION_TABLES.flatMap((table) => table.statements)
     .filter((statement) => statement.startsWith('CREATE'))
@@ -52,7 +52,7 @@ export async function prepareDatabase(
     });
     await recordRestore({ database, clock, cryptography, generateId }, backup);
     // Closing also merges the write-ahead log into the file, but would not report a failure.
-    await executeSql(database.executor, 'PRAGMA journal_mode = DELETE', []);
+    await database.executor.executeSql('PRAGMA journal_mode = DELETE');
   } finally {
     await database.close();
   }

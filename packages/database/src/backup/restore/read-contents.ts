@@ -2,7 +2,7 @@ import { DomainError, getErrorDetails, type FilePath } from '@pos/domain';
 import { getRecordTableName } from '../../records/tables.ts';
 import { getSupportedSchemaVersion, NewerDatabaseError } from '../../schema/migrate-database.ts';
 import { getShop } from '../../shop/queries.ts';
-import { executeSql, type Executor } from '../../sql/index.ts';
+import { type Executor } from '../../sql/index.ts';
 import { getDatabasePath } from '../files/database-files.ts';
 import { assertIntegrity, ignoreCorruption, withPlainConnection } from '../files/plain-connection.ts';
 import type { StorageContext } from '../files/storage-context.ts';
@@ -15,7 +15,7 @@ async function countRecords(executor: Executor, getSource: (table: string) => st
   const columns = COUNTED_RECORD_TYPES.map(
     (type) => `(SELECT count(*) FROM ${getSource(getRecordTableName(type))}) AS ${type}`,
   );
-  const [counts] = await executeSql<RecordCounts>(executor, `SELECT ${columns.join(', ')}`, []);
+  const [counts] = await executor.executeSql<RecordCounts>(`SELECT ${columns.join(', ')}`);
   if (!counts) throw new Error('Expected one row of counts, received none');
   return counts;
 }
@@ -48,7 +48,7 @@ export async function compareWithShop(
 ): Promise<RestoreComparison | null> {
   const { fileStore } = context;
   return withPlainConnection(context, await getDatabasePath(fileStore), async (executor) => {
-    await executeSql(executor, 'ATTACH DATABASE ? AS backup', [fileStore.getSystemPath(databasePath)]);
+    await executor.executeSql('ATTACH DATABASE ? AS backup', [fileStore.getSystemPath(databasePath)]);
     return {
       currentCounts: await countRecords(executor, (table) => `main.${table}`),
       lostCounts: await countRecords(

@@ -31,7 +31,6 @@ import {
 } from '../../index.ts';
 import { refreshConvertedFlags } from '../../documents/refresh-converted-flags.ts';
 import { listDrafts } from '../../drafts/queries.ts';
-import { executeSql } from '../../sql/index.ts';
 import { createCredential } from '../../staff/credentials.ts';
 import { createPhone } from '../test/backup-phone.ts';
 import { addSaleWithPhoto } from '../test/shop-history.ts';
@@ -251,7 +250,7 @@ describe('over the same shop', () => {
   for (const [name, damageBytes] of Object.entries(DAMAGES)) {
     test(`a database ${name} is replaced and kept`, async () => {
       const [{ rootpage }] = await phone.withShop(({ executor }) =>
-        executeSql(executor, "SELECT rootpage FROM sqlite_schema WHERE name = 'documentRecords'", []),
+        executor.executeSql("SELECT rootpage FROM sqlite_schema WHERE name = 'documentRecords'", []),
       );
       const damagedBytes = damageBytes(await phone.fileStore.readBytes(INITIAL_DATABASE_PATH), (rootpage - 1) * 4096);
       await phone.fileStore.writeBytes(INITIAL_DATABASE_PATH, damagedBytes);

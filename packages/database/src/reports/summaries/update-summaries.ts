@@ -1,6 +1,6 @@
 import { B2CL_THRESHOLD_PAISE } from '@pos/domain';
 import type { Database } from '../../database.ts';
-import { executeSql, type Executor } from '../../sql/index.ts';
+import { type Executor } from '../../sql/index.ts';
 import { LINE_SUMMARIES, TAX_AMOUNT_COLUMNS } from './line-summaries.ts';
 import { createAddStatements } from './line-summary.ts';
 
@@ -44,9 +44,9 @@ async function readSequences(executor: Executor) {
 async function addNextBatch(executor: Executor): Promise<number> {
   const { sequence, pendingCount } = await readSequences(executor);
   const batchSize = Math.min(BATCH_SIZE, pendingCount);
-  const rows = await executeSql<{ id: string }>(executor, ADD_DOCUMENTS_STATEMENT, [sequence, sequence + batchSize]);
+  const rows = await executor.executeSql<{ id: string }>(ADD_DOCUMENTS_STATEMENT, [sequence, sequence + batchSize]);
   const documentIds = JSON.stringify(rows.map((row) => row.id));
-  for (const statement of ADD_LINES_STATEMENTS) await executeSql(executor, statement, [documentIds]);
+  for (const statement of ADD_LINES_STATEMENTS) await executor.executeSql(statement, [documentIds]);
   await executor
     .updateTable('summaryCursor')
     .set({ sequence: sequence + batchSize })
