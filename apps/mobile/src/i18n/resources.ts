@@ -26,6 +26,8 @@ import * as reminders from '../features/reminders/translations';
 import * as account from '../features/account/translations';
 import * as sync from '../features/sync/translations';
 import * as backup from '../features/backup/translations';
+import * as backupFiles from '../features/backup-files/translations';
+import * as restore from '../features/restore/translations';
 import * as staff from '../features/staff/translations';
 import * as activityLog from '../features/activity-log/translations';
 import * as reports from '../features/reports/translations';
@@ -65,6 +67,8 @@ const NAMESPACES = {
   account,
   sync,
   backup,
+  backupFiles,
+  restore,
   staff,
   activityLog,
   reports,

@@ -7,7 +7,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { createQueryClient } from '../data';
-import { RestoreScreen } from '../features/backup';
+import { RestoreScreen } from '../features/restore';
 import { useAndroidBack } from '../lib/use-android-back';
 import { useDisclosure } from '../lib/use-disclosure';
 import { ActionBar, Banner, Button, EmptyState, OverlayHost, Screen, SnackbarProvider } from '../ui';
@@ -28,25 +28,21 @@ function StandaloneRestoreScreen({ onBack }: { onBack: () => void }) {
 }
 
 export function DatabaseFailureScreen({ error, onRetry }: { error: unknown; onRetry: () => void }) {
-  const { t } = useTranslation(['common', 'backup']);
+  const { t } = useTranslation(['common', 'restore']);
   const restoreScreen = useDisclosure();
   if (restoreScreen.isOpen) return <StandaloneRestoreScreen onBack={restoreScreen.close} />;
 
   const isNewerVersion = error instanceof NewerDatabaseError;
   const isCorrupt = getErrorDetails(error, 'databaseCorrupt') !== null;
   const message = isCorrupt
-    ? t('backup:restore.damagedDatabase')
+    ? t('restore:damagedDatabase')
     : t(isNewerVersion ? 'databaseFailure.newerVersion' : 'databaseFailure.message');
   const footer = (
     <ActionBar isStacked>
       <Banner tone="success" icon={ShieldCheck} message={t('databaseFailure.nothingErased')} />
       <Button variant={isCorrupt ? 'tonal' : 'filled'} icon={RotateCw} label={t('tryAgain')} onPress={onRetry} />
       {!isNewerVersion && (
-        <Button
-          variant={isCorrupt ? 'filled' : 'tonal'}
-          label={t('backup:restore.title')}
-          onPress={restoreScreen.open}
-        />
+        <Button variant={isCorrupt ? 'filled' : 'tonal'} label={t('restore:title')} onPress={restoreScreen.open} />
       )}
     </ActionBar>
   );

@@ -2,7 +2,7 @@ import { restoreBackup } from '@pos/database';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState, type ReactNode } from 'react';
 import { ConnectionContext, openConnection, ShopStateProvider, type Connection } from '../data';
-import { RestoreStatusScreen, StartRestoreContext, type RestoreRequest, type RestoreStatus } from '../features/backup';
+import { RestoreStatusScreen, StartRestoreContext, type RestoreRequest, type RestoreStatus } from '../features/restore';
 import { useServices } from '../services';
 import { AppearanceProvider } from './appearance-provider';
 import { DatabaseFailureScreen } from './database-failure-screen';

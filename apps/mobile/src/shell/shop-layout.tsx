@@ -1,9 +1,10 @@
-import { AutomaticBackup, RestoredNumberingPrompt } from '../features/backup';
+import { AutomaticBackup } from '../features/backup';
 import { LicensePrompt } from '../features/license';
 import { ApprovalPrompt, LockGate } from '../features/lock';
 import { CartPrompts, CartProvider } from '../features/pos';
 import { PrintPrompts, PrintQueueProvider } from '../features/printing';
 import { ProductDraftRecovery } from '../features/products';
+import { RestoredNumberingPrompt } from '../features/restore';
 import { LowStockNotifier } from '../features/stock';
 import { SyncProvider } from '../features/sync';
 import { OverlayHost } from '../ui';

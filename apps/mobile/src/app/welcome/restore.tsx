@@ -1,1 +1,1 @@
-export { RestoreScreen as default } from '../../features/backup';
+export { RestoreScreen as default } from '../../features/restore';

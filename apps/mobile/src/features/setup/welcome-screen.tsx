@@ -19,7 +19,7 @@ import {
 } from '../../ui';
 
 export function WelcomeScreen() {
-  const { t } = useTranslation(['setup', 'sync', 'backup']);
+  const { t } = useTranslation(['setup', 'sync', 'restore']);
   const isJoining = useSetting(REPLICATION_SETTING) !== null;
   const language = useLanguage();
   const saveLanguage = useSaveSetting(LANGUAGE_SETTING);
@@ -57,7 +57,7 @@ export function WelcomeScreen() {
             <Button
               variant="text"
               isCompact
-              label={t('backup:restore.title')}
+              label={t('restore:title')}
               onPress={() => router.navigate('/welcome/restore')}
             />
             <Button

@@ -1,1 +1,1 @@
-export { ShopRestoreScreen as default } from '../../../../features/backup';
+export { ShopRestoreScreen as default } from '../../../../features/restore';

@@ -4,8 +4,8 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useTranslation } from 'react-i18next';
-import { useAction } from '../../../data';
-import { useServices } from '../../../services';
+import { useAction } from '../../data';
+import { useServices } from '../../services';
 import {
   Button,
   Card,
@@ -18,9 +18,8 @@ import {
   SectionTitle,
   SkeletonList,
   Text,
-} from '../../../ui';
-import { useDriveEmail } from '../use-backup-sources';
-import { useBackupText } from '../use-backup-text';
+} from '../../ui';
+import { useDriveEmail, useBackupText } from '../backup-files';
 
 const QUERY_KEY = ['driveBackups'];
 
@@ -29,7 +28,7 @@ interface DriveBackupsProps {
 }
 
 function DriveBackupList({ onSelect, onSignIn }: DriveBackupsProps & { onSignIn: () => void }) {
-  const { t } = useTranslation(['backup', 'common']);
+  const { t } = useTranslation(['restore', 'common', 'backupFiles']);
   const { formatBackupTime, formatSize } = useBackupText();
   const { driveService } = useServices();
   const {
@@ -47,7 +46,7 @@ function DriveBackupList({ onSelect, onSignIn }: DriveBackupsProps & { onSignIn:
       <Card padding="lg" gap="md">
         <ErrorBanner error={error} />
         {getErrorDetails(error, 'driveSignInRequired') ? (
-          <Button variant="tonal" isCompact label={t('signInAgain')} onPress={onSignIn} />
+          <Button variant="tonal" isCompact label={t('backupFiles:signInAgain')} onPress={onSignIn} />
         ) : (
           <Button
             variant="tonal"
@@ -67,7 +66,7 @@ function DriveBackupList({ onSelect, onSignIn }: DriveBackupsProps & { onSignIn:
           <SkeletonList />
         </Column>
       )}
-      {backups?.length === 0 && <ListRow title={t('restore.driveEmpty')} subtitle={t('restore.driveEmptyHint')} />}
+      {backups?.length === 0 && <ListRow title={t('driveEmpty')} subtitle={t('driveEmptyHint')} />}
       {backups?.map((backup) => (
         <ListRow
           key={backup.id}
@@ -83,7 +82,7 @@ function DriveBackupList({ onSelect, onSignIn }: DriveBackupsProps & { onSignIn:
 }
 
 export function DriveBackups({ onSelect }: DriveBackupsProps) {
-  const { t } = useTranslation(['backup', 'common']);
+  const { t } = useTranslation(['restore', 'common', 'backupFiles']);
   const services = useServices();
   const queryClient = useQueryClient();
   const { data: email, isPending, refetch } = useDriveEmail();
@@ -106,10 +105,10 @@ export function DriveBackups({ onSelect }: DriveBackupsProps) {
           <IconTile icon={CloudDownload} size={48} />
           <Column flex={1} gap="xxs">
             <Text role="heading" variant="bodyLarge">
-              {t('googleDrive')}
+              {t('backupFiles:googleDrive')}
             </Text>
             <Text variant="bodySmall" color="onSurfaceVariant">
-              {t('restore.connectHint')}
+              {t('connectHint')}
             </Text>
           </Column>
         </Row>
@@ -117,7 +116,7 @@ export function DriveBackups({ onSelect }: DriveBackupsProps) {
         <Button
           variant="tonal"
           isCompact
-          label={t('connectDrive')}
+          label={t('backupFiles:connectDrive')}
           isLoading={signIn.isPending}
           onPress={() => signIn.run()}
         />
@@ -128,7 +127,7 @@ export function DriveBackups({ onSelect }: DriveBackupsProps) {
     <Column gap="xs">
       <Row>
         <Column flex={1}>
-          <SectionTitle title={t('googleDrive')} />
+          <SectionTitle title={t('backupFiles:googleDrive')} />
           <Text variant="bodySmall" color="onSurfaceVariant" numberOfLines={1}>
             {email}
           </Text>

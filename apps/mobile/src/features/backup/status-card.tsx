@@ -7,16 +7,16 @@ import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useTranslation } from 'react-i18next';
-import { useToday } from '../../../data';
-import { Banner, Button, Card, Column, IconTile, Row, Text } from '../../../ui';
-import { useBackupText } from '../use-backup-text';
+import { useToday } from '../../data';
+import { Banner, Button, Card, Column, IconTile, Row, Text } from '../../ui';
+import { useBackupText } from '../backup-files';
 import { useBackupAction, useShopBackupLog } from './use-backup-state';
 import { useDriveConnection } from './use-drive-connection';
 import { useExportBackup } from './use-export-backup';
 
 /** Says what the latest backup still needs, and offers it. */
 function NextStep({ backup, hasExternalCopy }: { backup: BackupLogEntry; hasExternalCopy: boolean }) {
-  const { t } = useTranslation(['backup', 'errors']);
+  const { t } = useTranslation(['backup', 'errors', 'backupFiles']);
   const { email, connect } = useDriveConnection();
   const backupAction = useBackupAction();
   const { saveCopy, isPending } = useExportBackup();
@@ -34,7 +34,7 @@ function NextStep({ backup, hasExternalCopy }: { backup: BackupLogEntry; hasExte
           <Button
             variant="tonal"
             isCompact
-            label={t('signInAgain')}
+            label={t('backupFiles:signInAgain')}
             isLoading={connect.isPending}
             onPress={() => connect.run()}
           />

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { useCommand, useShop } from '../../../data';
+import { useCommand, useShop } from '../../data';
 import {
   ActionBar,
   AppBar,
@@ -19,7 +19,7 @@ import {
   TextField,
   useFormField,
   useZodForm,
-} from '../../../ui';
+} from '../../ui';
 
 export interface NumberingOptions {
   seriesLetter: string;
@@ -38,7 +38,7 @@ function createFormSchema(minSequenceNumber: number) {
 }
 
 function NumberPreview({ seriesLetter, sequenceNumber }: { seriesLetter: string; sequenceNumber: number }) {
-  const { t } = useTranslation('backup');
+  const { t } = useTranslation('restore');
   const number = formatDocumentNumber(useShop().numberPrefixes.invoice, seriesLetter, sequenceNumber);
   return (
     <Column
@@ -60,7 +60,7 @@ function NumberPreview({ seriesLetter, sequenceNumber }: { seriesLetter: string;
 }
 
 export function NumberingForm({ seriesLetter, minSequenceNumber, unusedSeriesLetters }: NumberingOptions) {
-  const { t } = useTranslation('backup');
+  const { t } = useTranslation('restore');
   // Undefined continues the restored series.
   const [newSeriesLetter, setNewSeriesLetter] = useState<string>();
   const formSchema = createFormSchema(minSequenceNumber);

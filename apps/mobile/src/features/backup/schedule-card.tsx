@@ -4,13 +4,13 @@ import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import LogOut from 'lucide-react-native/icons/log-out';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useTranslation } from 'react-i18next';
-import { useCommand, useSetting } from '../../../data';
-import { useDisclosure } from '../../../lib/use-disclosure';
-import { Button, Card, Column, OptionSheet, Row, SegmentedControl, SPACING, Text } from '../../../ui';
+import { useCommand, useSetting } from '../../data';
+import { useDisclosure } from '../../lib/use-disclosure';
+import { Button, Card, Column, OptionSheet, Row, SegmentedControl, SPACING, Text } from '../../ui';
 import { useDriveConnection } from './use-drive-connection';
 
 export function ScheduleCard() {
-  const { t } = useTranslation(['backup', 'common']);
+  const { t } = useTranslation(['backup', 'common', 'backupFiles']);
   const schedule = useSetting(BACKUP_SCHEDULE_SETTING);
   const saveSchedule = useCommand(setBackupSchedule);
   const { email, connect, disconnect } = useDriveConnection();
@@ -40,7 +40,7 @@ export function ScheduleCard() {
             variant="tonal"
             isCompact
             icon={CloudUpload}
-            label={t('connectDrive')}
+            label={t('backupFiles:connectDrive')}
             isLoading={connect.isPending}
             onPress={() => connect.run()}
           />
@@ -48,7 +48,7 @@ export function ScheduleCard() {
       </Column>
       {accountMenu.isOpen && (
         <OptionSheet
-          title={t('googleDrive')}
+          title={t('backupFiles:googleDrive')}
           options={[
             { value: connect, icon: UserRound, label: t('schedule.switchAccount') },
             {

@@ -1,9 +1,9 @@
 import { exportBackup } from '@pos/database';
 import type { FilePath } from '@pos/domain';
 import { useTranslation } from 'react-i18next';
-import { useCommand } from '../../../data';
-import { useServices } from '../../../services';
-import { useSnackbar } from '../../../ui';
+import { useCommand } from '../../data';
+import { useServices } from '../../services';
+import { useSnackbar } from '../../ui';
 
 export function useExportBackup() {
   const { t } = useTranslation('backup');

@@ -4,11 +4,10 @@ import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
-import { useToday } from '../../../data';
-import { IconTile, ListRow, StatusBadge, Text, type IconComponent, type Tone } from '../../../ui';
-import { GatedRow } from '../../lock';
-import { useDriveEmail } from '../use-backup-sources';
-import { useBackupText } from '../use-backup-text';
+import { useToday } from '../../data';
+import { IconTile, ListRow, StatusBadge, Text, type IconComponent, type Tone } from '../../ui';
+import { GatedRow } from '../lock';
+import { useDriveEmail, useBackupText } from '../backup-files';
 import { useBackupProgress, useShopBackupLog } from './use-backup-state';
 
 const openBackupScreen = () => router.navigate('/settings/backup');

@@ -5,17 +5,16 @@ import RotateCcwClock from 'lucide-react-native/icons/rotate-ccw-clock';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
-import { useErrorMessage } from '../../../i18n/use-error-message';
-import { useAndroidBack } from '../../../lib/use-android-back';
-import { ActionBar, Banner, Button, Card, EmptyState, Screen } from '../../../ui';
-import { StepRow } from '../step-row';
-import { useBackupText } from '../use-backup-text';
+import { useErrorMessage } from '../../i18n/use-error-message';
+import { useAndroidBack } from '../../lib/use-android-back';
+import { ActionBar, Banner, Button, Card, EmptyState, Screen } from '../../ui';
+import { useBackupText } from '../backup-files';
 
 export type RestoreStatus =
   { phase: 'running'; step: RestoreStep } | { phase: 'done' } | { phase: 'failed'; error: unknown };
 
 function RunningScreen({ step }: { step: RestoreStep }) {
-  const { t } = useTranslation('backup');
+  const { t } = useTranslation('restore');
   const isSaving = step === 'savingCurrentData';
   // Android back would leave the app in the middle of the restore.
   useAndroidBack(() => {});
@@ -32,12 +31,12 @@ function RunningScreen({ step }: { step: RestoreStep }) {
 }
 
 function FailureScreen({ error, onContinue }: { error: unknown; onContinue: () => void }) {
-  const { t } = useTranslation(['backup', 'common']);
+  const { t } = useTranslation(['restore', 'common']);
   const getErrorMessage = useErrorMessage();
   const message = getErrorDetails(error, 'permissionDenied') ? t('restoring.ownerOnly') : getErrorMessage(error);
   const footer = (
     <ActionBar isStacked>
-      <Banner tone="success" icon={ShieldCheck} message={t('restore.nothingChanged')} />
+      <Banner tone="success" icon={ShieldCheck} message={t('nothingChanged')} />
       <Button label={t('common:back')} onPress={onContinue} />
     </ActionBar>
   );
@@ -55,7 +54,7 @@ interface RestoreStatusScreenProps {
 }
 
 export function RestoreStatusScreen({ backup, status, onContinue }: RestoreStatusScreenProps) {
-  const { t } = useTranslation('backup');
+  const { t } = useTranslation('restore');
   const { formatBackupTime } = useBackupText();
   if (status.phase === 'running') return <RunningScreen step={status.step} />;
   if (status.phase === 'failed') return <FailureScreen error={status.error} onContinue={onContinue} />;

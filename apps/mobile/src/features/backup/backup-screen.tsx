@@ -1,11 +1,10 @@
 import { router } from 'expo-router';
 import RotateCcwClock from 'lucide-react-native/icons/rotate-ccw-clock';
 import { useTranslation } from 'react-i18next';
-import { useAction, useConnection, usePermission } from '../../../data';
-import { ActionBar, AppBar, Button, Card, ListRow, Screen, ScrollContent } from '../../../ui';
-import { PermissionGate } from '../../lock';
-import { useCurrentShop } from '../restore/use-current-shop';
-import { useRestoreFlow } from '../restore/use-restore-flow';
+import { useAction, useConnection, usePermission } from '../../data';
+import { ActionBar, AppBar, Button, Card, ListRow, Screen, ScrollContent } from '../../ui';
+import { PermissionGate } from '../lock';
+import { useCurrentShop, useRestoreFlow } from '../restore';
 import { BackupLog } from './backup-log';
 import { ProgressCard } from './progress-card';
 import { ScheduleCard } from './schedule-card';
@@ -39,7 +38,7 @@ function BackupActionBar({ isRunning }: { isRunning: boolean }) {
 }
 
 function BackupSettings() {
-  const { t } = useTranslation('backup');
+  const { t } = useTranslation(['backup', 'restore']);
   const progress = useBackupProgress();
   const isOwner = usePermission('administerShop');
   const restoreFlow = useRestoreFlow(useCurrentShop());
@@ -56,8 +55,8 @@ function BackupSettings() {
         <Card>
           <ListRow
             icon={RotateCcwClock}
-            title={t('restore.title')}
-            subtitle={t('restore.rowHint')}
+            title={t('restore:title')}
+            subtitle={t('restore:rowHint')}
             hasChevron
             onPress={openRestoreScreen}
           />

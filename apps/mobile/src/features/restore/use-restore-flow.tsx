@@ -7,8 +7,8 @@ import {
 } from '@pos/database';
 import { getBackupPath, type DriveBackup } from '@pos/domain';
 import { useEffect, useRef, useState } from 'react';
-import { useAction } from '../../../data';
-import { useServices } from '../../../services';
+import { useAction } from '../../data';
+import { useServices } from '../../services';
 import { RestoreConfirmation } from './restore-confirmation';
 import { StagingFailureSheet, StagingSheet, type DownloadProgress } from './staging-sheets';
 import type { CurrentShop } from './use-current-shop';

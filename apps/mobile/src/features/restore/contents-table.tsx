@@ -2,14 +2,14 @@ import type { RestoreComparison, StagedBackup } from '@pos/database';
 import { groupDigits } from '@pos/domain';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Card, Column, Row, Text } from '../../../ui';
-import { useBackupText } from '../use-backup-text';
+import { Card, Column, Row, Text } from '../../ui';
+import { useBackupText } from '../backup-files';
 
 const LISTED_RECORD_TYPES = ['document', 'product', 'party'] as const;
 
 /** What the backup holds, beside what the phone holds when there is a `comparison`. */
 export function ContentsTable({ backup, comparison }: { backup: StagedBackup; comparison: RestoreComparison | null }) {
-  const { t } = useTranslation('backup');
+  const { t } = useTranslation('restore');
   const { formatBackupTime } = useBackupText();
   return (
     <Card>
@@ -38,21 +38,21 @@ export function ContentsTable({ backup, comparison }: { backup: StagedBackup; co
       </Row>
       {LISTED_RECORD_TYPES.map((type) => {
         const name = t(`records.${type}`);
-        const restoredCount = groupDigits(String(backup.counts[type]));
-        const currentCount = comparison && groupDigits(String(comparison.currentCounts[type]));
+        const restoredCountText = formatCount(backup.counts[type]);
+        const currentCountText = comparison && formatCount(comparison.currentCounts[type]);
         const label = comparison
-          ? t('confirm.comparisonLabel', { name, currentCount, restoredCount })
-          : `${name} ${restoredCount}`;
+          ? t('confirm.comparisonLabel', { name, currentCountText, restoredCountText })
+          : `${name} ${restoredCountText}`;
         return (
           <Row key={type} accessible aria-label={label} paddingX="lg" paddingY="sm">
             <Text style={styles.name}>{name}</Text>
             {comparison && (
               <Text color="onSurfaceVariant" align="right" isNumeric style={styles.figure}>
-                {currentCount}
+                {currentCountText}
               </Text>
             )}
             <Text weight="700" align="right" isNumeric style={styles.figure}>
-              {restoredCount}
+              {restoredCountText}
             </Text>
           </Row>
         );

@@ -1,21 +1,20 @@
 import { COUNTED_RECORD_TYPES, type RestoreComparison, type StagedBackup } from '@pos/database';
-import { groupDigits } from '@pos/domain';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import RotateCcwClock from 'lucide-react-native/icons/rotate-ccw-clock';
 import Store from 'lucide-react-native/icons/store';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
-import { useLanguage } from '../../../i18n/use-language';
-import { useRequiredContext } from '../../../lib/use-required-context';
-import { Banner, Button, Column, ConfirmationSheet, MessageSheet, useColorSchemeName } from '../../../ui';
+import { useLanguage } from '../../i18n/use-language';
+import { useRequiredContext } from '../../lib/use-required-context';
+import { Banner, Button, Column, ConfirmationSheet, MessageSheet, useColorSchemeName } from '../../ui';
 import { ContentsTable } from './contents-table';
 import { StartRestoreContext } from './restore-request';
 import type { CurrentShop } from './use-current-shop';
 
 function LossBanner({ comparison: { lostCounts } }: { comparison: RestoreComparison }) {
-  const { t } = useTranslation('backup');
+  const { t } = useTranslation('restore');
   const lostItems = COUNTED_RECORD_TYPES.filter((type) => lostCounts[type] > 0).map((type) =>
-    t(`lost.${type}`, { count: lostCounts[type], countText: groupDigits(String(lostCounts[type])) }),
+    t(`lost.${type}`, { count: lostCounts[type] }),
   );
   if (lostItems.length === 0) return null;
   return <Banner tone="error" icon={TriangleAlert} message={t('confirm.lost', { lostItems: lostItems.join(', ') })} />;
@@ -29,7 +28,7 @@ interface RestoreConfirmationProps {
 }
 
 export function RestoreConfirmation({ backup, comparison, currentShop, onClose }: RestoreConfirmationProps) {
-  const { t } = useTranslation('backup');
+  const { t } = useTranslation('restore');
   const startRestore = useRequiredContext(StartRestoreContext, 'DatabaseProvider');
   const theme = useColorSchemeName();
   const language = useLanguage();

@@ -6,11 +6,11 @@ import FolderDown from 'lucide-react-native/icons/folder-down';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useTranslation } from 'react-i18next';
-import { IconTile, ListRow, type IconComponent, type Tone } from '../../../ui';
-import { useBackupText } from '../use-backup-text';
+import { IconTile, ListRow, type IconComponent, type Tone } from '../../ui';
+import { useBackupText } from '../backup-files';
 
 function useOutcome(entry: BackupLogEntry): { icon: IconComponent; tone: Tone; text: string } {
-  const { t } = useTranslation('backup');
+  const { t } = useTranslation(['backup', 'backupFiles']);
   const sizeText = useBackupText().formatSize(entry.byteCount);
   const { target, failureReason } = entry;
 
@@ -25,8 +25,9 @@ function useOutcome(entry: BackupLogEntry): { icon: IconComponent; tone: Tone; t
     return { icon: CircleAlert, tone: 'error', text: `${t('log.failed')}\n${reasonText}` };
   }
   if (getBackupKind(entry.fileName) === 'safety-copy')
-    return { icon: Undo2, tone: 'primary', text: `${t('safetyCopy')} · ${sizeText}` };
-  if (isBackupUploaded(entry)) return { icon: CloudCheck, tone: 'success', text: `${t('googleDrive')} · ${sizeText}` };
+    return { icon: Undo2, tone: 'primary', text: `${t('backupFiles:safetyCopy')} · ${sizeText}` };
+  if (isBackupUploaded(entry))
+    return { icon: CloudCheck, tone: 'success', text: `${t('backupFiles:googleDrive')} · ${sizeText}` };
   if (entry.isExported) return { icon: FolderDown, tone: 'success', text: `${t('log.savedCopy')} · ${sizeText}` };
   return { icon: Smartphone, tone: 'neutral', text: `${t('log.thisPhone')} · ${sizeText}` };
 }

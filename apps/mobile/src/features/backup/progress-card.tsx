@@ -1,9 +1,7 @@
 import type { BackupProgress } from '@pos/database';
 import { useTranslation } from 'react-i18next';
-import { Card, Column, ProgressBar, Row, Text } from '../../../ui';
-import { StepRow } from '../step-row';
-import { useDriveEmail } from '../use-backup-sources';
-import { useBackupText } from '../use-backup-text';
+import { Card, Column, ProgressBar, Row, Text } from '../../ui';
+import { useDriveEmail, useBackupText } from '../backup-files';
 
 /** The share of writing an archive that has been done when each step starts. */
 const ARCHIVE_FRACTIONS = { copying: 0.05, compressing: 0.3, verifying: 0.8 };

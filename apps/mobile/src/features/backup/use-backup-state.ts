@@ -3,8 +3,8 @@ import { getFailureReason, type BackupFile, type BackupLogEntry } from '@pos/dom
 import { useNavigation } from 'expo-router';
 import { useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAction, useConnection, useSetting, useShop } from '../../../data';
-import { useSnackbar } from '../../../ui';
+import { useAction, useConnection, useSetting, useShop } from '../../data';
+import { useSnackbar } from '../../ui';
 
 /** These can also prevent the log entry, from which the status card takes every other failure. */
 const UNLOGGED_FAILURE_REASONS = ['storageFull', 'databaseCorrupt', 'unexpected'];

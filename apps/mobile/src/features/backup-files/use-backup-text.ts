@@ -14,7 +14,7 @@ const MAX_AGE_WITHOUT_YEAR_DAYS = 180;
 
 /** Words the times and sizes of backups. It needs no database. */
 export function useBackupText() {
-  const { t } = useTranslation('backup');
+  const { t } = useTranslation('backupFiles');
   const language = useLanguage();
   const { clock } = useServices();
 

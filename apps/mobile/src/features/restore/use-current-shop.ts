@@ -1,5 +1,5 @@
 import { REPLICATION_SETTING, WEB_API_SETTING } from '@pos/database';
-import { useCurrentStaff, useSetting, useShop } from '../../../data';
+import { useCurrentStaff, useSetting, useShop } from '../../data';
 
 /** The open shop that a restore would replace. */
 export interface CurrentShop {

@@ -5,12 +5,12 @@ import {
   NUMBERING_UNCONFIRMED_SETTING,
 } from '@pos/database';
 import { useTranslation } from 'react-i18next';
-import { useDatabaseQuery, useSetting, useShop, useToday } from '../../../data';
-import { Column, Overlay, QueryContent } from '../../../ui';
+import { useDatabaseQuery, useSetting, useShop, useToday } from '../../data';
+import { Column, Overlay, QueryContent } from '../../ui';
 import { NumberingForm, type NumberingOptions } from './numbering-form';
 
 function NumberingOverlay() {
-  const { t } = useTranslation('backup');
+  const { t } = useTranslation('restore');
   const shop = useShop();
   const date = useToday();
   const seriesLetter = useSetting(DEVICE_SETTING)?.seriesLetter ?? '';

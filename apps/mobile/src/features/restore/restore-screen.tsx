@@ -16,22 +16,21 @@ import {
   ScrollContent,
   SectionTitle,
   Text,
-} from '../../../ui';
-import { PermissionGate } from '../../lock';
-import { useLocalBackups } from '../use-backup-sources';
-import { useBackupText } from '../use-backup-text';
+} from '../../ui';
+import { PermissionGate } from '../lock';
+import { useLocalBackups, useBackupText } from '../backup-files';
 import { DriveBackups } from './drive-backups';
 import { useCurrentShop, type CurrentShop } from './use-current-shop';
 import { useRestoreFlow } from './use-restore-flow';
 
 function LocalBackups({ onSelect }: { onSelect: (fileName: string) => void }) {
-  const { t } = useTranslation('backup');
+  const { t } = useTranslation(['restore', 'backupFiles']);
   const { formatBackupTime, formatSize } = useBackupText();
   const { data: backups = [], error } = useLocalBackups();
   if (backups.length === 0) return <ErrorBanner error={error} />;
   return (
     <Column gap="sm">
-      <SectionTitle title={t('restore.onThisPhone')} />
+      <SectionTitle title={t('onThisPhone')} />
       <RowCard>
         {backups.map(({ fileName, createdAt, byteCount }) => {
           const isSafetyCopy = getBackupKind(fileName) === 'safety-copy';
@@ -40,7 +39,7 @@ function LocalBackups({ onSelect }: { onSelect: (fileName: string) => void }) {
               key={fileName}
               leading={isSafetyCopy ? <IconTile icon={Undo2} /> : <IconTile icon={Smartphone} tone="neutral" />}
               title={formatBackupTime(createdAt)}
-              subtitle={`${t(isSafetyCopy ? 'safetyCopy' : 'shortTitle')} · ${formatSize(byteCount)}`}
+              subtitle={`${t(isSafetyCopy ? 'backupFiles:safetyCopy' : 'backup')} · ${formatSize(byteCount)}`}
               hasChevron
               onPress={() => onSelect(fileName)}
             />
@@ -58,23 +57,23 @@ interface RestoreScreenProps {
 }
 
 export function RestoreScreen({ currentShop, onBack }: RestoreScreenProps) {
-  const { t } = useTranslation('backup');
+  const { t } = useTranslation('restore');
   const { openLocalBackup, openDriveBackup, pickFile, sheet } = useRestoreFlow(currentShop ?? null);
   const footer = (
     <ActionBar>
       <Button
         flex={1}
         icon={FolderOpen}
-        label={t('restore.chooseFile')}
+        label={t('chooseFile')}
         isLoading={pickFile.isPending}
         onPress={() => pickFile.run()}
       />
     </ActionBar>
   );
   return (
-    <Screen header={<AppBar title={t('restore.title')} onNavigate={onBack} />} background="background" footer={footer}>
+    <Screen header={<AppBar title={t('title')} onNavigate={onBack} />} background="background" footer={footer}>
       <ScrollContent>
-        <Text color="onSurfaceVariant">{t('restore.introduction')}</Text>
+        <Text color="onSurfaceVariant">{t('introduction')}</Text>
         <DriveBackups onSelect={openDriveBackup} />
         <LocalBackups onSelect={openLocalBackup} />
       </ScrollContent>
@@ -85,10 +84,10 @@ export function RestoreScreen({ currentShop, onBack }: RestoreScreenProps) {
 
 /** Restores over the open shop, which only its owner may do. */
 export function ShopRestoreScreen() {
-  const { t } = useTranslation('backup');
+  const { t } = useTranslation('restore');
   const currentShop = useCurrentShop();
   return (
-    <PermissionGate permission="administerShop" screenTitle={t('restore.shortTitle')}>
+    <PermissionGate permission="administerShop" screenTitle={t('shortTitle')}>
       <RestoreScreen currentShop={currentShop} />
     </PermissionGate>
   );

@@ -1,10 +1,9 @@
 import FileX from 'lucide-react-native/icons/file-x';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
-import { useErrorMessage } from '../../../i18n/use-error-message';
-import { Banner, BottomSheet, Button, Column, MessageSheet, ProgressBar } from '../../../ui';
-import { StepRow } from '../step-row';
-import { useBackupText } from '../use-backup-text';
+import { useErrorMessage } from '../../i18n/use-error-message';
+import { Banner, BottomSheet, Button, Column, MessageSheet, ProgressBar } from '../../ui';
+import { useBackupText } from '../backup-files';
 
 export interface DownloadProgress {
   receivedByteCount: number;
@@ -12,41 +11,39 @@ export interface DownloadProgress {
 }
 
 export function StagingSheet({ download, onClose }: { download: DownloadProgress | null; onClose: () => void }) {
-  const { t } = useTranslation(['backup', 'common']);
+  const { t } = useTranslation(['restore', 'common']);
   const { formatTransfer } = useBackupText();
   const isDownloading = download !== null && download.receivedByteCount < download.byteCount;
   return (
     <BottomSheet
-      title={t('restore.opening')}
+      title={t('opening')}
       subtitle={download ? formatTransfer(download.receivedByteCount, download.byteCount) : undefined}
       footer={<Button variant="tonal" label={t('common:cancel')} onPress={onClose} />}
       hasUnsavedChanges
       onClose={onClose}
     >
-      {download && (
-        <ProgressBar fraction={download.receivedByteCount / download.byteCount} label={t('restore.downloading')} />
-      )}
+      {download && <ProgressBar fraction={download.receivedByteCount / download.byteCount} label={t('downloading')} />}
       <Column gap="sm">
-        {download && <StepRow label={t('restore.downloading')} state={isDownloading ? 'running' : 'done'} />}
-        <StepRow label={t('restore.checking')} state={isDownloading ? 'waiting' : 'running'} />
+        {download && <StepRow label={t('downloading')} state={isDownloading ? 'running' : 'done'} />}
+        <StepRow label={t('checking')} state={isDownloading ? 'waiting' : 'running'} />
       </Column>
     </BottomSheet>
   );
 }
 
 export function StagingFailureSheet({ error, onClose }: { error: unknown; onClose: () => void }) {
-  const { t } = useTranslation('backup');
+  const { t } = useTranslation('restore');
   const getErrorMessage = useErrorMessage();
   return (
     <MessageSheet
       icon={FileX}
       tone="error"
-      title={t('restore.refused')}
+      title={t('refused')}
       message={getErrorMessage(error)}
-      footer={<Button label={t('restore.chooseAgain')} onPress={onClose} />}
+      footer={<Button label={t('chooseAgain')} onPress={onClose} />}
       onClose={onClose}
     >
-      <Banner tone="success" icon={ShieldCheck} message={t('restore.nothingChanged')} />
+      <Banner tone="success" icon={ShieldCheck} message={t('nothingChanged')} />
     </MessageSheet>
   );
 }

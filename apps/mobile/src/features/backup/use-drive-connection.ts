@@ -1,6 +1,6 @@
 import { connectDrive, disconnectDrive } from '@pos/database';
-import { useCommand, useConnection } from '../../../data';
-import { useDriveEmail } from '../use-backup-sources';
+import { useCommand, useConnection } from '../../data';
+import { useDriveEmail } from '../backup-files';
 
 export function useDriveConnection() {
   const { backupRunner } = useConnection();

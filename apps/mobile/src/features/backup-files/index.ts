@@ -1,0 +1,2 @@
+export * from './use-backup-sources';
+export * from './use-backup-text';
