@@ -1,8 +1,7 @@
 import 'intl-pluralrules';
-import { formatDate, formatQuantity, formatRupees } from '@pos/domain';
 import { createInstance } from 'i18next';
+import { formatter } from './formatter';
 import { getResources, type Resources } from './resources';
-import { resolveLanguage } from './use-language';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -11,7 +10,7 @@ declare module 'i18next' {
   }
 }
 
-export const i18n = createInstance();
+export const i18n = createInstance().use(formatter);
 
 void i18n.init({
   resources: { en: getResources('en'), hi: getResources('hi') },
@@ -19,12 +18,9 @@ void i18n.init({
   fallbackLng: 'en',
   defaultNS: 'common',
   initAsync: false,
-  // React Native renders text literally, so HTML escaping would show in it.
-  interpolation: { escapeValue: false },
+  interpolation: {
+    alwaysFormat: true,
+    // React Native renders text literally, so HTML escaping would show in it.
+    escapeValue: false,
+  },
 });
-
-i18n.services.formatter?.add('rupees', (amountPaise: number) => formatRupees(amountPaise));
-i18n.services.formatter?.add('quantity', (quantityMilli: number) => formatQuantity(quantityMilli));
-i18n.services.formatter?.add('date', (date: string, languageCode = 'en') =>
-  formatDate(date, resolveLanguage(languageCode)),
-);

@@ -1,5 +1,5 @@
 import { ACCOUNT_SETTING, joinShop, REPLICATION_SETTING, signInToJoin, type SignInInput } from '@pos/database';
-import { getErrorDetails, groupDigits, type ShopListing } from '@pos/domain';
+import { getErrorDetails, type ShopListing } from '@pos/domain';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Store from 'lucide-react-native/icons/store';
@@ -47,11 +47,7 @@ export function JoinShopScreen() {
   function renderStep() {
     if (join.isPending || join.isSuccess) {
       return (
-        <EmptyState
-          icon={CloudDownload}
-          title={t('join.downloading')}
-          message={t('join.progress', { countText: groupDigits(String(recordCount)) })}
-        >
+        <EmptyState icon={CloudDownload} title={t('join.downloading')} message={t('join.progress', { recordCount })}>
           <ActivityIndicator size="large" color={colors.primary} />
         </EmptyState>
       );

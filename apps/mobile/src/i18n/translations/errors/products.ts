@@ -7,7 +7,7 @@ export const en = {
   serviceHasNoStock: 'A service has no stock.',
   duplicateCategory: 'There is already a category called {{categoryName}}.',
   importFileTooLarge: 'This file holds more than {{maxMegabyteCount}} MB. Split it into smaller files.',
-  importTooManyRows: 'This file has more than {{maxRowCountText}} rows. Split it into smaller files.',
+  importTooManyRows: 'This file has more than {{maxRowCount}} rows. Split it into smaller files.',
   importFileUnreadable:
     'This file cannot be read. Save it as an Excel workbook (.xlsx) without a password, or as “CSV UTF-8”.',
   importUnclosedQuote: 'Row {{rowNumber}} has a stray quotation mark ("). Correct it and choose the file again.',
@@ -23,7 +23,7 @@ export const hi: typeof en = {
   serviceHasNoStock: 'सेवा का स्टॉक नहीं होता।',
   duplicateCategory: '{{categoryName}} नाम की श्रेणी पहले से है।',
   importFileTooLarge: 'इस फ़ाइल में {{maxMegabyteCount}} MB से ज़्यादा डेटा है। इसे छोटी फ़ाइलों में बाँटें।',
-  importTooManyRows: 'इस फ़ाइल में {{maxRowCountText}} से ज़्यादा पंक्तियाँ हैं। इसे छोटी फ़ाइलों में बाँटें।',
+  importTooManyRows: 'इस फ़ाइल में {{maxRowCount}} से ज़्यादा पंक्तियाँ हैं। इसे छोटी फ़ाइलों में बाँटें।',
   importFileUnreadable: 'यह फ़ाइल पढ़ी नहीं जा सकती। इसे बिना पासवर्ड की Excel फ़ाइल (.xlsx) या “CSV UTF-8” में सेव करें।',
   importUnclosedQuote: 'पंक्ति {{rowNumber}} में एक फ़ालतू उद्धरण चिह्न (") है। उसे ठीक करके फ़ाइल फिर चुनें।',
   importFileEmpty: 'इस फ़ाइल में इंपोर्ट करने को कोई पंक्ति नहीं है।',
