@@ -29,7 +29,7 @@ export function ImportCounts({
       {counts.map(({ label, count }) => (
         <Column key={label} accessible aria-label={`${label} ${count}`} align="center">
           <Text variant="title" color={count === 0 ? 'onSurfaceVariant' : 'onSurface'} isNumeric>
-            {groupDigits(String(count))}
+            {formatCount(count)}
           </Text>
           <Text variant="caption" color="onSurfaceVariant">
             {label}

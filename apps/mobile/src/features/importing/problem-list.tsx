@@ -52,5 +52,5 @@ export function ProblemList({
       />
     );
   }
-  return <FlashList data={problems} renderItem={renderProblem} ItemSeparatorComponent={() => <Divider inset="lg" />} />;
+  return <RowList data={problems} renderItem={renderProblem} />;
 }

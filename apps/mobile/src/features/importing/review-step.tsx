@@ -95,15 +95,14 @@ export function ReviewStep<Types extends ImportTypes>({ kind, file, onImported, 
         />
       </Column>
       {tab === 'preview' && (
-        <FlashList
+        <RowList
           data={plan.changes}
           renderItem={({ item }) => <kind.ChangeRow change={item} />}
-          ItemSeparatorComponent={() => <Divider inset="lg" />}
+
           ListHeaderComponent={<kind.Options rows={rows} plan={plan} options={options} onChange={setOptions} />}
           ListEmptyComponent={
             <EmptyState icon={CircleCheck} title={t('review.noChangesTitle')} message={t('review.noChangesMessage')} />
           }
-          maintainVisibleContentPosition={{ disabled: true }}
         />
       )}
       {tab === 'problems' && <ProblemList problems={problems} table={table} />}
