@@ -1,6 +1,6 @@
 import type { BackupProgress } from '@pos/database';
 import { useTranslation } from 'react-i18next';
-import { Card, Column, ProgressBar, Row, Text } from '../../ui';
+import { Card, Column, ProgressBar, Row, StepRow, Text } from '../../ui';
 import { useDriveEmail, useBackupText } from '../backup-files';
 
 /** The share of writing an archive that has been done when each step starts. */

@@ -1,4 +1,4 @@
-import { groupDigits } from '@pos/domain';
+import { formatCount } from '@pos/domain';
 import { useTranslation } from 'react-i18next';
 import { Column, RADII, Row, Text } from '../../ui';
 import type { ImportTypes, KindPlan } from './import-kind';

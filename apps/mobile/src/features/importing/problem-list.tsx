@@ -1,9 +1,8 @@
 import { IMPORT_PROBLEM_EFFECTS, type ImportProblem } from '@pos/domain';
 import { getColumnName, type ImportTable } from '@pos/formats';
-import { FlashList } from '@shopify/flash-list';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useTranslation } from 'react-i18next';
-import { Column, Divider, EmptyState, Row, StatusBadge, Text } from '../../ui';
+import { Column, EmptyState, Row, RowList, StatusBadge, Text } from '../../ui';
 import type { ImportField } from './import-kind';
 
 const EFFECT_TONES = { rowSkipped: 'error', cellIgnored: 'warning', imported: 'neutral' } as const;

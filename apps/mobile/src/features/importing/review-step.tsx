@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import FileUp from 'lucide-react-native/icons/file-up';
 import { useState } from 'react';
@@ -9,9 +8,9 @@ import {
   AppBar,
   Button,
   Column,
-  Divider,
   EmptyState,
   ProgressBar,
+  RowList,
   Screen,
   SegmentedControl,
 } from '../../ui';
@@ -98,7 +97,6 @@ export function ReviewStep<Types extends ImportTypes>({ kind, file, onImported, 
         <RowList
           data={plan.changes}
           renderItem={({ item }) => <kind.ChangeRow change={item} />}
-
           ListHeaderComponent={<kind.Options rows={rows} plan={plan} options={options} onChange={setOptions} />}
           ListEmptyComponent={
             <EmptyState icon={CircleCheck} title={t('review.noChangesTitle')} message={t('review.noChangesMessage')} />

@@ -1,5 +1,5 @@
 import type { RestoreComparison, StagedBackup } from '@pos/database';
-import { groupDigits } from '@pos/domain';
+import { formatCount } from '@pos/domain';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card, Column, Row, Text } from '../../ui';

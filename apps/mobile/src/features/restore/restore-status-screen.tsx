@@ -7,7 +7,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 import { useErrorMessage } from '../../i18n/use-error-message';
 import { useAndroidBack } from '../../lib/use-android-back';
-import { ActionBar, Banner, Button, Card, EmptyState, Screen } from '../../ui';
+import { ActionBar, Banner, Button, Card, EmptyState, Screen, StepRow } from '../../ui';
 import { useBackupText } from '../backup-files';
 
 export type RestoreStatus =

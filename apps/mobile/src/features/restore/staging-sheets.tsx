@@ -2,7 +2,7 @@ import FileX from 'lucide-react-native/icons/file-x';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
 import { useErrorMessage } from '../../i18n/use-error-message';
-import { Banner, BottomSheet, Button, Column, MessageSheet, ProgressBar } from '../../ui';
+import { Banner, BottomSheet, Button, Column, MessageSheet, ProgressBar, StepRow } from '../../ui';
 import { useBackupText } from '../backup-files';
 
 export interface DownloadProgress {
