@@ -16,7 +16,7 @@ export type ProductErrorDetails =
   | { code: 'serviceHasNoStock' }
   | { code: 'duplicateCategory'; categoryName: string }
   | { code: 'importFileTooLarge'; maxMegabyteCount: number }
-  | { code: 'importTooManyRows'; maxRowCountText: string }
+  | { code: 'importTooManyRows'; maxRowCount: number }
   | { code: 'importFileUnreadable' }
   | { code: 'importUnclosedQuote'; rowNumber: number }
   | { code: 'importFileEmpty' }

@@ -24,10 +24,13 @@ export class Bitmap {
     this.bytes[index] = (this.bytes[index] ?? 0) | (0x80 >> (x & 7));
   }
 
-  fillRectangle(left: number, top: number, width: number, height: number): void {
-    for (let y = top; y < top + height; y++) {
-      for (let x = left; x < left + width; x++) this.setDot(x, y);
+  /** Draws `modules` side by side, each `width` × `height` dots, in rows that are otherwise empty. */
+  drawModules(modules: readonly boolean[], left: number, top: number, width: number, height: number): void {
+    for (let x = 0; x < modules.length * width; x++) {
+      if (modules[Math.floor(x / width)]) this.setDot(left + x, top);
     }
+    const firstRow = this.bytes.slice(top * this.bytesPerRow, (top + 1) * this.bytesPerRow);
+    for (let y = top + 1; y < top + height; y++) this.bytes.set(firstRow, y * this.bytesPerRow);
   }
 
   /** Returns the parts of one `GS v 0` command for each band. */

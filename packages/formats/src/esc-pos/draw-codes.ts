@@ -19,11 +19,7 @@ export function drawQrCode(content: string, paperWidth: PaperWidth): Bitmap {
   const left = Math.floor((width - codeSize) / 2);
   const top = QR_CODE.quietZoneModuleCount * moduleSize;
   const bitmap = new Bitmap(width, codeSize + 2 * top);
-  for (const [y, row] of modules.entries()) {
-    for (const [x, isDark] of row.entries()) {
-      if (isDark) bitmap.fillRectangle(left + x * moduleSize, top + y * moduleSize, moduleSize, moduleSize);
-    }
-  }
+  for (const [y, row] of modules.entries()) bitmap.drawModules(row, left, top + y * moduleSize, moduleSize, moduleSize);
   return bitmap;
 }
 
@@ -39,8 +35,6 @@ export function drawBarcode(code: string, paperWidth: PaperWidth): Bitmap {
   const moduleWidth = Math.min(BARCODE.maxModuleWidth, Math.floor(width / modules.length));
   const left = Math.floor((width - modules.length * moduleWidth) / 2);
   const bitmap = new Bitmap(width, BARCODE.height + 2 * BARCODE.margin);
-  for (const [x, isBar] of modules.entries()) {
-    if (isBar) bitmap.fillRectangle(left + x * moduleWidth, BARCODE.margin, moduleWidth, BARCODE.height);
-  }
+  bitmap.drawModules(modules, left, BARCODE.margin, moduleWidth, BARCODE.height);
   return bitmap;
 }

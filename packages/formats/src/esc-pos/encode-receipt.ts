@@ -1,5 +1,5 @@
 import ReceiptPrinterEncoder from '@point-of-sale/receipt-printer-encoder';
-import { sumBy } from '@pos/domain';
+import { concatenateBytes } from '../concatenate-bytes.ts';
 import { COLUMN_COUNTS, type PaperWidth, type Receipt, type ReceiptCell } from '../receipt/index.ts';
 import { drawQrCode } from './draw-codes.ts';
 import { drawRow, isPrintableAscii } from './draw-row.ts';
@@ -40,14 +40,11 @@ export async function encodeBlocks({ paperWidth, blocks }: Receipt, rasterizer: 
 /** Joins `bodyParts` between the commands that reset the printer and cut the paper. */
 export function encodePrintJob(paperWidth: PaperWidth, bodyParts: Uint8Array[]): Uint8Array {
   const encoder = createEncoder(paperWidth);
-  const parts = [encoder.initialize().encode(), ...bodyParts, encoder.newline(FEED_LINE_COUNT).cut('partial').encode()];
-  const bytes = new Uint8Array(sumBy(parts, (part) => part.length));
-  let offset = 0;
-  for (const part of parts) {
-    bytes.set(part, offset);
-    offset += part.length;
-  }
-  return bytes;
+  return concatenateBytes([
+    encoder.initialize().encode(),
+    ...bodyParts,
+    encoder.newline(FEED_LINE_COUNT).cut('partial').encode(),
+  ]);
 }
 
 /** Returns the ESC/POS bytes of `receipt`. */

@@ -1,7 +1,8 @@
 import {
-  formatDate,
+  getCalendarNames,
   getStateName,
   listSectionSupplies,
+  type BusinessDate,
   type Gstr1Section,
   type GstReturnData,
   type NumberRun,
@@ -19,6 +20,12 @@ const NIL_DESCRIPTIONS = {
   INTRAB2C: 'Intra-State supplies to unregistered persons',
 };
 
+/** "09-Jan-2027". Parsing `date` with luxon would cost more than the rest of its row. */
+function formatSheetDate(date: BusinessDate): string {
+  const [year, month, day] = date.split('-');
+  return `${day}-${getCalendarNames('en').monthNames[Number(month) - 1]}-${year}`;
+}
+
 /** Returns the cells of every supply sheet. Each sheet takes those that it has a header for. */
 function createSupplyRow({
   document: bill,
@@ -33,7 +40,7 @@ function createSupplyRow({
     'Cess Amount': 0,
   };
   if (bill === null) return { ...row, Type: 'OE' };
-  const dateText = formatDate(bill.date, 'en').replaceAll(' ', '-').padStart('dd-mmm-yyyy'.length, '0');
+  const dateText = formatSheetDate(bill.date);
   return {
     ...row,
     'GSTIN/UIN of Recipient': bill.gstin,

@@ -10,11 +10,16 @@ function isContentList(content: Content): content is readonly Content[] {
   return Array.isArray(content);
 }
 
+/** Escapes `text` for an HTML or XML element, or a quoted attribute. */
+export function escapeText(text: string): string {
+  return text.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
+}
+
 function renderContent(content: Content): string {
   if (content === null || content === false) return '';
   if (isContentList(content)) return content.map(renderContent).join('');
   if (typeof content === 'object') return content.html;
-  return String(content).replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
+  return escapeText(String(content));
 }
 
 /** A template tag that escapes its values for use in an element or in a quoted attribute. */

@@ -1,5 +1,5 @@
 export type * from './import-format.ts';
-export { getColumnLetters, getColumnName } from './map-columns.ts';
+export { getColumnName } from './map-columns.ts';
 export * from './parties/export-parties.ts';
 export * from './parties/party-format.ts';
 export * from './products/export-products.ts';

@@ -1,3 +1,4 @@
+import { getColumnLetters } from '../spreadsheet/sheet.ts';
 import type { ColumnMapping } from './import-format.ts';
 
 const BRACKETED_TEXT = /\(.*?\)|\[.*?\]/gs;
@@ -33,12 +34,6 @@ export function createColumnMapper<Field extends string>(headingsByField: Record
     }
     return columns;
   };
-}
-
-/** 0 → "A", 26 → "AA". */
-export function getColumnLetters(columnIndex: number): string {
-  const prefix = columnIndex < 26 ? '' : getColumnLetters(Math.floor(columnIndex / 26) - 1);
-  return prefix + String.fromCharCode(65 + (columnIndex % 26));
 }
 
 /** Returns the heading of a column on one line, or its letters when it has none. */

@@ -1,4 +1,4 @@
-import { DomainError, groupDigits } from '@pos/domain';
+import { DomainError } from '@pos/domain';
 
 const BYTES_PER_MEGABYTE = 1024 * 1024;
 const MAX_SPREADSHEET_MEGABYTE_COUNT = 20;
@@ -16,5 +16,5 @@ export function assertSpreadsheetSize(byteCount: number, maxMegabyteCount = MAX_
 /** Throws `importTooManyRows`. */
 export function assertRowCount(dataRowCount: number): void {
   if (dataRowCount <= MAX_SPREADSHEET_ROW_COUNT) return;
-  throw new DomainError({ code: 'importTooManyRows', maxRowCountText: groupDigits(String(MAX_SPREADSHEET_ROW_COUNT)) });
+  throw new DomainError({ code: 'importTooManyRows', maxRowCount: MAX_SPREADSHEET_ROW_COUNT });
 }
