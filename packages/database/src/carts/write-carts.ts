@@ -1,7 +1,7 @@
 import { cartSchema, DomainError, parseInput, type Cart } from '@pos/domain';
 import { sql } from 'kysely';
 import type { DeviceContext } from '../commands/index.ts';
-import { type Executor } from '../sql/index.ts';
+import type { Executor } from '../sql/index.ts';
 import { parseCart } from './queries.ts';
 
 export async function deleteCart(executor: Executor, cartId: string): Promise<void> {

@@ -13,7 +13,7 @@ import type { Transaction } from '../database.ts';
 import { getLicenseDates, LICENSE_SETTING } from '../license/license-cache.ts';
 import { findRecords, parseRecord } from '../records/read-records.ts';
 import { DEVICE_SETTING, parseSetting, type Device } from '../settings/index.ts';
-import { type Executor } from '../sql/index.ts';
+import type { Executor } from '../sql/index.ts';
 import type { CommandContext } from './command-context.ts';
 import { createRecordWriter, type RecordWriter } from './record-writer.ts';
 

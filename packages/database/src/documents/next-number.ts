@@ -1,7 +1,7 @@
 import { formatDocumentNumber, getFinancialYear, type BusinessDate, type DocumentType, type Shop } from '@pos/domain';
 import { z } from 'zod';
 import { defineSetting, parseSetting } from '../settings/index.ts';
-import { type Executor } from '../sql/index.ts';
+import type { Executor } from '../sql/index.ts';
 
 /** The lowest sequence number that this phone may issue, by `getSeriesKey`. */
 export const MIN_SEQUENCE_NUMBERS_SETTING = defineSetting(

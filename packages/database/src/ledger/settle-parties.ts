@@ -1,5 +1,5 @@
 import { allocateBalance } from '@pos/domain';
-import { type Executor } from '../sql/index.ts';
+import type { Executor } from '../sql/index.ts';
 import type { LedgerTables } from './tables.ts';
 
 type Debit = Pick<LedgerTables['debits'], 'settlementId' | 'date' | 'amountPaise' | 'outstandingPaise'>;

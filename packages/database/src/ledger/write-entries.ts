@@ -1,3 +1,4 @@
+import { sumBy } from '@pos/domain';
 import { createValueList, insertRows, type Executor } from '../sql/index.ts';
 import { settleParties } from './settle-parties.ts';
 import type { LedgerEntryRow } from './tables.ts';
@@ -31,10 +32,19 @@ async function refreshDebits(executor: Executor, changedEntries: readonly EntryK
   if (partyIds.length > 0) await settleParties(executor, partyIds, newDebits);
 }
 
+/** A bill that is saved with its whole payment changes no balance, and no debit unless its refund was pulled first. */
+async function isSelfSettling(executor: Executor, entries: readonly LedgerEntryRow[]): Promise<boolean> {
+  const settlementId = entries[0]?.settlementId;
+  if (settlementId === undefined || entries.some((entry) => entry.settlementId !== settlementId)) return false;
+  if (sumBy(entries, (entry) => entry.amountPaise) !== 0) return false;
+  const debits = await executor.executeSql('SELECT 1 FROM debits WHERE settlementId = ?', [settlementId]);
+  return debits.length === 0;
+}
+
 /** All entries of one `settlementId` must have the same `partyId`. */
 export async function insertLedgerEntries(executor: Executor, entries: readonly LedgerEntryRow[]): Promise<void> {
   await insertRows(executor, 'ledgerEntries', entries);
-  await refreshDebits(executor, entries);
+  if (!(await isSelfSettling(executor, entries))) await refreshDebits(executor, entries);
 }
 
 /** Ignores the `ids` that have no entry. */

@@ -1,6 +1,6 @@
 import { DomainError, type PartyType, type PartyWithBalance } from '@pos/domain';
 import { parseRecord } from '../records/read-records.ts';
-import { type Executor } from '../sql/index.ts';
+import type { Executor } from '../sql/index.ts';
 
 /** Returns parties, archived ones included, in the order of `ids`. Omits the ids that do not exist. */
 export async function findParties(executor: Executor, ids: readonly string[]): Promise<PartyWithBalance[]> {

@@ -1,6 +1,6 @@
 import { DomainError, getBarcodeKey, type StockedProduct } from '@pos/domain';
 import { parseRecord } from '../records/read-records.ts';
-import { type Executor } from '../sql/index.ts';
+import type { Executor } from '../sql/index.ts';
 import { getLatestCostSql } from './unit-cost.ts';
 
 interface StockedProductRow {
@@ -21,11 +21,10 @@ export async function findProducts(executor: Executor, ids: readonly string[]): 
   const rows = await executor.executeSql<StockedProductRow>(FIND_PRODUCTS_STATEMENT, [JSON.stringify(ids)]);
   return rows.map(({ data, stockMilli, latestCostPaise }) => {
     const product = parseRecord<'product'>(data);
-    return {
-      ...product,
+    return Object.assign(product, {
       stockMilli: product.isService ? null : stockMilli,
       unitCostPaise: latestCostPaise ?? product.purchasePricePaise,
-    };
+    });
   });
 }
 

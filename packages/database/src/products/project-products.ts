@@ -1,7 +1,7 @@
 import { createSearchText, formatItemName, getBarcodeKey, getSortKey, type Product } from '@pos/domain';
 import { sql } from 'kysely';
 import { createValueList, deleteSearchRows, insertRows, insertSearchRows, type Executor } from '../sql/index.ts';
-import { REFRESH_LOW_STOCK_STATEMENT } from '../stock/tables.ts';
+import { getLowStockSql } from '../stock/tables.ts';
 
 function createNameRow(product: Product) {
   return {
@@ -33,5 +33,8 @@ export async function projectProducts(executor: Executor, products: Product[]): 
   await insertRows(executor, 'products', rows);
   await insertSearchRows(executor, 'productSearch', rows);
   await insertRows(executor, 'archivedProducts', products.filter((product) => product.archived).map(createNameRow));
-  await sql`${sql.raw(REFRESH_LOW_STOCK_STATEMENT)} AND id IN ${productIds}`.execute(executor);
+  await sql`UPDATE products SET isLowStock = 1 WHERE id IN ${productIds}
+    AND (SELECT ${sql.raw(getLowStockSql('productStock'))} FROM productStock WHERE productId = products.id)`.execute(
+    executor,
+  );
 }

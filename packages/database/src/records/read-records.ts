@@ -1,5 +1,5 @@
 import { DomainError, type RecordByType, type RecordType } from '@pos/domain';
-import { type Executor } from '../sql/index.ts';
+import type { Executor } from '../sql/index.ts';
 import { getRecordTableName } from './tables.ts';
 
 const RECORD_BATCH_SIZE = 500;

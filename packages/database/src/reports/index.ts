@@ -5,4 +5,5 @@ export * from './home-figures.ts';
 export * from './list-matching-sales.ts';
 export * from './load-report.ts';
 export type { ReportCursor } from './sources/report-source.ts';
-export * from './summaries/update-summaries.ts';
+export * from './summaries/idle-summary-updates.ts';
+export { updateSummaries } from './summaries/update-summaries.ts';

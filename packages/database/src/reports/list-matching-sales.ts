@@ -2,10 +2,9 @@ import type { BusinessDate, DateRange, SalesLineFilter } from '@pos/domain';
 import { sql } from 'kysely';
 import type { Database } from '../database.ts';
 import type { DocumentCursor } from '../documents/list-documents.ts';
-import { createPage, PAGE_SIZE, type Executor, type Page } from '../sql/index.ts';
+import { createPage, PAGE_SIZE, type Page } from '../sql/index.ts';
 import { selectProductField } from './sources/hsn.ts';
-import { applySalesSign, SALES_BY_PRODUCT, SALES_LINE_CONDITION } from './summaries/line-summaries.ts';
-import { selectSummaryRows } from './summaries/line-summary.ts';
+import { applySalesSign, SALES_LINE_CONDITION } from './summaries/line-summaries.ts';
 import { updateSummaries } from './summaries/update-summaries.ts';
 
 export interface MatchingSale {
@@ -27,15 +26,22 @@ function createLineCondition({ hsn, gstRateBasisPoints, productId }: SalesLineFi
   return sql.join(conditions, sql` AND `);
 }
 
-/** When every sale of a product moved stock, the index of stock movements gives the only days worth reading. */
-async function createDateCondition(executor: Executor, range: DateRange, productId: string | undefined) {
-  const isInRange = sql`date BETWEEN ${range.startDate} AND ${range.endDate}`;
-  if (!productId) return isInRange;
-  const { rows } = await sql`
-    SELECT 1 FROM ${selectSummaryRows(SALES_BY_PRODUCT, range)}
-    WHERE productId = ${productId} AND unstockedLineCount > 0 LIMIT 1`.execute(executor);
-  if (rows.length > 0) return isInRange;
-  return sql`date IN (SELECT date FROM documentLines WHERE productId = ${productId} AND stockDeltaMilli != 0 AND ${isInRange})`;
+/** The summaries give the only days worth reading, so a rare rate, HSN or product does not read the whole range. */
+function createDateCondition(range: DateRange, { hsn, gstRateBasisPoints, productId }: SalesLineFilter) {
+  const conditions = [sql`period BETWEEN ${range.startDate} AND ${range.endDate}`];
+  if (gstRateBasisPoints !== undefined) conditions.push(sql`gstRateBasisPoints = ${gstRateBasisPoints}`);
+  if (hsn !== undefined) {
+    conditions.push(sql`EXISTS (
+      SELECT 1 FROM salesByHsn WHERE period = day.period AND savedHsn IN (${hsn}, '')
+        AND (savedHsn != '' OR coalesce(${selectProductField('hsn', 'lookupProductId')}, '') = ${hsn}))`);
+  }
+  if (productId !== undefined) {
+    conditions.push(sql`EXISTS (
+      SELECT 1 FROM salesByProduct WHERE period = substr(day.period, 1, 7) AND productId = ${productId} AND (
+        unstockedLineCount > 0 OR EXISTS (SELECT 1 FROM stockLines WHERE productId = ${productId} AND date = day.period)
+      ))`);
+  }
+  return sql`date IN (SELECT period FROM salesByRate AS day WHERE ${sql.join(conditions, sql` AND `)})`;
 }
 
 /** Lists the invoices and notes in `range` that have a line matching `filter`, from the newest. */
@@ -53,7 +59,7 @@ export async function listMatchingSales(
     SELECT id, number, date, createdAt, partyName,
       (SELECT sum(${sql.raw(applySalesSign('line.totalPaise'))}) ${matchingLines}) AS amountPaise
     FROM documents
-    WHERE ${await createDateCondition(executor, remainingRange, filter.productId)} AND EXISTS (SELECT 1 ${matchingLines})
+    WHERE ${createDateCondition(remainingRange, filter)} AND EXISTS (SELECT 1 ${matchingLines})
       AND ${cursor ? sql`(+date, createdAt, id) < (${cursor.date}, ${cursor.createdAt}, ${cursor.id})` : sql`true`}
     ORDER BY date DESC, createdAt DESC, id DESC LIMIT ${PAGE_SIZE}`.execute(executor);
   return createPage(rows, ({ date, createdAt, id }) => ({ date, createdAt, id }));

@@ -1,5 +1,7 @@
 import { sumBy, type BusinessDate, type DocumentType, type StockAdjustment } from '@pos/domain';
 import { sql } from 'kysely';
+import type { Database } from '../database.ts';
+import { updateSummaries } from '../reports/summaries/update-summaries.ts';
 import { createPage, PAGE_SIZE, type Executor, type Page } from '../sql/index.ts';
 
 interface MovementKey {
@@ -37,20 +39,23 @@ async function getFirstCursor(executor: Executor, productId: string): Promise<St
 
 /** Returns a product's adjustments and document lines, newest first. A cancelled document has none. */
 export async function listStockMovements(
-  executor: Executor,
+  database: Database,
   productId: string,
   cursor: StockMovementCursor | null = null,
 ): Promise<Page<StockMovement, StockMovementCursor>> {
+  await updateSummaries(database);
+  const { executor } = database;
   const { date, createdAt, sourceId, lineIndex, stockMilli } = cursor ?? (await getFirstCursor(executor, productId));
   const { rows } = await sql<Omit<StockMovement, 'stockMilli'>>`
-    SELECT movement.*, document.number AS documentNumber,
+    SELECT movement.date, movement.createdAt, sourceId, lineIndex, stockDeltaMilli,
+      coalesce(reason, document.type) AS kind, document.number AS documentNumber,
       coalesce(document.partyName, adjustment.data ->> 'note') AS description
     FROM (
-      SELECT date, createdAt, id AS sourceId, 0 AS lineIndex, reason AS kind, stockDeltaMilli FROM stockAdjustments
+      SELECT date, createdAt, id AS sourceId, 0 AS lineIndex, reason, stockDeltaMilli FROM stockAdjustments
       WHERE productId = ${productId} AND (date, createdAt, id) < (${date}, ${createdAt}, ${sourceId})
       UNION ALL
-      SELECT date, createdAt, documentId, lineIndex, documentType, stockDeltaMilli FROM documentLines
-      WHERE productId = ${productId} AND stockDeltaMilli != 0
+      SELECT date, createdAt, documentId, lineIndex, NULL, stockDeltaMilli FROM stockLines
+      WHERE productId = ${productId}
         AND (date, createdAt, documentId, lineIndex) < (${date}, ${createdAt}, ${sourceId}, ${lineIndex})
       ORDER BY date DESC, createdAt DESC, sourceId DESC, lineIndex DESC LIMIT ${PAGE_SIZE}
     ) AS movement

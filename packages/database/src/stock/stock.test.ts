@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { afterEach, beforeEach, test } from 'node:test';
 import { addProduct, openTestShop, sellItems } from '../../test/index.ts';
-import { adjustStock, getStockValuePaise, listStockMovements } from '../index.ts';
+import { adjustStock, cancelDocument, getStockValuePaise, listStockMovements } from '../index.ts';
 
 let shop;
 let product;
@@ -17,7 +17,7 @@ const changeStock = (stockDeltaMilli, reason = 'correction') =>
 test('the history has sales and entries, newest first, with the stock after each', async () => {
   await sellItems(shop, { items: [{ product }] });
   await changeStock(-2000, 'damage');
-  const { items } = await listStockMovements(shop.executor, product.id);
+  const { items } = await listStockMovements(shop.database, product.id);
   assert.deepEqual(
     items.map(({ kind, stockMilli }) => [kind, stockMilli]),
     [
@@ -28,10 +28,21 @@ test('the history has sales and entries, newest first, with the stock after each
   );
 });
 
+test('a cancelled sale leaves a history that has already shown it', async () => {
+  const invoice = await sellItems(shop, { items: [{ product }] });
+  await listStockMovements(shop.database, product.id);
+  await cancelDocument(shop, { id: invoice.id, reason: 'Mistake', refundMode: 'cash' });
+  const { items } = await listStockMovements(shop.database, product.id);
+  assert.deepEqual(
+    items.map((movement) => movement.kind),
+    ['opening'],
+  );
+});
+
 test('the running stock continues on the next page', async () => {
   for (let entryCount = 0; entryCount < 49; entryCount++) await changeStock(1000);
-  const { nextCursor } = await listStockMovements(shop.executor, product.id);
-  const { items } = await listStockMovements(shop.executor, product.id, nextCursor);
+  const { nextCursor } = await listStockMovements(shop.database, product.id);
+  const { items } = await listStockMovements(shop.database, product.id, nextCursor);
   assert.deepEqual(
     items.map((movement) => movement.stockMilli),
     [11_000, 10_000],

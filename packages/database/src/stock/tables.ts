@@ -36,15 +36,17 @@ const productStock = defineRollup({
   ],
 });
 
-/** Append a condition on `id`. It writes only a flag that is wrong, so most sales do not write the product row. */
-export const REFRESH_LOW_STOCK_STATEMENT = `
-  UPDATE products SET isLowStock = NOT isLowStock WHERE isLowStock != EXISTS (
-    SELECT 1 FROM productStock WHERE productId = products.id AND stockEntryCount > 0 AND stockMilli <= reorderLevelMilli
-  )`;
+/** Returns a condition on a row of `products`. `stockRow` names that product's row of `productStock`. */
+export function getLowStockSql(stockRow: string): string {
+  return `(${stockRow}.stockEntryCount > 0 AND (${stockRow}.stockMilli <= reorderLevelMilli) IS TRUE)`;
+}
 
+/** It fires only when the flag is wrong, so most sales do not write the product row. */
 function createLowStockTrigger(event: 'insert' | 'update'): string {
-  return `CREATE TRIGGER lowStock_${event} AFTER ${event} ON productStock BEGIN
-    ${REFRESH_LOW_STOCK_STATEMENT} AND id = NEW.productId;
+  return `CREATE TRIGGER lowStock_${event} AFTER ${event} ON productStock
+    WHEN (SELECT isLowStock != ${getLowStockSql('NEW')} FROM products WHERE id = NEW.productId)
+  BEGIN
+    UPDATE products SET isLowStock = NOT isLowStock WHERE id = NEW.productId;
   END`;
 }
 
@@ -65,11 +67,6 @@ export const STOCK_TABLES: TableDefinition[] = [
   },
   {
     name: productStock.name,
-    statements: [
-      ...productStock.statements,
-      createLowStockTrigger('insert'),
-      createLowStockTrigger('update'),
-      'CREATE INDEX documentLines_stock ON documentLines (productId, date, createdAt) WHERE stockDeltaMilli != 0',
-    ],
+    statements: [...productStock.statements, createLowStockTrigger('insert'), createLowStockTrigger('update')],
   },
 ];

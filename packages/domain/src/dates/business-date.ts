@@ -10,7 +10,8 @@ export interface DateRange {
 }
 
 // Asia/Kolkata has no daylight saving time. A fixed offset avoids an Intl call for each conversion.
-const INDIA_OPTIONS = { zone: FixedOffsetZone.instance(330), locale: 'en-US' };
+const INDIA_OFFSET_MINUTES = 330;
+const INDIA_OPTIONS = { zone: FixedOffsetZone.instance(INDIA_OFFSET_MINUTES), locale: 'en-US' };
 
 export function parseBusinessDate(date: BusinessDate): DateTime<true> {
   const dateTime = DateTime.fromISO(date, INDIA_OPTIONS);
@@ -24,8 +25,9 @@ export function convertToIndiaTime(timestamp: number): DateTime<true> {
   return dateTime;
 }
 
+/** Every command calls this, so it avoids the cost of creating a luxon `DateTime`. */
 export function getBusinessDate(timestamp: number): BusinessDate {
-  return convertToIndiaTime(timestamp).toISODate();
+  return new Date(timestamp + INDIA_OFFSET_MINUTES * 60_000).toISOString().slice(0, 'YYYY-MM-DD'.length);
 }
 
 export function addToDate(date: BusinessDate, duration: DurationLike): BusinessDate {

@@ -20,6 +20,11 @@ export function groupDigits(decimalText: string): string {
   return decimalText.replace(/\d+/, (digits) => digits.replace(/\B(?=(\d{2})*\d{3}$)/g, ','));
 }
 
+/** 123450 → "1,23,450". */
+export function formatCount(count: number): string {
+  return groupDigits(String(count));
+}
+
 /** 123450 → "1,234.50". */
 export function formatAmount(amountPaise: number): string {
   return groupDigits(formatFixedDecimal(amountPaise, PAISE_DECIMAL_COUNT));

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { SERIES_LETTERS } from '../cloud/series-letters.ts';
 import { DOCUMENT_TYPES } from '../documents/document-types.ts';
 import { isValidDocumentNumber } from '../documents/numbering.ts';
 import { MAX_DOCUMENT_LINE_COUNT } from '../numbers/index.ts';
@@ -21,7 +22,7 @@ import { shopProfileSchema } from './shop.ts';
 const documentNumberSchema = z.string().refine(isValidDocumentNumber);
 
 /** Empty on the first phone. */
-export const seriesLetterSchema = z.string().regex(/^[B-Z]?$/);
+export const seriesLetterSchema = z.enum(['', ...SERIES_LETTERS]);
 
 export const billDiscountSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('percent'), basisPoints: percentSchema }),

@@ -3,7 +3,7 @@ import { runCommand, type DeviceContext } from '../../commands/index.ts';
 import { appendAuditEntry } from '../../events/append-audit-entry.ts';
 import { rebuildProjections } from '../../schema/rebuild-projections.ts';
 import { PROJECTION_TABLES } from '../../schema/tables.ts';
-import { type Executor } from '../../sql/index.ts';
+import type { Executor } from '../../sql/index.ts';
 import { findOwner } from '../../staff/find-owner.ts';
 import { openDatabase } from '../../storage/open-database.ts';
 import { appendLogEntry } from '../backup-log.ts';

@@ -2,7 +2,7 @@ import { DomainError, getErrorDetails, type FilePath } from '@pos/domain';
 import { getRecordTableName } from '../../records/tables.ts';
 import { getSupportedSchemaVersion, NewerDatabaseError } from '../../schema/migrate-database.ts';
 import { getShop } from '../../shop/queries.ts';
-import { type Executor } from '../../sql/index.ts';
+import type { Executor } from '../../sql/index.ts';
 import { getDatabasePath } from '../files/database-files.ts';
 import { assertIntegrity, ignoreCorruption, withPlainConnection } from '../files/plain-connection.ts';
 import type { StorageContext } from '../files/storage-context.ts';

@@ -25,6 +25,15 @@ export interface SummaryTables {
     isIntraState: SqlBoolean;
     supplyClass: SupplyClass;
   };
+  /** The rows of `documentLines` that moved stock, ordered by product. As an index, it took a sixth of a sale's time. */
+  stockLines: {
+    productId: string;
+    date: BusinessDate;
+    createdAt: number;
+    documentId: string;
+    lineIndex: number;
+    stockDeltaMilli: number;
+  };
   salesByRate: TaxAmounts & {
     period: BusinessDate;
     gstRateBasisPoints: number;
@@ -33,7 +42,7 @@ export interface SummaryTables {
   };
 }
 
-/** A sale writes none of these tables. `updateSummaries` adds the new documents when a report is read. */
+/** A sale writes none of these tables. New documents are added when the app is idle, and before the tables are read. */
 export const SUMMARY_TABLES: TableDefinition[] = [
   {
     name: 'summaryCursor',
@@ -71,6 +80,20 @@ export const SUMMARY_TABLES: TableDefinition[] = [
       'CREATE INDEX reportDocuments_purchase ON reportDocuments (isSale, date, id) WHERE isSale = 0',
       `CREATE TRIGGER reportDocuments_cancel AFTER UPDATE OF isCancelled ON documents BEGIN
         UPDATE reportDocuments SET isCancelled = NEW.isCancelled WHERE date = NEW.date AND id = NEW.id;
+      END`,
+    ],
+  },
+  {
+    name: 'stockLines',
+    statements: [
+      `CREATE TABLE stockLines (
+        productId TEXT NOT NULL, date TEXT NOT NULL, createdAt INTEGER NOT NULL,
+        documentId TEXT NOT NULL, lineIndex INTEGER NOT NULL, stockDeltaMilli INTEGER NOT NULL,
+        PRIMARY KEY (productId, date, createdAt, documentId, lineIndex)
+      ) STRICT, WITHOUT ROWID`,
+      `CREATE TRIGGER stockLines_delete AFTER DELETE ON documentLines BEGIN
+        DELETE FROM stockLines WHERE (productId, date, createdAt, documentId, lineIndex)
+          = (OLD.productId, OLD.date, OLD.createdAt, OLD.documentId, OLD.lineIndex);
       END`,
     ],
   },

@@ -1,13 +1,19 @@
 import { B2CL_THRESHOLD_PAISE } from '@pos/domain';
 import type { Database } from '../../database.ts';
-import { type Executor } from '../../sql/index.ts';
+import type { Executor } from '../../sql/index.ts';
 import { LINE_SUMMARIES, TAX_AMOUNT_COLUMNS } from './line-summaries.ts';
 import { createAddStatements } from './line-summary.ts';
 
 /** A sale waits for at most one batch. */
 const BATCH_SIZE = 500;
 
-const ADD_LINES_STATEMENTS = LINE_SUMMARIES.flatMap(createAddStatements);
+/** Each takes a JSON array of document ids. */
+const ADD_LINES_STATEMENTS = [
+  ...LINE_SUMMARIES.flatMap(createAddStatements),
+  `INSERT INTO stockLines
+  SELECT productId, date, createdAt, documentId, lineIndex, stockDeltaMilli FROM documentLines
+  WHERE documentId IN (SELECT value FROM json_each(?)) AND stockDeltaMilli != 0`,
+];
 
 // Replication can rewrite a record under a new sequence. The conflict clause keeps it from counting twice.
 const ADD_DOCUMENTS_STATEMENT = `
@@ -40,10 +46,11 @@ async function readSequences(executor: Executor) {
   return { sequence, pendingCount: (latestSequence ?? 0) - sequence };
 }
 
-/** Returns the number of records that are still pending. */
-async function addNextBatch(executor: Executor): Promise<number> {
+/** Returns the number of records that are still pending. `executor` must be that of a transaction. */
+export async function addSummaryBatch(executor: Executor, maxBatchSize: number): Promise<number> {
   const { sequence, pendingCount } = await readSequences(executor);
-  const batchSize = Math.min(BATCH_SIZE, pendingCount);
+  if (pendingCount === 0) return 0;
+  const batchSize = Math.min(maxBatchSize, pendingCount);
   const rows = await executor.executeSql<{ id: string }>(ADD_DOCUMENTS_STATEMENT, [sequence, sequence + batchSize]);
   const documentIds = JSON.stringify(rows.map((row) => row.id));
   for (const statement of ADD_LINES_STATEMENTS) await executor.executeSql(statement, [documentIds]);
@@ -59,7 +66,7 @@ export async function updateSummaries(database: Database, onProgress?: (fraction
   const { pendingCount: initialCount } = await readSequences(database.executor);
   let pendingCount = initialCount;
   while (pendingCount > 0) {
-    pendingCount = await database.runTransaction(({ executor }) => addNextBatch(executor));
+    pendingCount = await database.runTransaction(({ executor }) => addSummaryBatch(executor, BATCH_SIZE));
     if (pendingCount > 0) onProgress?.(1 - pendingCount / initialCount);
   }
 }
