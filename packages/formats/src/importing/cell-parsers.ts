@@ -64,8 +64,16 @@ export const parseYesOrNo: CellParser<boolean> = (text) => {
   return /^(n|no|false|0|नहीं|excl\w*\.?|without tax)$/i.test(text) ? false : new CellProblem('notYesOrNo');
 };
 
+/** Returns `text` on one line, without control characters. */
+export function normalizeLabel(text: string): string {
+  return text
+    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .trim()
+    .normalize('NFC');
+}
+
 export const parseLabel: CellParser<string> = (text) =>
-  text.length > MAX_NAME_LENGTH ? new CellProblem('tooLong') : text.replace(/\s+/g, ' ').normalize('NFC');
+  text.length > MAX_NAME_LENGTH ? new CellProblem('tooLong') : normalizeLabel(text) || undefined;
 
 /** Reads an identifier, without the wrapping that keeps a spreadsheet from taking it for a number: '0713, ="0713". */
 export function parseCode(text: string): string | CellProblem | undefined {

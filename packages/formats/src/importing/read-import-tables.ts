@@ -1,8 +1,9 @@
 import { DomainError, parseDecimal, type ImportRow } from '@pos/domain';
 import { assertRowCount, MAX_SURROUNDING_ROW_COUNT } from '../spreadsheet/limits.ts';
 import { readSpreadsheet } from '../spreadsheet/read-spreadsheet.ts';
-import { isBlankRow, type Sheet } from '../spreadsheet/sheet.ts';
+import { countSheetColumns, type Sheet } from '../spreadsheet/sheet.ts';
 import type { ColumnMapping, ImportFormat, ImportTable, TableRow } from './import-format.ts';
+import { listFilledRows } from './list-filled-rows.ts';
 import { createColumnMapper } from './map-columns.ts';
 
 const TOTAL_LABEL_PATTERN =
@@ -34,9 +35,9 @@ function findTable<Field extends string>(
   format: ImportFormat<Field, ImportRow>,
 ): ImportTable<Field> {
   const mapColumns = createColumnMapper<Field>(format.headingsByField);
-  const filledRows = sheet.rows.flatMap((cells, index) => (isBlankRow(cells) ? [] : { rowNumber: index + 1, cells }));
+  const filledRows = listFilledRows(sheet.rows);
   const headingRow = findHeadingRow(filledRows, mapColumns);
-  const columnCount = filledRows.reduce((count, { cells }) => Math.max(count, cells.length), 0);
+  const columnCount = countSheetColumns(filledRows.map((row) => row.cells));
   const headings = headingRow?.cells ?? new Array<string>(columnCount).fill('');
   const columns = mapColumns(headings);
 

@@ -1,5 +1,5 @@
 import { MAX_NAME_LENGTH, type ImportProblem, type ImportProblemCode } from '@pos/domain';
-import { CellProblem, type CellParser } from './cell-parsers.ts';
+import { CellProblem, normalizeLabel, type CellParser } from './cell-parsers.ts';
 
 const EMPTY_MARK_PATTERN = /^(-+|–|—|#?n\/?a|n\.a\.?|null|nan)$/i;
 const FULL_WIDTH_PATTERN = /[\uFF01-\uFF5E]+/g;
@@ -26,7 +26,7 @@ export function createRowReader<Field extends string>(
 
   /** Returns undefined when the row must be skipped. */
   function readName(fallbackName = ''): string | undefined {
-    const name = getText('name').replace(/\s+/g, ' ').normalize('NFC') || fallbackName;
+    const name = normalizeLabel(getText('name')) || fallbackName;
     if (name === '') return reportProblem('name', 'nameMissing');
     return name.length > MAX_NAME_LENGTH ? reportProblem('name', 'nameTooLong') : name;
   }

@@ -6,8 +6,8 @@ import { isBlankRow } from './sheet.ts';
 const DELIMITERS = [',', ';', '\t', '|'];
 const SAMPLE_LENGTH = 20_000;
 const FORMULA_ESCAPE_PATTERN = /^'(?='*[=+\-@])/;
-const DECIMAL_COMMA_PATTERN = /^-?[\d.]+,\d{1,2}$/;
-const EUROPEAN_NUMBER_PATTERN = /^-?(\d+|\d{1,3}(\.\d{3})+)(,\d+)?$/;
+const DECIMAL_COMMA_PATTERN = /^-?[\d.\s]+,\d{1,2}$/;
+const EUROPEAN_NUMBER_PATTERN = /^-?(\d+|\d{1,3}([.\s]\d{3})+)(,\d+)?$/;
 
 /** Chooses the delimiter that splits the most lines. Papa's own guess fails when a title stands above two columns. */
 function chooseDelimiter(text: string): string {
@@ -23,11 +23,11 @@ function chooseDelimiter(text: string): string {
   return best?.delimiter ?? ',';
 }
 
-/** A spreadsheet that separates with semicolons often writes 1200.5 as "1.200,5". */
+/** A spreadsheet that separates with semicolons often writes 1200.5 as "1.200,5" or "1 200,5". */
 function convertDecimalCommas(rows: string[][]): string[][] {
   if (!rows.some((row) => row.some((cell) => DECIMAL_COMMA_PATTERN.test(cell)))) return rows;
   return rows.map((row) =>
-    row.map((cell) => (EUROPEAN_NUMBER_PATTERN.test(cell) ? cell.replaceAll('.', '').replace(',', '.') : cell)),
+    row.map((cell) => (EUROPEAN_NUMBER_PATTERN.test(cell) ? cell.replace(/[.\s]/g, '').replace(',', '.') : cell)),
   );
 }
 

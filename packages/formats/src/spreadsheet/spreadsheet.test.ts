@@ -50,6 +50,22 @@ describe('XLSX', () => {
     assert.doesNotMatch(strFromU8(files['xl/worksheets/sheet1.xml']), /<f>/);
   });
 
+  test('a control character reads back', async () => {
+    assert.deepEqual(await readRows(await createWorkbook([{ name: 'Items', rows: [['Tea\x1b']] }])), [['Tea\x1b']]);
+  });
+
+  test('a sheet of several chunks reads back in order', async () => {
+    const rows = Array.from({ length: 2500 }, (_, index) => [`Item ${index}`]);
+    assert.deepEqual(await readRows(await createWorkbook([{ name: 'Items', rows }])), rows);
+  });
+
+  test('a timer runs while a workbook is written', async (context) => {
+    const callback = context.mock.fn();
+    setTimeout(callback, 0);
+    await createWorkbook([{ name: 'Items', rows: [['Tea']] }]);
+    assert.equal(callback.mock.callCount(), 1);
+  });
+
   test('a truncated file is refused', async () => {
     const bytes = await createWorkbook([{ name: 'Items', rows: [['Tea']] }]);
     await assert.rejects(readSpreadsheet(bytes.slice(0, 200)), { code: 'importFileUnreadable' });

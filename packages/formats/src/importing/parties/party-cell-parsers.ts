@@ -28,11 +28,15 @@ export const parseState: CellParser<string> = (text) =>
   STATE_CODES_BY_KEY.get(getStateKey(text.replace(/\d/g, '')) || text.padStart(2, '0')) ??
   new CellProblem('unknownState');
 
-/** Takes the first of several numbers. */
+/** Takes the first of several numbers, or one that a spreadsheet has formatted as "9,87,65,43,210". */
 export const parsePhone: CellParser<string> = (text) => {
   const code = parseCode(text);
   if (typeof code !== 'string') return code;
-  return normalizePhone(code.replace(/[,/;].*/, '')) ?? new CellProblem('phoneFormat');
+  return (
+    normalizePhone(code.replace(/[,/;].*/, '')) ??
+    normalizePhone(code.replace(/,|\.0+$/g, '')) ??
+    new CellProblem('phoneFormat')
+  );
 };
 
 export const parseGstin: CellParser<string> = (text) =>

@@ -33,3 +33,13 @@ test('a bad phone number is reported by row and field', async () => {
   const { problems } = await parseFile('Name,Phone\nMeena,12345');
   assert.deepEqual(problems, [{ rowNumber: 2, field: 'phone', code: 'phoneFormat' }]);
 });
+
+test('a phone number that was formatted as an amount is read', async () => {
+  const { rows } = await parseFile('Name,Phone\nMeena,"9,87,65,43,210.00"');
+  assert.equal(rows[0].fields.phone, '9876543210');
+});
+
+test('a postal code that was saved as a decimal loses its fraction', async () => {
+  const { rows } = await parseFile('Name,City,Pincode\nMeena,Indore,452002.0');
+  assert.equal(rows[0].fields.address, 'Indore, 452002');
+});

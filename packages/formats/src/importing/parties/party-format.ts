@@ -30,7 +30,9 @@ export type PartyImportField = keyof typeof PARTY_HEADINGS;
 type PartyReader = RowReader<PartyImportField>;
 
 function readAddress({ readCell, reportProblem }: PartyReader): string | undefined {
-  const parts = (['address', 'city', 'postalCode'] as const).flatMap((field) => readCell(field, String) ?? []);
+  const parts = [readCell('address', String), readCell('city', String), readCell('postalCode', parseCode)].filter(
+    (part) => part !== undefined,
+  );
   const address = parts.filter((part, index) => index === 0 || !parts[0]?.includes(part)).join(', ');
   return address.length > MAX_NOTE_LENGTH ? reportProblem('address', 'tooLong') : address || undefined;
 }

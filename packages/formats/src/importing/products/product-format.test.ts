@@ -20,6 +20,13 @@ describe('a file gives the result of a clean one with', () => {
   for (const [variation, content] of Object.entries({
     semicolons: 'Name;Price;GST\nCooker;1,200.00;5\nSalt;26.5;0\n',
     'decimal commas': 'Name;Price;GST\nCooker;1.200;5\nSalt;26,5;0\n',
+    'decimal commas and spaces': 'Name;Price;GST\nCooker;1 200,00;5\nSalt;26,5;0\n',
+    'code fences': `\`\`\`csv\n${CLEAN_FILE}\`\`\`\n`,
+    'only a closing code fence': `${CLEAN_FILE}~~~\n`,
+    'sentences around code fences': `Here is your list, with GST:\n~~~\n${CLEAN_FILE}~~~\nTo add more, ask again.`,
+    'Markdown table lines': '| Name | Price | GST |\n|:---|--:|---|\n| Cooker | 1200 | 5 |\n| Salt | 26.5 | 0 |\n',
+    'lines of dashes': 'Name,Price,GST\n-----,-----,---\nCooker,1200,5\nSalt,26.5,0\n==========\n',
+    'a control character': 'Name,Price,GST\nCooker\0,1200,5\nSalt,26.5,0\n',
     'a byte order mark and CRLF': `\uFEFF${CLEAN_FILE.replaceAll('\n', '\r\n')}`,
     'a title': `Products\nPrinted on,9 Jan\n\n${CLEAN_FILE}`,
     'blank and total rows': 'Name,Price,GST\n\nCooker,1200,5\n,,\nSalt,26.5,0\nGrand Total,1226.5,\n',
