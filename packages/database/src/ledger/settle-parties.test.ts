@@ -2,6 +2,8 @@ import assert from 'node:assert/strict';
 import { afterEach, beforeEach, test } from 'node:test';
 import { addParty, addProduct, openTestShop, sellItems } from '../../test/index.ts';
 import { saveParty } from '../index.ts';
+import { createDocumentEntries } from './create-entries.ts';
+import { deleteLedgerEntries, insertLedgerEntries } from './write-entries.ts';
 
 let shop, items;
 beforeEach(async () => {
@@ -27,6 +29,16 @@ test('an uncited payment settles the opening balance and then the oldest invoice
   await sellItems(shop, { items, customer, payments: [] });
   await sellItems(shop, { items, customer, payments: [{ mode: 'cash', amountPaise: 165_00, reference: null }] });
   assert.deepEqual(await listOutstandingAmounts(), [75_00, 100_00, 0]);
+});
+
+test('a refund that is pulled before its paid invoice makes that invoice outstanding', async () => {
+  const [invoiceEntry, paymentEntry] = createDocumentEntries(await sellItems(shop, { items }));
+  await deleteLedgerEntries(shop.executor, [invoiceEntry.id, paymentEntry.id]);
+
+  await insertLedgerEntries(shop.executor, [{ ...paymentEntry, id: 'refund', kind: 'refund', amountPaise: 40_00 }]);
+  await insertLedgerEntries(shop.executor, [invoiceEntry, paymentEntry]);
+
+  assert.deepEqual(await listOutstandingAmounts(), [40_00]);
 });
 
 test('removing a credit reopens every invoice that it settled', async () => {

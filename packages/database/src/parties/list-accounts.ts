@@ -6,7 +6,7 @@ import {
   createPage,
   createValueList,
   getNameCursor,
-  isAfterNameCursor,
+  listIdsByName,
   PAGE_SIZE,
   type Executor,
   type NameCursor,
@@ -82,17 +82,11 @@ export async function listAccounts(
   const accounts: SectionedAccount[] = [];
   for (const section of ACCOUNT_SECTIONS.slice(cursor ? ACCOUNT_SECTIONS.indexOf(cursor.section) : 0)) {
     if (accounts.length === PAGE_SIZE) break;
-    const rows = await executor
-      .selectFrom('parties')
-      .select('id')
-      .where(condition)
-      .where(isAfterNameCursor(cursor?.section === section ? cursor : null))
-      .where(getSectionCondition(section, filter))
-      .orderBy('sortKey')
-      .orderBy('id')
-      .limit(PAGE_SIZE - accounts.length)
-      .execute();
-    const ids = rows.map((row) => row.id);
+    const ids = await listIdsByName(executor, 'parties', {
+      condition: sql<boolean>`${condition} AND ${getSectionCondition(section, filter)}`,
+      cursor: cursor?.section === section ? cursor : null,
+      limit: PAGE_SIZE - accounts.length,
+    });
     const overdueByPartyId = await getOverdueByPartyId(executor, ids, filter.today);
     for (const party of await findParties(executor, ids)) {
       accounts.push({ ...party, section, overdue: overdueByPartyId.get(party.id) ?? null });

@@ -3,8 +3,7 @@ import {
   containsSearchWords,
   createPage,
   getNameCursor,
-  isAfterNameCursor,
-  PAGE_SIZE,
+  listIdsByName,
   type Executor,
   type NameCursor,
   type Page,
@@ -16,15 +15,6 @@ export async function listArchivedProducts(
   searchText: string,
   cursor: NameCursor | null = null,
 ): Promise<Page<StockedProduct, NameCursor>> {
-  const rows = await executor
-    .selectFrom('archivedProducts')
-    .select('id')
-    .where(isAfterNameCursor(cursor))
-    .where(containsSearchWords(searchText))
-    .orderBy('sortKey')
-    .orderBy('id')
-    .limit(PAGE_SIZE)
-    .execute();
-  const ids = rows.map((row) => row.id);
+  const ids = await listIdsByName(executor, 'archivedProducts', { condition: containsSearchWords(searchText), cursor });
   return createPage(await findProducts(executor, ids), getNameCursor);
 }

@@ -1,6 +1,8 @@
-/** Conditions for the lists that are ordered by name: tables with `sortKey`, `id` and `searchText`. */
+/** Parts of the lists that are ordered by name: tables with `sortKey`, `id` and `searchText`. */
 import { getSearchTerms, getSortKey } from '@pos/domain';
 import { sql, type RawBuilder } from 'kysely';
+import type { Executor } from './create-executor.ts';
+import { PAGE_SIZE } from './page.ts';
 
 export interface NameCursor {
   sortKey: string;
@@ -13,6 +15,27 @@ export function getNameCursor(item: { id: string; name: string }): NameCursor {
 
 export function isAfterNameCursor(cursor: NameCursor | null) {
   return sql<boolean>`(sortKey, id) > (${cursor?.sortKey ?? ''}, ${cursor?.id ?? ''})`;
+}
+
+export async function listIdsByName(
+  executor: Executor,
+  table: 'parties' | 'archivedProducts',
+  {
+    condition,
+    cursor,
+    limit = PAGE_SIZE,
+  }: { condition: RawBuilder<boolean>; cursor: NameCursor | null; limit?: number },
+): Promise<string[]> {
+  const rows = await executor
+    .selectFrom(table)
+    .select('id')
+    .where(condition)
+    .where(isAfterNameCursor(cursor))
+    .orderBy('sortKey')
+    .orderBy('id')
+    .limit(limit)
+    .execute();
+  return rows.map((row) => row.id);
 }
 
 function joinWithAnd(conditions: RawBuilder<unknown>[]) {

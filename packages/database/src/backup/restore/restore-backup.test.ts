@@ -107,8 +107,8 @@ describe('on a new phone', () => {
     assert.deepEqual(restoredCart.lines, cart.lines);
   });
 
-  test('a draft has a new id, and its quotation stays converted', async () => {
-    const { quotation, draft } = await phone.withShop(async (shop) => {
+  function saveConvertedDraft() {
+    return phone.withShop(async (shop) => {
       const items = [{ product: await addProduct(shop, { name: 'Rice' }) }];
       const quotation = await addDocument(shop, 'quotation', { items });
       const draft = await buildDraft(shop, 'invoice', { items, sourceDocumentId: quotation.id });
@@ -116,13 +116,22 @@ describe('on a new phone', () => {
       await refreshConvertedFlags(shop.executor, [quotation.id]);
       return { quotation, draft };
     });
+  }
+
+  test('a draft is restored under a new id', async () => {
+    const { draft } = await saveConvertedDraft();
     await moveToNewPhone();
     await newPhone.withShop(async (shop) => {
       const [{ id }] = await listDrafts(shop.executor);
       assert.notEqual(id, draft.id);
       assert.deepEqual(await getDraft(shop.executor, id), { ...draft, id });
-      assert.equal((await getSummary(shop, quotation)).status, 'converted');
     });
+  });
+
+  test('a quotation stays converted by its restored draft', async () => {
+    const { quotation } = await saveConvertedDraft();
+    await moveToNewPhone();
+    await newPhone.withShop(async (shop) => assert.equal((await getSummary(shop, quotation)).status, 'converted'));
   });
 
   test('the restore has an audit entry', async () => {
