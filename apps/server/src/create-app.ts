@@ -10,27 +10,29 @@ import { openDatabase } from './database/open-database.ts';
 import { handleError, RequestError } from './errors.ts';
 import { addLicenseRoutes } from './licenses/routes.ts';
 import { MAX_BODY_BYTE_COUNT, SESSION_RATE_LIMIT } from './limits.ts';
+import { RequestLogController } from './request-log-controller.ts';
 import type { RouteContext } from './route-context.ts';
 import type { ServerSettings } from './settings.ts';
-import { addShopRoutes } from './shops/routes.ts';
+import { addJoinRoutes, addShopRoutes } from './shops/routes.ts';
 
 const REQUEST_TIMEOUT_MS = 120_000;
 
 /** Closing the app waits for the requests in progress, and then closes the database pool. */
 export async function createApp(settings: ServerSettings, clock: Clock) {
-  // Fastify logs a request's method, URL and address. Headers and bodies, which hold the secrets, are never logged.
   const app = fastify({
     logger: { level: settings.LOG_LEVEL },
+    logController: new RequestLogController(),
     bodyLimit: MAX_BODY_BYTE_COUNT,
     requestTimeout: REQUEST_TIMEOUT_MS,
     trustProxy: settings.TRUSTED_PROXIES,
   });
-  const database = await openDatabase(settings.DATABASE_URL, (error) =>
+  const { database, pool } = await openDatabase(settings.DATABASE_URL, (error) =>
     app.log.warn(`Idle PostgreSQL connection failed: ${error.message}`),
   );
   const mailer = nodemailer.createTransport(settings.SMTP_URL);
   const context: RouteContext = {
     database,
+    pool,
     clock,
     sendMail: (message) => mailer.sendMail({ ...message, from: settings.MAIL_FROM }),
   };
@@ -51,8 +53,9 @@ export async function createApp(settings: ServerSettings, clock: Clock) {
     sessionApp.addHook('onRequest', async (request) => {
       request.session = await getSession(database, request);
     });
-    for (const addRoutes of [addSignOutRoute, addLicenseRoutes, addShopRoutes])
+    for (const addRoutes of [addSignOutRoute, addLicenseRoutes, addJoinRoutes])
       await sessionApp.register(addRoutes, context);
   });
+  await app.register(addShopRoutes, context);
   return app;
 }

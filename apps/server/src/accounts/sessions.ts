@@ -1,11 +1,10 @@
 import { hash, randomBytes } from 'node:crypto';
 import type { SignInRequest } from '@pos/domain';
 import type { FastifyRequest } from 'fastify';
-import type { Selectable } from 'kysely';
 import type { Database, Tables } from '../database/tables.ts';
 import { RequestError } from '../errors.ts';
 
-export type Session = Selectable<Tables['sessions']>;
+export type Session = Pick<Tables['sessions'], 'token_hash' | 'account_id' | 'device_id'>;
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -46,12 +45,20 @@ export async function createSession(
   return token;
 }
 
+/** Throws `unauthorized` when the request has no token. */
+export function getTokenHash(request: FastifyRequest): string {
+  const token = request.headers.authorization?.replace(/^Bearer /, '');
+  if (!token) throw new RequestError('unauthorized');
+  return hashToken(token);
+}
+
 /** Throws `unauthorized`. */
 export async function getSession(database: Database, request: FastifyRequest): Promise<Session> {
-  const token = request.headers.authorization?.replace(/^Bearer /, '');
-  const session =
-    token &&
-    (await database.selectFrom('sessions').selectAll().where('token_hash', '=', hashToken(token)).executeTakeFirst());
+  const session = await database
+    .selectFrom('sessions')
+    .selectAll()
+    .where('token_hash', '=', getTokenHash(request))
+    .executeTakeFirst();
   if (!session) throw new RequestError('unauthorized');
   return session;
 }

@@ -16,6 +16,6 @@ if (!options.success) {
   process.exit(1);
 }
 
-const database = await openDatabase(readSettings(databaseSettingsSchema).DATABASE_URL, console.error);
+const { database } = await openDatabase(readSettings(databaseSettingsSchema).DATABASE_URL, console.error);
 console.log((await issueVouchers(database, options.data)).join('\n'));
 await database.destroy();

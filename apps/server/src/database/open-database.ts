@@ -2,7 +2,7 @@ import { Kysely, PostgresDialect } from 'kysely';
 import { Migrator } from 'kysely/migration';
 import pg from 'pg';
 import * as initialSchema from './migrations/001-initial-schema.ts';
-import type { Database, Tables } from './tables.ts';
+import type { Tables } from './tables.ts';
 
 const MIGRATIONS = { '001-initial-schema': initialSchema };
 const CONNECTION_TIMEOUT_MS = 10_000;
@@ -12,7 +12,7 @@ pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 pg.types.setTypeParser(pg.types.builtins.DATE, String);
 
 /** Connects and migrates. The migrator takes a lock, so several processes can start together. */
-export async function openDatabase(connectionString: string, onIdleError: (error: Error) => void): Promise<Database> {
+export async function openDatabase(connectionString: string, onIdleError: (error: Error) => void) {
   const pool = new pg.Pool({ connectionString, connectionTimeoutMillis: CONNECTION_TIMEOUT_MS }).on(
     'error',
     onIdleError,
@@ -27,5 +27,5 @@ export async function openDatabase(connectionString: string, onIdleError: (error
     await database.destroy();
     throw new Error('The database at DATABASE_URL could not be reached or migrated', { cause: error });
   }
-  return database;
+  return { database, pool };
 }

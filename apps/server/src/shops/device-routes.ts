@@ -24,7 +24,7 @@ export const addDeviceRoutes: RoutePlugin = async (app, { database }) => {
   app.delete(
     '/devices/:deviceId',
     { schema: { params: z.object({ deviceId: z.uuid() }) } },
-    async ({ shop, params }) => {
+    async ({ session, shop, params }) => {
       await database.transaction().execute(async (transaction) => {
         await transaction
           .updateTable('devices')
@@ -32,7 +32,7 @@ export const addDeviceRoutes: RoutePlugin = async (app, { database }) => {
           .where('shop_id', '=', shop.id)
           .where('id', '=', params.deviceId)
           .execute();
-        await revokeSession(transaction, shop.account_id, params.deviceId);
+        await revokeSession(transaction, session.account_id, params.deviceId);
       });
       return {};
     },

@@ -1,4 +1,4 @@
-import { RECORD_SCHEMAS, RECORD_TYPES, REPLICATION_BATCH_SIZE, type RecordType, type ShopStatus } from '@pos/domain';
+import { RECORD_SCHEMAS, RECORD_TYPES, REPLICATION_BATCH_SIZE, type RecordType } from '@pos/domain';
 import { z } from 'zod';
 import { RequestError } from '../errors.ts';
 import { MAX_TRANSFER_BYTE_COUNT } from '../limits.ts';
@@ -18,11 +18,8 @@ function createPushSchema(recordType: RecordType) {
 }
 
 /** Replies are joined from the stored JSON, which saves parsing and serializing each record. */
-export const addRecordRoutes: RoutePlugin = async (app, { database }) => {
-  app.get('/status', async ({ shop }): Promise<ShopStatus> => ({
-    formatVersion: shop.format_version,
-    sequences: shop.type_sequences,
-  }));
+export const addRecordRoutes: RoutePlugin = async (app, context) => {
+  app.get('/status', async ({ shop }) => shop.status);
 
   for (const recordType of RECORD_TYPES) {
     const path = `/records/${recordType}`;
@@ -33,13 +30,13 @@ export const addRecordRoutes: RoutePlugin = async (app, { database }) => {
       async ({ shop, body }, reply) => {
         if (recordType === 'shop' && body.records.some((record) => record.id !== shop.id))
           throw new RequestError('shopNotFound');
-        const conflicts = await pushRecords(database, shop.id, recordType, body.records);
+        const conflicts = await pushRecords(context, shop.id, recordType, body.records);
         return reply.type('application/json').send(`{"conflicts":[${conflicts.join()}]}`);
       },
     );
 
     app.get(path, { schema: { querystring: pullQuerySchema } }, async ({ shop, query }, reply) => {
-      const rows = await pullRecords(database, shop.id, recordType, query.after);
+      const rows = await pullRecords(context.database, shop.id, recordType, query.after);
       const lastSequence = rows.at(-1)?.sequence ?? query.after;
       return reply
         .type('application/json')

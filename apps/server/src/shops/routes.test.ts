@@ -44,6 +44,10 @@ describe('access', () => {
 
   test('every route of a shop refuses a request without a session', () =>
     assertEveryRouteRefuses(backend.createClient(), 'unauthorized'));
+
+  test('a shop id that is not a UUID is not found', async () => {
+    await assert.rejects(service.getShopStatus('shop-1'), { code: 'shopNotFound' });
+  });
 });
 
 describe('devices', () => {
@@ -116,6 +120,18 @@ describe('records', () => {
     const product = createProduct({ name: `चाय '); "\u0000" --` });
     await service.pushRecords(shopId, 'product', [product]);
     assert.deepEqual((await service.pullRecords(shopId, 'product', 0)).records, [product]);
+  });
+
+  test('a batch returns only the records that lost', async () => {
+    await service.pushRecords(shopId, 'document', [buildDocument()]);
+    const batch = [buildDocument({ id: 'document-2' }), buildDocument({ notes: 'Changed' })];
+    assert.deepEqual(await service.pushRecords(shopId, 'document', batch), [buildDocument()]);
+  });
+
+  test('a line break in a note does not split its record', async () => {
+    const documents = [buildDocument({ notes: 'First\nSecond' }), buildDocument({ id: 'document-2' })];
+    await service.pushRecords(shopId, 'document', documents);
+    assert.deepEqual((await service.pullRecords(shopId, 'document', 0)).records, documents);
   });
 
   test('an invalid record is refused', async () => {

@@ -1,42 +1,13 @@
 import { deviceRegistrationSchema, type Shop } from '@pos/domain';
-import type { Selectable } from 'kysely';
-import { z } from 'zod';
-import type { Session } from '../accounts/sessions.ts';
-import type { Database, Tables } from '../database/tables.ts';
-import { RequestError } from '../errors.ts';
 import type { RoutePlugin } from '../route-context.ts';
 import { addDeviceRoutes } from './device-routes.ts';
 import { addImageRoutes } from './image-routes.ts';
 import { addRecordRoutes } from './record-routes.ts';
 import { registerDevice } from './register-device.ts';
+import { getShopAccess, shopParametersSchema } from './shop-access.ts';
 
-declare module 'fastify' {
-  interface FastifyRequest {
-    /** Set on the routes below /shops/:shopId. */
-    shop: Selectable<Tables['shops']>;
-  }
-}
-
-const shopParametersSchema = z.object({ shopId: z.uuid() });
-
-/** Another account's shop is reported like one that does not exist. */
-async function getOwnShop(database: Database, session: Session, parameters: unknown) {
-  const shopId = shopParametersSchema.safeParse(parameters).data?.shopId;
-  const shop =
-    shopId &&
-    (await database
-      .selectFrom('shops')
-      .selectAll()
-      .where('id', '=', shopId)
-      .where('account_id', '=', session.account_id)
-      .executeTakeFirst());
-  if (!shop) throw new RequestError('shopNotFound');
-  return shop;
-}
-
-export const addShopRoutes: RoutePlugin = async (app, context) => {
-  const { database } = context;
-
+/** The routes by which a phone finds and joins a shop. They need a session. */
+export const addJoinRoutes: RoutePlugin = async (app, { database }) => {
   app.get('/shops', async ({ session }) => {
     const rows = await database
       .selectFrom('shops')
@@ -56,15 +27,15 @@ export const addShopRoutes: RoutePlugin = async (app, context) => {
       seriesLetter: await registerDevice(database, session, params.shopId, body),
     }),
   );
+};
 
-  await app.register(
-    async (shopApp) => {
-      shopApp.addHook('onRequest', async (request) => {
-        request.shop = await getOwnShop(database, request.session, request.params);
-      });
-      for (const addRoutes of [addDeviceRoutes, addRecordRoutes, addImageRoutes])
-        await shopApp.register(addRoutes, context);
-    },
-    { prefix: '/shops/:shopId' },
-  );
+/** The routes of one shop, for a session of the account that owns it. */
+export const addShopRoutes: RoutePlugin = async (app, context) => {
+  app.addHook('onRequest', async (request) => {
+    const { session, shop } = await getShopAccess(context.pool, request);
+    request.session = session;
+    request.shop = shop;
+  });
+  for (const addRoutes of [addDeviceRoutes, addRecordRoutes, addImageRoutes])
+    await app.register(addRoutes, { ...context, prefix: '/shops/:shopId' });
 };
