@@ -4,6 +4,7 @@ import {
   formatQuantityWithUnit,
   formatRupees,
   getDocumentTitle,
+  sumBy,
   type BusinessDate,
   type DocumentLine,
   type Language,
@@ -86,22 +87,30 @@ interface Dues {
   overdueDebits: readonly { documentNumber: string | null; dueDate: BusinessDate; outstandingPaise: number }[];
 }
 
+/** The lines add up to `amountPaise`. */
+function formatOverdueLines({ overdueDebits, amountPaise }: Dues, language: Language): OptionalLine[] {
+  const phrases = PHRASES[language];
+  const listedDebits = overdueDebits.slice(0, MAX_LISTED_BILL_COUNT);
+  const otherPaise = amountPaise - sumBy(listedDebits, (debit) => debit.outstandingPaise);
+  const lines = listedDebits.map((debit) => {
+    const text = phrases.formatOverdueBill(formatRupees(debit.outstandingPaise), formatDate(debit.dueDate, language));
+    return `${debit.documentNumber ?? DOCUMENT_LABELS[language].onCredit}: ${text}`;
+  });
+  return [...lines, lines.length > 0 && otherPaise > 0 && `${phrases.otherDues}: ${formatRupees(otherPaise)}`];
+}
+
 export function createReminderMessage(dues: Dues, shop: ShopProfile, language: Language): string {
-  const { party, invoice, overdueDebits } = dues;
+  const { party, invoice } = dues;
   const phrases = PHRASES[language];
   const labels = DOCUMENT_LABELS[language];
   const amount = formatRupees(dues.amountPaise);
-  const overdueLines = overdueDebits.slice(0, MAX_LISTED_BILL_COUNT).map((debit) => {
-    const text = phrases.formatOverdueBill(formatRupees(debit.outstandingPaise), formatDate(debit.dueDate, language));
-    return `${debit.documentNumber ?? labels.onCredit}: ${text}`;
-  });
   return joinParagraphs([
     [
       phrases.formatGreeting(party.name),
       invoice ? phrases.formatInvoiceDues(amount, shop.name, invoice.number) : phrases.formatDues(amount, shop.name),
       invoice && `${labels.dueDate}: ${formatDate(invoice.dueDate, language)}`,
     ],
-    [...overdueLines, overdueDebits.length > overdueLines.length && '…'],
+    formatOverdueLines(dues, language),
     [formatUpiLine(shop, language), phrases.paymentRequest],
   ]);
 }

@@ -52,8 +52,20 @@ test('a purchase order lists every line', () => {
   );
 });
 
-test('a reminder gives the balance and each overdue bill', () => {
+function createReminder(amountPaise) {
   const overdueDebits = [{ documentNumber: 'INV-0007', dueDate: '2027-01-05', outstandingPaise: 300_00 }];
-  const dues = { party: buildParty(), amountPaise: 500_00, invoice: null, overdueDebits };
-  assert.match(createReminderMessage(dues, buildShopProfile(), 'en'), /is ₹500\.\n\nINV-0007: ₹300, due on 5 Jan 2027/);
+  const dues = { party: buildParty(), amountPaise, invoice: null, overdueDebits };
+  return createReminderMessage(dues, buildShopProfile(), 'en');
+}
+
+test('a reminder gives the balance and each overdue bill', () => {
+  assert.match(createReminder(500_00), /is ₹500\.\n\nINV-0007: ₹300, due on 5 Jan 2027/);
+});
+
+test('a reminder names the part of the balance that its bills do not explain', () => {
+  assert.match(createReminder(500_00), /^Other dues: ₹200$/m);
+});
+
+test('a reminder whose bills add up to the balance has no other dues', () => {
+  assert.doesNotMatch(createReminder(300_00), /Other dues/);
 });

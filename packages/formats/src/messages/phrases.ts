@@ -7,6 +7,7 @@ const en = {
     `${amount} is pending on bill ${number} from ${shopName}.`,
   formatOverdueBill: (amount: string, dueDate: string) => `${amount}, due on ${dueDate}`,
   formatOmittedCount: (count: number) => `and ${count} more`,
+  otherDues: 'Other dues',
   payByUpi: 'Pay by UPI',
   paymentRequest: 'Please pay when you can. Thank you.',
 };
@@ -17,6 +18,7 @@ const hi: typeof en = {
   formatInvoiceDues: (amount, shopName, number) => `${shopName} के बिल ${number} के ${amount} बाकी हैं।`,
   formatOverdueBill: (amount, dueDate) => `${amount}, ${dueDate} तक देने थे`,
   formatOmittedCount: (count) => `और ${count} अन्य`,
+  otherDues: 'अन्य बकाया',
   payByUpi: 'UPI से भुगतान करें',
   paymentRequest: 'कृपया भुगतान कर दें। धन्यवाद।',
 };
