@@ -1,6 +1,7 @@
-import { convertToLatinDigits } from '@pos/domain';
+import { convertToLatinDigits, formatCount, formatItemName } from '@pos/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useLanguage } from '../../i18n/use-language';
 import { useDisclosure } from '../../lib/use-disclosure';
 import { BottomSheet, Button, Column, QuantityStepper, Row, Text, TextField } from '../../ui';
 import { ItemName } from '../products';
@@ -12,7 +13,8 @@ interface LabelItemProps {
 }
 
 function CopyCountSheet({ item, onChangeCount, onClose }: LabelItemProps & { onClose: () => void }) {
-  const { t } = useTranslation('barcodeLabels');
+  const { t } = useTranslation(['barcodeLabels', 'common']);
+  const language = useLanguage();
   const [text, setText] = useState('');
   const copyCount = text === '' ? item.copyCount : Number(convertToLatinDigits(text));
   const isValid = Number.isInteger(copyCount) && copyCount >= 1 && copyCount <= MAX_LABEL_COUNT;
@@ -25,8 +27,8 @@ function CopyCountSheet({ item, onChangeCount, onClose }: LabelItemProps & { onC
 
   return (
     <BottomSheet
-      title={item.product.name}
-      footer={<Button label={t('done')} isDisabled={!isValid} onPress={saveCount} />}
+      title={formatItemName(item.product, language)}
+      footer={<Button label={t('common:done')} isDisabled={!isValid} onPress={saveCount} />}
       onClose={onClose}
     >
       <TextField
@@ -50,7 +52,7 @@ export function LabelItemRow({ item, onChangeCount }: LabelItemProps) {
   const stepper = (
     <QuantityStepper
       itemName={product.name}
-      quantityText={String(copyCount)}
+      quantityText={formatCount(copyCount)}
       isAtMinimum={copyCount === 1}
       onStep={(direction) => onChangeCount(copyCount + direction)}
       onPressQuantity={countSheet.open}

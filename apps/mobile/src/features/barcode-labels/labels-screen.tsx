@@ -16,6 +16,7 @@ import {
   Screen,
   ScrollContent,
   SegmentedControl,
+  SkeletonList,
 } from '../../ui';
 import { GatedRow, PermissionGate } from '../lock';
 import { AlignmentRow } from './alignment-row';
@@ -83,7 +84,7 @@ function LabelsForm({ productId }: { productId?: string }) {
   );
 
   return (
-    <QueryScreen title={t('title')} query={query}>
+    <QueryScreen title={t('title')} query={query} skeleton={<SkeletonList />}>
       {() => (
         <Screen header={<AppBar title={t('title')} />} footer={footer}>
           {isEmpty ? <EmptyState icon={Barcode} title={t('empty.title')} message={t('empty.message')} /> : form}

@@ -19,10 +19,10 @@ function ResultStep<Types extends ImportTypes>({
   plan,
   rowCount,
 }: ImportResult<Types> & { kind: ImportKind<Types> }) {
-  const { t } = useTranslation('importing');
+  const { t } = useTranslation(['importing', 'common']);
   const footer = (
     <ActionBar>
-      <Button flex={1} label={t('result.done')} onPress={navigateBack} />
+      <Button flex={1} label={t('common:done')} onPress={navigateBack} />
     </ActionBar>
   );
   return (

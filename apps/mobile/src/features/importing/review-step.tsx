@@ -13,6 +13,7 @@ import {
   RowList,
   Screen,
   SegmentedControl,
+  Text,
 } from '../../ui';
 import { ColumnFields } from './column-fields';
 import { ImportCounts } from './import-counts';
@@ -28,7 +29,8 @@ function ImportProgress({ phase, fraction }: { phase: 'reading' | 'saving'; frac
   const { t } = useTranslation('importing');
   return (
     <EmptyState icon={FileUp} title={t(`progress.${phase}`)} message={t('progress.note')}>
-      <Column style={{ alignSelf: 'stretch' }}>
+      <Column gap="sm" style={{ alignSelf: 'stretch' }}>
+        <Text variant="headline" color="primary" align="center" isNumeric>{`${Math.round(fraction * 100)}%`}</Text>
         <ProgressBar fraction={fraction} label={t(`progress.${phase}`)} />
       </Column>
     </EmptyState>
@@ -81,7 +83,7 @@ export function ReviewStep<Types extends ImportTypes>({ kind, file, onImported, 
   );
   return (
     <Screen header={header} footer={footer}>
-      <Column gap="sm" paddingX="lg" paddingY="xs">
+      <Column gap="sm" paddingX="lg" paddingY="sm">
         <ImportCounts plan={plan} rowCount={rowCount} />
         <SegmentedControl
           label={t('review.label')}

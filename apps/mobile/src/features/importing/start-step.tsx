@@ -1,19 +1,11 @@
-import type { CommandContext } from '@pos/database';
-import { getExportPath } from '@pos/domain';
-import {
-  assertSpreadsheetSize,
-  createWorkbook,
-  CSV_BYTE_ORDER_MARK,
-  formatCsvRows,
-  readImportTables,
-  type ImportTable,
-} from '@pos/formats';
+import { assertSpreadsheetSize, readImportTables, type ImportTable } from '@pos/formats';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import FileUp from 'lucide-react-native/icons/file-up';
 import { useTranslation } from 'react-i18next';
-import { useAction, useCommand, useToday } from '../../data';
+import { useAction } from '../../data';
 import { useServices } from '../../services';
 import { ActionBar, AppBar, Button, Card, IconTile, Row, Screen, ScrollContent, Text } from '../../ui';
+import { ExportButton } from './export-button';
 import type { ImportKind, ImportTypes } from './import-kind';
 
 const IMPORT_PATH = 'cache/import';
@@ -21,34 +13,6 @@ const IMPORT_PATH = 'cache/import';
 export interface ImportFile<Field extends string> {
   name: string;
   tables: [ImportTable<Field>, ...ImportTable<Field>[]];
-}
-
-function ExportButton({
-  kind,
-  extension,
-}: {
-  kind: Pick<ImportKind<ImportTypes>, 'name' | 'exportRows'>;
-  extension: 'xlsx' | 'csv';
-}) {
-  const { t } = useTranslation('importing');
-  const { fileStore, fileExchange } = useServices();
-  const path = getExportPath(`${kind.name} ${useToday()}`, extension);
-  const exportFile = useCommand(async (context: CommandContext) => {
-    const rows = await kind.exportRows(context);
-    if (extension === 'csv') await fileStore.writeText(path, CSV_BYTE_ORDER_MARK + formatCsvRows(rows));
-    else await fileStore.writeBytes(path, await createWorkbook([{ name: kind.name, rows }]));
-    await fileExchange.shareFile(path, extension);
-  });
-  return (
-    <Button
-      flex={1}
-      isCompact
-      variant="tonal"
-      label={t(`start.export.${extension}`)}
-      isLoading={exportFile.isPending}
-      onPress={() => exportFile.run()}
-    />
-  );
 }
 
 export function StartStep<Types extends ImportTypes>({

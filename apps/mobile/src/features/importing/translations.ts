@@ -32,7 +32,7 @@ export const en = {
     noChangesTitle: 'Nothing would change',
     noChangesMessage: 'Every row is already in the app, or was skipped.',
   },
-  result: { message: 'Everything is saved on this phone.', done: 'Done' },
+  result: { message: 'Everything is saved on this phone.' },
   products: {
     title: 'Import products',
     heading: 'Bring all your products',
@@ -100,7 +100,7 @@ export const hi: typeof en = {
     noChangesTitle: 'कुछ नहीं बदलेगा',
     noChangesMessage: 'हर पंक्ति पहले से ऐप में है, या छोड़ दी गई है।',
   },
-  result: { message: 'सब कुछ इस फ़ोन में सेव हो गया।', done: 'हो गया' },
+  result: { message: 'सब कुछ इस फ़ोन में सेव हो गया।' },
   products: {
     title: 'सामान इंपोर्ट करें',
     heading: 'अपना सारा सामान लाएँ',

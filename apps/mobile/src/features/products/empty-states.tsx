@@ -1,11 +1,31 @@
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Column, EmptyShelfIllustration, EmptyState } from '../../ui';
 
 export function EmptyCatalogue() {
   const { t } = useTranslation('products');
   return <EmptyState illustration={<EmptyShelfIllustration />} title={t('empty.title')} message={t('empty.message')} />;
+}
+
+/** Quotes `searchText`, unless it is empty. */
+export function NoMatchingProducts({
+  searchText,
+  message,
+  children,
+}: {
+  searchText: string;
+  message: string;
+  children?: ReactNode;
+}) {
+  const { t } = useTranslation('products');
+  const title = searchText === '' ? t('noResults.titleWithoutSearch') : t('noResults.title', { searchText });
+  return (
+    <EmptyState icon={SearchX} title={title} message={message}>
+      {children}
+    </EmptyState>
+  );
 }
 
 interface NoProductResultsProps {
@@ -19,9 +39,8 @@ export function NoProductResults({ searchText, onClearFilters, onCreate }: NoPro
   const { t } = useTranslation('products');
   const hasSearch = searchText !== '';
   return (
-    <EmptyState
-      icon={SearchX}
-      title={hasSearch ? t('noResults.title', { searchText }) : t('noResults.titleWithoutSearch')}
+    <NoMatchingProducts
+      searchText={searchText}
       message={t(hasSearch ? 'noResults.message' : 'noResults.messageWithoutSearch')}
     >
       <Column gap="sm">
@@ -30,6 +49,6 @@ export function NoProductResults({ searchText, onClearFilters, onCreate }: NoPro
         )}
         {hasSearch && <Button variant="tonal" isCompact icon={Plus} label={t('noResults.create')} onPress={onCreate} />}
       </Column>
-    </EmptyState>
+    </NoMatchingProducts>
   );
 }

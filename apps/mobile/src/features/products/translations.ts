@@ -29,6 +29,7 @@ export const en = {
     confirmMessage: 'It leaves the POS, search and scanning. Its old bills stay, and you can restore it later.',
     keep: 'Keep product',
     done: '{{name}} archived',
+    noResultsMessage: 'Only archived products are listed.',
     notice: 'This product is archived. Restore it to sell it again.',
     restore: 'Restore product',
     emptyTitle: 'Nothing is archived',
@@ -38,6 +39,10 @@ export const en = {
     title: 'Your shelf is empty',
     message: 'Add a product to start selling. A name and a price are enough.',
     action: 'Add first product',
+  },
+  noLowStock: {
+    title: 'Nothing is running low',
+    message: 'A product appears here when its stock falls to its low-stock alert.',
   },
   noResults: {
     title: 'No “{{searchText}}” here',
@@ -116,6 +121,7 @@ export const en = {
   gstRates: {
     title: 'Set GST rates',
     selectAll: 'Select all',
+    selectNone: 'Clear',
     apply_zero: 'Select products',
     apply_one: 'Set {{rate}} on {{count}} product',
     apply_other: 'Set {{rate}} on {{count}} products',
@@ -123,8 +129,9 @@ export const en = {
     inclusiveHint: 'Customers keep paying the same price.',
     exclusiveHint: 'GST is added on top of the price.',
     saved: 'GST rate saved',
+    noResultsMessage: 'Only products without a GST rate are listed.',
     doneTitle: 'Nothing left to set',
-    doneMessage: 'Every product here has a GST rate.',
+    doneMessage: 'Every product has a GST rate.',
   },
 };
 
@@ -159,12 +166,14 @@ export const hi: typeof en = {
     confirmMessage: 'यह बिक्री, खोज और स्कैन में नहीं आएगा। पुराने बिल बने रहेंगे, और इसे बाद में वापस ला सकते हैं।',
     keep: 'रहने दें',
     done: '{{name}} आर्काइव हुआ',
+    noResultsMessage: 'यहाँ सिर्फ़ आर्काइव किया सामान है।',
     notice: 'यह सामान आर्काइव में है। फिर बेचने के लिए इसे वापस लाएँ।',
     restore: 'सामान वापस लाएँ',
     emptyTitle: 'आर्काइव खाली है',
     emptyMessage: 'आर्काइव किया सामान यहाँ रहता है, और वापस लाया जा सकता है।',
   },
   empty: { title: 'आपकी शेल्फ़ खाली है', message: 'बेचने के लिए सामान जोड़ें। नाम और दाम ही काफ़ी हैं।', action: 'पहला सामान जोड़ें' },
+  noLowStock: { title: 'कोई सामान कम नहीं है', message: 'जिस सामान का स्टॉक उसकी सीमा तक घटेगा, वह यहाँ दिखेगा।' },
   noResults: {
     title: '“{{searchText}}” नहीं मिला',
     titleWithoutSearch: 'यहाँ कोई सामान नहीं',
@@ -242,6 +251,7 @@ export const hi: typeof en = {
   gstRates: {
     title: 'GST दर तय करें',
     selectAll: 'सभी चुनें',
+    selectNone: 'चुनाव हटाएँ',
     apply_zero: 'सामान चुनें',
     apply_one: '{{count}} सामान पर {{rate}} लगाएँ',
     apply_other: '{{count}} सामान पर {{rate}} लगाएँ',
@@ -249,7 +259,8 @@ export const hi: typeof en = {
     inclusiveHint: 'ग्राहक वही दाम देगा।',
     exclusiveHint: 'GST दाम के ऊपर जुड़ेगा।',
     saved: 'GST दर सेव हुई',
+    noResultsMessage: 'यहाँ वही सामान है जिसकी GST दर तय नहीं है।',
     doneTitle: 'कुछ बाकी नहीं',
-    doneMessage: 'यहाँ हर सामान की GST दर तय है।',
+    doneMessage: 'हर सामान की GST दर तय है।',
   },
 };

@@ -1,18 +1,22 @@
 import { archiveProduct } from '@pos/database';
+import { formatItemName } from '@pos/domain';
 import Archive from 'lucide-react-native/icons/archive';
 import { useTranslation } from 'react-i18next';
 import { useCommand } from '../../../data';
+import { useLanguage } from '../../../i18n/use-language';
 import { ConfirmationSheet, useSnackbar } from '../../../ui';
+import type { EditedProduct } from './product-form';
 
 interface ArchiveProductSheetProps {
-  product: { id: string; name: string };
+  product: EditedProduct;
   onArchived: () => void;
   onClose: () => void;
 }
 
-export function ArchiveProductSheet({ product: { id, name }, onArchived, onClose }: ArchiveProductSheetProps) {
+export function ArchiveProductSheet({ product, onArchived, onClose }: ArchiveProductSheetProps) {
   const { t } = useTranslation('products');
   const { showSuccess } = useSnackbar();
+  const name = formatItemName(product, useLanguage());
   const archive = useCommand(archiveProduct, {
     isErrorInline: true,
     onSuccess() {
@@ -29,7 +33,7 @@ export function ArchiveProductSheet({ product: { id, name }, onArchived, onClose
       cancelLabel={t('archive.keep')}
       isLoading={archive.isPending}
       error={archive.error}
-      onConfirm={() => archive.run(id)}
+      onConfirm={() => archive.run(product.id)}
       onClose={onClose}
     />
   );

@@ -54,6 +54,7 @@ export function DetailFields({ form }: { form: ProductForm }) {
         label={t('editor.wholesalePrice')}
         hint={t('editor.wholesalePriceHint')}
         kind="rupees"
+        isLast
       />
       <FormSwitchRow
         control={control}

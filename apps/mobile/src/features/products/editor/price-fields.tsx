@@ -6,6 +6,7 @@ import { FormSelectField, FormTextField, Row, SectionTitle, Text, useFormField }
 import { GstRateControl } from '../gst-rate-control';
 import { TaxInclusiveSwitch } from '../tax-inclusive-switch';
 import { optionalPriceTextSchema, type ProductForm } from './product-form';
+import { UnitSuffix } from './unit-suffix';
 
 function parsePrice(text: string): number | null {
   return optionalPriceTextSchema.safeParse(text).data ?? null;
@@ -21,13 +22,14 @@ function ProfitText({ amountPaise }: { amountPaise: number }) {
   );
 }
 
-export function PriceFields({ form: { control } }: { form: ProductForm }) {
+export function PriceFields({ form }: { form: ProductForm }) {
+  const { control } = form;
   const { t } = useTranslation('products');
   const { registration } = useShop();
   const canViewCosts = usePermission('viewCosts');
-  const [salePriceText, purchasePriceText, mrpText, isService] = useWatch({
+  const [salePriceText, purchasePriceText, mrpText, isService, isLoose] = useWatch({
     control,
-    name: ['salePricePaise', 'purchasePricePaise', 'mrpPaise', 'isService'],
+    name: ['salePricePaise', 'purchasePricePaise', 'mrpPaise', 'isService', 'isLoose'],
   });
   const gstRate = useFormField({ control, name: 'gstRateBasisPoints' });
   const taxInclusive = useFormField({ control, name: 'taxInclusive' });
@@ -47,7 +49,14 @@ export function PriceFields({ form: { control } }: { form: ProductForm }) {
   return (
     <>
       <Row gap="sm" align="flex-start">
-        <FormTextField flex={1} control={control} name="salePricePaise" label={t('editor.salePrice')} kind="rupees" />
+        <FormTextField
+          flex={1}
+          control={control}
+          name="salePricePaise"
+          label={t('editor.salePrice')}
+          kind="rupees"
+          trailing={isLoose && <UnitSuffix form={form} isPrice />}
+        />
         {!isService && (
           <FormTextField
             flex={1}

@@ -27,7 +27,7 @@ export function EditProductScreen({ productId }: { productId: string }) {
   const query = useProduct(productId);
   return (
     <PermissionGate permission="manageProducts" screenTitle={title}>
-      <QueryScreen title={title} query={query}>
+      <QueryScreen title={title} navigation="close" query={query}>
         {(product) => <ProductEditor status={product.archived ? 'archived' : 'active'} product={product} />}
       </QueryScreen>
     </PermissionGate>

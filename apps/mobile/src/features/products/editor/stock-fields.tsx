@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../../i18n/use-language';
 import { Column, createStyles, FormHeading, FormTextField, RADII, Row, SPACING, Text, Touchable } from '../../../ui';
 import type { EditedProduct, ProductForm } from './product-form';
+import { UnitSuffix } from './unit-suffix';
 
 function StockLink({ product, stockMilli }: { product: EditedProduct; stockMilli: number }) {
   const { t } = useTranslation('products');
@@ -29,27 +30,22 @@ function StockLink({ product, stockMilli }: { product: EditedProduct; stockMilli
   );
 }
 
-export function StockFields({ form: { control }, product }: { form: ProductForm; product: EditedProduct }) {
+export function StockFields({ form, product }: { form: ProductForm; product: EditedProduct }) {
   const { t } = useTranslation('products');
   const { stockMilli } = product;
+  const quantityProps = { control: form.control, kind: 'decimal', trailing: <UnitSuffix form={form} /> } as const;
   return (
     <>
       <FormHeading title={t('editor.stockSection')} />
       <Row gap="sm" align="flex-start">
         <Column flex={1}>
           {stockMilli === null ? (
-            <FormTextField control={control} name="openingStockMilli" label={t('editor.openingStock')} kind="decimal" />
+            <FormTextField name="openingStockMilli" label={t('editor.openingStock')} {...quantityProps} />
           ) : (
             <StockLink product={product} stockMilli={stockMilli} />
           )}
         </Column>
-        <FormTextField
-          flex={1}
-          control={control}
-          name="reorderLevelMilli"
-          label={t('editor.reorderLevel')}
-          kind="decimal"
-        />
+        <FormTextField flex={1} name="reorderLevelMilli" label={t('editor.reorderLevel')} {...quantityProps} />
       </Row>
       {stockMilli === null && (
         <Text variant="bodySmall" color="onSurfaceVariant">

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { usePagedQuery } from '../../../data';
 import { ActionBar, AppBar, EmptyState, PagedList, Screen, SearchField } from '../../../ui';
 import { PermissionGate } from '../../lock';
+import { NoMatchingProducts } from '../empty-states';
 import { ProductRow } from './product-row';
 
 export function ArchivedProductsScreen() {
@@ -30,11 +31,11 @@ export function ArchivedProductsScreen() {
             <ProductRow product={item} onPress={() => router.navigate(`/product/${item.id}`)} />
           )}
           emptyState={
-            <EmptyState
-              icon={Archive}
-              title={searchText === '' ? t('archive.emptyTitle') : t('noResults.title', { searchText })}
-              message={t('archive.emptyMessage')}
-            />
+            searchText === '' ? (
+              <EmptyState icon={Archive} title={t('archive.emptyTitle')} message={t('archive.emptyMessage')} />
+            ) : (
+              <NoMatchingProducts searchText={searchText} message={t('archive.noResultsMessage')} />
+            )
           }
         />
       </Screen>

@@ -1,9 +1,19 @@
 import { router } from 'expo-router';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionBar, Button, PagedList, QueryFallback, Screen, SearchField, SectionHeader } from '../../../ui';
+import {
+  ActionBar,
+  Button,
+  EmptyState,
+  PagedList,
+  QueryFallback,
+  Screen,
+  SearchField,
+  SectionHeader,
+} from '../../../ui';
 import { useCodeSearch } from '../../scanning';
 import { EmptyCatalogue, NoProductResults } from '../empty-states';
 import { openNewProduct } from '../open-new-product';
@@ -81,11 +91,20 @@ export function ProductsScreen({ isLowStock }: { isLowStock: boolean }) {
         keyExtractor={(product) => product.id}
         renderItem={({ item }) => <ProductRow product={item} onPress={() => openProduct(item)} />}
         emptyState={
-          <NoProductResults
-            searchText={searchText}
-            onClearFilters={isFiltered(filter) ? () => changeFilter(NO_FILTER) : undefined}
-            onCreate={() => openNewProduct(searchText)}
-          />
+          isLowStock && lowStockCount === 0 && searchText === '' ? (
+            <EmptyState
+              icon={CircleCheck}
+              tone="success"
+              title={t('noLowStock.title')}
+              message={t('noLowStock.message')}
+            />
+          ) : (
+            <NoProductResults
+              searchText={searchText}
+              onClearFilters={isFiltered(filter) ? () => changeFilter(NO_FILTER) : undefined}
+              onCreate={() => openNewProduct(searchText)}
+            />
+          )
         }
       />
       {choiceSheet}
