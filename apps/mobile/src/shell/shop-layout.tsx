@@ -6,6 +6,7 @@ import { PrintPrompts, PrintQueueProvider } from '../features/printing';
 import { ProductDraftRecovery } from '../features/products';
 import { RestoredNumberingPrompt } from '../features/restore';
 import { LowStockNotifier } from '../features/stock';
+import { IdleSummaryUpdates } from '../features/summaries';
 import { SyncProvider } from '../features/sync';
 import { OverlayHost } from '../ui';
 import { StackLayout } from './stack-layout';
@@ -17,6 +18,7 @@ export function ShopLayout() {
       <CartProvider>
         <PrintQueueProvider>
           <AutomaticBackup />
+          <IdleSummaryUpdates />
           <LockGate>
             <OverlayHost>
               <StackLayout />

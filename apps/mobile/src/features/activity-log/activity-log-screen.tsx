@@ -29,14 +29,15 @@ function ActivityList() {
     ...useStaffList().map(({ id, name }) => ({ value: id, label: name })),
   ];
 
-  const emptyState =
-    filter.kind === null && filter.staffId === null ? (
-      <EmptyState icon={ScrollText} title={t('emptyTitle')} message={t('emptyMessage')} />
-    ) : (
-      <EmptyState icon={SearchX} title={t('noResultsTitle')} message={t('noResultsMessage')}>
-        <Button variant="tonal" label={t('clearFilters')} onPress={() => setFilter(EMPTY_FILTER)} />
-      </EmptyState>
-    );
+  const isUnfiltered = filter.kind === null && filter.staffId === null;
+  const isLogEmpty = isUnfiltered && query.data?.length === 0 && !query.isPlaceholderData;
+  const emptyState = isUnfiltered ? (
+    <EmptyState icon={ScrollText} title={t('emptyTitle')} message={t('emptyMessage')} />
+  ) : (
+    <EmptyState icon={SearchX} title={t('noResultsTitle')} message={t('noResultsMessage')}>
+      <Button variant="tonal" label={t('clearFilters')} onPress={() => setFilter(EMPTY_FILTER)} />
+    </EmptyState>
+  );
 
   function renderActivity({ item, index }: { item: Activity; index: number }) {
     const previous = query.data?.[index - 1];
@@ -53,20 +54,22 @@ function ActivityList() {
 
   return (
     <Screen header={<AppBar title={t('title')} />}>
-      <ChipRow>
-        <SelectChip
-          label={t('allKinds')}
-          options={kindOptions}
-          value={filter.kind}
-          onChange={(kind) => setFilter({ ...filter, kind })}
-        />
-        <SelectChip
-          label={t('everyone')}
-          options={staffOptions}
-          value={filter.staffId}
-          onChange={(staffId) => setFilter({ ...filter, staffId })}
-        />
-      </ChipRow>
+      {!isLogEmpty && (
+        <ChipRow>
+          <SelectChip
+            label={t('allKinds')}
+            options={kindOptions}
+            value={filter.kind}
+            onChange={(kind) => setFilter({ ...filter, kind })}
+          />
+          <SelectChip
+            label={t('everyone')}
+            options={staffOptions}
+            value={filter.staffId}
+            onChange={(staffId) => setFilter({ ...filter, staffId })}
+          />
+        </ChipRow>
+      )}
       <PagedList
         query={query}
         keyExtractor={({ recordId, kind }) => `${recordId}:${kind}`}

@@ -1,5 +1,5 @@
 import type { Activity, ActivityKind } from '@pos/database';
-import { formatQuantityWithUnit, formatRupees, formatTime, type Language } from '@pos/domain';
+import { formatRupees, formatTime, type Language } from '@pos/domain';
 import { router } from 'expo-router';
 import BadgePercent from 'lucide-react-native/icons/badge-percent';
 import Ban from 'lucide-react-native/icons/ban';
@@ -12,6 +12,7 @@ import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../i18n/use-language';
 import { Column, IconTile, Row, Text, Touchable, type IconComponent, type Tone } from '../../ui';
 import { getFirstName, useStaffName } from '../lock';
+import { formatStockDelta } from '../stock';
 
 export const KIND_DISPLAY: Record<ActivityKind, { icon: IconComponent; tone: Tone }> = {
   cancellation: { icon: Ban, tone: 'error' },
@@ -33,8 +34,7 @@ function formatAmounts(...amountsPaise: (number | null | undefined)[]): string {
 
 function formatValue({ stockChange, amountPaise }: Activity, language: Language): string {
   if (!stockChange) return formatAmounts(amountPaise);
-  const { stockDeltaMilli, unit } = stockChange;
-  return (stockDeltaMilli < 0 ? '−' : '+') + formatQuantityWithUnit(Math.abs(stockDeltaMilli), unit, language);
+  return formatStockDelta(stockChange.stockDeltaMilli, stockChange.unit, language);
 }
 
 export function ActivityRow({ activity }: { activity: Activity }) {

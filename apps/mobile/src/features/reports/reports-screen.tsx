@@ -145,7 +145,7 @@ function ReportMenu() {
 export function ReportsScreen() {
   const { t } = useTranslation('reports');
   return (
-    <ReportGate title={t('title')}>
+    <ReportGate title={t('title')} headerColor="header">
       <ReportMenu />
     </ReportGate>
   );

@@ -1,3 +1,4 @@
+export * from './format-stock-delta';
 export * from './low-stock-notifier';
 export * from './stock-entry-screen';
 export * from './stock-history-screen';

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useDisclosure } from '../../lib/use-disclosure';
 import { ActionBar, AppBar, Button, PagedList, Screen, SearchField, useSnackbar } from '../../ui';
 import { PermissionGate } from '../lock';
-import { NoProductResults, openNewProduct, ProductRow, useProductList } from '../products';
+import { EmptyCatalogue, NoProductResults, openNewProduct, ProductRow, useProductList } from '../products';
 import { SingleScanOverlay, useCodeSearch } from '../scanning';
 import { StockEntrySheet } from './stock-entry-sheet';
 
@@ -39,7 +39,13 @@ function StockEntryList() {
         query={query}
         keyExtractor={(product) => product.id}
         renderItem={({ item }) => <ProductRow product={item} onPress={() => selectProduct(item)} />}
-        emptyState={<NoProductResults searchText={searchText} onCreate={() => openNewProduct(searchText)} />}
+        emptyState={
+          searchText === '' ? (
+            <EmptyCatalogue />
+          ) : (
+            <NoProductResults searchText={searchText} onCreate={() => openNewProduct(searchText)} />
+          )
+        }
       />
       {scanner.isOpen && <SingleScanOverlay onCode={lookUpCode} onClose={scanner.close} />}
       {choiceSheet}

@@ -55,7 +55,12 @@ export function StockEntrySheet({ product, onClose }: { product: StockedProduct;
 
   const footer = (
     <>
-      <ValueRow isEmphasized label={t('entry.newStock')} valueText={formatStockAfter(stockDeltaMilli)} />
+      <ValueRow
+        isEmphasized
+        label={t('entry.newStock')}
+        valueText={formatStockAfter(stockDeltaMilli)}
+        valueColor={(product.stockMilli ?? 0) + stockDeltaMilli < 0 ? 'error' : undefined}
+      />
       <Button label={t('entry.save')} isLoading={save.isPending} onPress={submitForm} />
     </>
   );

@@ -1,77 +1,62 @@
-import { listStockMovements, type StockMovement, type StockMovementCursor } from '@pos/database';
-import { formatDate, formatItemName, formatQuantityWithUnit, formatStock, type StockedProduct } from '@pos/domain';
-import { router } from 'expo-router';
+import { listStockMovements, type StockMovementCursor } from '@pos/database';
+import { formatItemName, formatStock, type StockedProduct } from '@pos/domain';
 import PackagePlus from 'lucide-react-native/icons/package-plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { usePagedQuery } from '../../data';
+import { useDeviceContext, usePagedQuery } from '../../data';
 import { useLanguage } from '../../i18n/use-language';
 import {
   ActionBar,
   AppBar,
   Button,
+  Column,
   EmptyState,
-  ListRow,
+  HeaderFigure,
   PagedList,
   QueryScreen,
+  Row,
   Screen,
-  SectionHeader,
-  Text,
+  SkeletonList,
+  SPACING,
 } from '../../ui';
 import { PermissionGate } from '../lock';
-import { useProduct } from '../products';
+import { ProductThumbnail, useProduct } from '../products';
+import { SummaryGate } from '../summaries';
+import { MovementRow } from './movement-row';
 import { StockEntrySheet } from './stock-entry-sheet';
-
-function MovementRow({ movement, product }: { movement: StockMovement; product: StockedProduct }) {
-  const { t } = useTranslation('stock');
-  const language = useLanguage();
-  const { kind, date, documentNumber, description, stockDeltaMilli, stockMilli, sourceId } = movement;
-  const deltaText = formatQuantityWithUnit(Math.abs(stockDeltaMilli), product.unit, language);
-  return (
-    <ListRow
-      title={[t(`kinds.${kind}`), documentNumber].filter(Boolean).join(' · ')}
-      subtitle={[formatDate(date, language), description].filter(Boolean).join(' · ')}
-      trailing={
-        <>
-          <Text variant="bodyLarge" color={stockDeltaMilli > 0 ? 'success' : 'onSurface'} isNumeric>
-            {(stockDeltaMilli < 0 ? '−' : '+') + deltaText}
-          </Text>
-          <Text variant="caption" color="onSurfaceVariant" isNumeric>
-            {t('history.balance', { stockText: formatQuantityWithUnit(stockMilli, product.unit, language) })}
-          </Text>
-        </>
-      }
-      onPress={documentNumber === null ? undefined : () => router.navigate(`/document/${sourceId}`)}
-    />
-  );
-}
 
 function StockHistory({ product }: { product: StockedProduct }) {
   const { t } = useTranslation(['stock', 'products']);
   const language = useLanguage();
   // The sheet keeps the stock from before its own entry.
   const [adjustedProduct, setAdjustedProduct] = useState<StockedProduct | null>(null);
-  const query = usePagedQuery(
-    ['products', 'stockMovements', product.id],
-    (executor, cursor: StockMovementCursor | null) => listStockMovements(executor, product.id, cursor),
+  const { database } = useDeviceContext();
+  const query = usePagedQuery(['products', 'stockMovements', product.id], (_, cursor: StockMovementCursor | null) =>
+    listStockMovements(database, product.id, cursor),
   );
   const footer = (
     <ActionBar>
       <Button flex={1} icon={PackagePlus} label={t('history.adjust')} onPress={() => setAdjustedProduct(product)} />
     </ActionBar>
   );
+  const stockText = product.stockMilli === null ? t('notCounted') : formatStock(product.stockMilli, product, language);
+  const header = (
+    <>
+      <AppBar title={formatItemName(product, language)} subtitle={t('history.title')} />
+      <Row gap="md" paddingX="lg" style={{ paddingBottom: SPACING.md }}>
+        <Column flex={1}>
+          <HeaderFigure variant="titleLarge" label={t('products:inStock')} valueText={stockText} />
+        </Column>
+        <ProductThumbnail product={product} />
+      </Row>
+    </>
+  );
   return (
-    <Screen header={<AppBar title={t('history.title')} subtitle={formatItemName(product, language)} />} footer={footer}>
-      <SectionHeader
-        title={t('products:inStock')}
-        trailingText={
-          product.stockMilli === null ? t('notCounted') : formatStock(product.stockMilli, product, language)
-        }
-      />
+    <Screen header={header} headerColor="header" footer={footer}>
       <PagedList
         query={query}
         keyExtractor={({ sourceId, lineIndex }) => `${sourceId} ${lineIndex}`}
-        renderItem={({ item }) => <MovementRow movement={item} product={product} />}
+        renderItem={({ item }) => <MovementRow movement={item} unit={product.unit} />}
         emptyState={
           <EmptyState icon={PackagePlus} title={t('history.emptyTitle')} message={t('history.emptyMessage')} />
         }
@@ -86,9 +71,11 @@ export function StockHistoryScreen({ productId }: { productId: string }) {
   const query = useProduct(productId);
   return (
     <PermissionGate permission="manageStock" screenTitle={t('history.title')}>
-      <QueryScreen title={t('history.title')} query={query}>
-        {(product) => <StockHistory product={product} />}
-      </QueryScreen>
+      <SummaryGate title={t('history.title')} headerColor="header">
+        <QueryScreen title={t('history.title')} headerColor="header" skeleton={<SkeletonList />} query={query}>
+          {(product) => <StockHistory product={product} />}
+        </QueryScreen>
+      </SummaryGate>
     </PermissionGate>
   );
 }

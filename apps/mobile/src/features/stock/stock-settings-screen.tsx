@@ -7,7 +7,7 @@ import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import { useTranslation } from 'react-i18next';
 import { useAction, useCommand, useSaveSetting, useSetting, useShop } from '../../data';
 import { useIsPermissionGranted, useServices } from '../../services';
-import { AppBar, Banner, Button, Card, Column, RowCard, Screen, ScrollContent, SelectRow, SwitchRow } from '../../ui';
+import { AppBar, Banner, Button, Card, RowCard, Screen, ScrollContent, SelectRow, SwitchRow } from '../../ui';
 import { PermissionGate } from '../lock';
 
 const REMINDER_HOURS = [7, 8, 9, 10, 11, 16, 18, 20];
@@ -26,16 +26,14 @@ function NotificationSettings() {
   return (
     <>
       <RowCard>
-        <Column paddingY="sm">
-          <SwitchRow
-            paddingX="lg"
-            icon={Bell}
-            label={t('settings.notification')}
-            description={t('settings.notificationHint')}
-            value={setting.isEnabled}
-            onChange={(isEnabled) => saveSetting({ ...setting, isEnabled })}
-          />
-        </Column>
+        <SwitchRow
+          paddingX="lg"
+          icon={Bell}
+          label={t('settings.notification')}
+          description={t('settings.notificationHint')}
+          value={setting.isEnabled}
+          onChange={(isEnabled) => saveSetting({ ...setting, isEnabled })}
+        />
         {setting.isEnabled && (
           <SelectRow
             icon={Clock}
@@ -69,9 +67,9 @@ export function StockSettingsScreen() {
       <Screen header={<AppBar title={t('settings.title')} />} background="background">
         <ScrollContent>
           <NotificationSettings />
-          <Card padding="sm">
+          <Card>
             <SwitchRow
-              paddingX="sm"
+              paddingX="lg"
               icon={PackageMinus}
               label={t('settings.allowNegativeStock')}
               description={t('settings.allowNegativeStockHint')}
@@ -79,9 +77,9 @@ export function StockSettingsScreen() {
               onChange={changeNegativeStock.run}
             />
           </Card>
-          <Card padding="sm">
+          <Card>
             <SwitchRow
-              paddingX="sm"
+              paddingX="lg"
               icon={ScanBarcode}
               label={t('settings.hardwareScanner')}
               description={t('settings.hardwareScannerHint')}

@@ -36,6 +36,15 @@ test('a count replaces the stock', async () => {
   await expectText('Out of stock');
 });
 
+test('the history lists an entry with the stock after it', async () => {
+  await enterStock('Remove', { 'Quantity (pcs)': '1' });
+  await pressControl('Back');
+  await pressControl(/^Assam Tea/);
+  await pressControl(/^Adjust/);
+  await expectText('Damaged or expired');
+  await expectText('Stock: 2');
+});
+
 test('low stock schedules one daily notification', async () => {
   await expectScheduledTitles(['1 product is low on stock']);
 });

@@ -27,7 +27,7 @@ export const en = {
   history: {
     title: 'Stock history',
     adjust: 'Adjust stock',
-    balance: 'Stock: {{stockText}}',
+    balance: 'Stock: {{stockMilli, quantity}}',
     emptyTitle: 'No stock changes yet',
     emptyMessage: 'Sales, purchases and stock entries appear here.',
   },
@@ -80,7 +80,7 @@ export const hi: typeof en = {
   history: {
     title: 'स्टॉक का हिसाब',
     adjust: 'स्टॉक बदलें',
-    balance: 'स्टॉक: {{stockText}}',
+    balance: 'स्टॉक: {{stockMilli, quantity}}',
     emptyTitle: 'स्टॉक अभी बदला नहीं है',
     emptyMessage: 'बिक्री, खरीद और स्टॉक एंट्री यहाँ दिखेंगी।',
   },

@@ -17,6 +17,7 @@ import {
   Screen,
   ScrollContent,
   SectionTitle,
+  SkeletonCards,
   ValueRow,
 } from '../../../ui';
 import { ReportGate, useShareFile } from '../../reports';
@@ -53,7 +54,7 @@ function AccountantForm() {
   return (
     <Screen header={<AppBar title={t('title')} />} background="background" footer={footer}>
       <PeriodPicker units={FILING_UNITS} value={period} onChange={setPeriod} />
-      <QueryContent query={problemsQuery}>
+      <QueryContent query={problemsQuery} skeleton={<SkeletonCards heights={[80, 300]} />}>
         {(problems) => (
           <ScrollContent>
             <SectionTitle title={t('checks')} />

@@ -2,7 +2,7 @@ import { formatPeriod, formatRupees, getPeriod } from '@pos/domain';
 import FileDown from 'lucide-react-native/icons/file-down';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionBar, AppBar, Button, QueryContent, Screen, ScrollContent, ValueRow } from '../../../ui';
+import { ActionBar, AppBar, Button, QueryContent, Screen, ScrollContent, SkeletonCards, ValueRow } from '../../../ui';
 import { useReportFiles, useReportOverview, useReportRequest, useShareFile } from '../../reports';
 import { PeriodPicker, useDefaultPeriod } from '../period-picker';
 import { FigureCard } from './return-cards';
@@ -28,7 +28,7 @@ export function CompositionTurnover() {
   return (
     <Screen header={<AppBar title={t('title')} />} background="background" footer={footer}>
       <PeriodPicker units={['quarter']} value={period} onChange={setPeriod} />
-      <QueryContent query={query}>
+      <QueryContent query={query} skeleton={<SkeletonCards heights={[232]} />}>
         {({ totals, chart }) => (
           <ScrollContent>
             <FigureCard

@@ -24,6 +24,7 @@ import {
   QueryContent,
   Screen,
   ScrollContent,
+  SkeletonCards,
 } from '../../../ui';
 import { useShareFile } from '../../reports';
 import { PeriodPicker, useDefaultPeriod, type FilingPeriod } from '../period-picker';
@@ -109,7 +110,9 @@ export function RegularReturns() {
   return (
     <Screen header={<AppBar title={t('title')} />} background="background" footer={footer}>
       <PeriodPicker units={['month', 'quarter']} value={period} onChange={setPeriod} />
-      <QueryContent query={query}>{(data) => <ReturnDetails data={data} period={period} />}</QueryContent>
+      <QueryContent query={query} skeleton={<SkeletonCards heights={[184, 176]} />}>
+        {(data) => <ReturnDetails data={data} period={period} />}
+      </QueryContent>
     </Screen>
   );
 }

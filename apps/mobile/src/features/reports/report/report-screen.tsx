@@ -13,7 +13,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePermission, useShop, useToday } from '../../../data';
 import { useLanguage } from '../../../i18n/use-language';
-import { AppBar, Chip, ChipRow, Column, Screen, SegmentedControl } from '../../../ui';
+import { AppBar, Chip, ChipRow, Column, Screen, SegmentedControl, SPACING } from '../../../ui';
 import { DateRangeChip, formatDateRange, getPresetRange, parseDateRange } from '../../date-range';
 import { useFormatExpenseCategory } from '../../expenses';
 import { ReportGate } from '../report-gate';
@@ -36,7 +36,7 @@ function ViewControl({ name, onChange }: { name: ReportName; onChange: (name: Re
   if (!pair || (isDuesReport(name) && !canViewCosts)) return null;
   const options = pair.map((value) => ({ value, label: t(`views.${value}`) }));
   return (
-    <Column paddingX="lg">
+    <Column paddingX="lg" style={{ paddingTop: SPACING.xs }}>
       <SegmentedControl<ReportName> label={t('view')} options={options} value={name} onChange={onChange} />
     </Column>
   );

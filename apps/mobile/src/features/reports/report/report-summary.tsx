@@ -65,7 +65,7 @@ interface ReportSummaryProps {
 }
 
 export function ReportSummary({
-  request: { name, language },
+  request: { name, language, today },
   definition,
   overview: { totals, chart },
 }: ReportSummaryProps) {
@@ -76,9 +76,11 @@ export function ReportSummary({
   const chartUnit = isDuesReport(name) ? 'age' : chart?.unit;
   const bars = isDuesReport(name)
     ? AGE_COLUMNS.map((column) => createBar(t(`ages.${column}`), totals[column] ?? 0))
-    : (chart?.bars.map((bar) =>
-        createBar(formatShortPeriod(bar.range, chart.unit, language), bar.amountPaise, bar.otherRatesPaise),
-      ) ?? []);
+    : (chart?.bars.map(({ range, amountPaise, otherRatesPaise }) => {
+        const bar = createBar(formatShortPeriod(range, chart.unit, language), amountPaise, otherRatesPaise);
+        const isUpcoming = range.startDate > today && amountPaise === 0;
+        return isUpcoming ? { ...bar, valueText: '' } : bar;
+      }) ?? []);
   const hasChart = chartUnit !== undefined && bars.length > 1 && bars.some((bar) => bar.value !== 0);
   const figures = listFigures(totals, definition.figures, language);
   const { uncostedPaise } = totals;

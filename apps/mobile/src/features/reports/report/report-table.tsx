@@ -59,13 +59,18 @@ function Cells({
   );
 }
 
+/** Keeps the "5 kg" of "Basmati Rice 5 kg" on one line. */
+function attachTrailingUnit(text: string): string {
+  return text.replace(/(\d) (?=\S+$)/, '$1\u00A0');
+}
+
 /** Words wrap. Figures and codes shrink instead, because they must be read whole. */
 function CellText({ column, text, ...props }: TextProps & { column: ReportColumn; text: string }) {
   if (text === '') return null;
   if (REPORT_COLUMN_KINDS[column] === 'text')
     return (
-      <Text numberOfLines={2} {...props}>
-        {text}
+      <Text numberOfLines={3} {...props}>
+        {attachTrailingUnit(text)}
       </Text>
     );
   return text.includes(' ') ? <Text {...props}>{text}</Text> : <FittedText {...props}>{text}</FittedText>;

@@ -1,0 +1,2 @@
+export * from './idle-summary-updates';
+export * from './summary-gate';
