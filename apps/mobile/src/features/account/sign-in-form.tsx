@@ -29,7 +29,14 @@ function EmailStep({ initialEmail, onSent }: { initialEmail: string; onSent: (em
   const submitForm = handleSubmit(({ email }) => send.run(email));
   return (
     <>
-      <FormTextField control={control} name="email" label={t('email')} kind="email" onSubmit={submitForm} />
+      <FormTextField
+        control={control}
+        name="email"
+        label={t('email')}
+        kind="email"
+        autoFocus={initialEmail === ''}
+        onSubmit={submitForm}
+      />
       <SignInError error={send.error} />
       <Button label={t('sendCode')} isLoading={send.isPending} onPress={submitForm} />
     </>

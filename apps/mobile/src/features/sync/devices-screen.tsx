@@ -19,6 +19,7 @@ import {
   RowCard,
   Screen,
   ScrollContent,
+  SkeletonCards,
   StatusBadge,
 } from '../../ui';
 import { PermissionGate } from '../lock';
@@ -72,26 +73,33 @@ function DeviceRow({
   );
 }
 
-export function DevicesScreen() {
+function DeviceList() {
   const { t } = useTranslation('sync');
   const { replicationService } = useServices();
   const shopId = useShop().id;
   const query = useQuery({ queryKey: ['devices', shopId], queryFn: () => replicationService.listDevices(shopId) });
   return (
+    <QueryContent query={query} skeleton={<SkeletonCards heights={[150, 48]} />}>
+      {(devices) => (
+        <ScrollContent>
+          <RowCard>
+            {devices.map((device) => (
+              <DeviceRow key={device.id} device={device} onRemoved={() => void query.refetch()} />
+            ))}
+          </RowCard>
+          <Banner tone="neutral" icon={Info} message={t('phones.hint')} />
+        </ScrollContent>
+      )}
+    </QueryContent>
+  );
+}
+
+export function DevicesScreen() {
+  const { t } = useTranslation('sync');
+  return (
     <PermissionGate permission="administerShop" screenTitle={t('title')}>
       <Screen header={<AppBar title={t('phones.title')} />} background="background">
-        <QueryContent query={query}>
-          {(devices) => (
-            <ScrollContent>
-              <RowCard>
-                {devices.map((device) => (
-                  <DeviceRow key={device.id} device={device} onRemoved={() => void query.refetch()} />
-                ))}
-              </RowCard>
-              <Banner tone="neutral" icon={Info} message={t('phones.hint')} />
-            </ScrollContent>
-          )}
-        </QueryContent>
+        <DeviceList />
       </Screen>
     </PermissionGate>
   );

@@ -1,9 +1,10 @@
 import { listRejectedRecords, retryRejectedRecords } from '@pos/database';
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useTranslation } from 'react-i18next';
 import { useCommand, usePagedQuery } from '../../data';
-import { ActionBar, AppBar, Button, EmptyState, ListRow, PagedList, Screen } from '../../ui';
+import { ActionBar, AppBar, Button, EmptyState, IconTile, ListRow, PagedList, Screen } from '../../ui';
 import { PermissionGate } from '../lock';
 
 export function RejectedRecordsScreen() {
@@ -25,6 +26,7 @@ export function RejectedRecordsScreen() {
           keyExtractor={(record) => String(record.sequence)}
           renderItem={({ item }) => (
             <ListRow
+              leading={<IconTile icon={CloudAlert} tone="error" />}
               title={`${t(`recordTypes.${item.recordType}`)} · ${item.description}`}
               subtitle={item.reason}
               subtitleColor="error"

@@ -1,45 +1,17 @@
-import { ACCOUNT_SETTING, REPLICATION_SETTING, startReplication, stopReplication, unlinkAccount } from '@pos/database';
+import { ACCOUNT_SETTING, REPLICATION_SETTING, startReplication, stopReplication } from '@pos/database';
 import { getErrorDetails } from '@pos/domain';
 import { router } from 'expo-router';
-import LogOut from 'lucide-react-native/icons/log-out';
-import Mail from 'lucide-react-native/icons/mail';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useTranslation } from 'react-i18next';
 import { useCommand, useSetting } from '../../data';
 import { useDisclosure } from '../../lib/use-disclosure';
-import { Button, Column, ConfirmationSheet, ListRow, RowCard, SwitchRow } from '../../ui';
+import { Button, ConfirmationSheet, ListRow, RowCard, SwitchRow } from '../../ui';
 import { SignInSheet } from '../account';
+import { AccountRow } from './account-row';
 import { useSync } from './sync-provider';
 import { SyncStatusRow } from './sync-status-row';
 import { useSyncCounts } from './use-sync-counts';
-
-function AccountRow({ email }: { email: string }) {
-  const { t } = useTranslation('sync');
-  const confirmation = useDisclosure();
-  const signOut = useCommand(unlinkAccount);
-  return (
-    <>
-      <ListRow
-        icon={Mail}
-        title={t('backup.signedIn')}
-        subtitle={email}
-        trailing={<Button variant="text" label={t('backup.signOut')} onPress={confirmation.open} />}
-      />
-      {confirmation.isOpen && (
-        <ConfirmationSheet
-          icon={LogOut}
-          title={t('backup.signOutTitle')}
-          message={t('backup.signOutMessage')}
-          confirmLabel={t('backup.signOut')}
-          cancelLabel={t('backup.staySignedIn')}
-          isLoading={signOut.isPending}
-          onConfirm={signOut.run}
-          onClose={confirmation.close}
-        />
-      )}
-    </>
-  );
-}
 
 export function ReplicationCard() {
   const { t } = useTranslation('sync');
@@ -49,13 +21,14 @@ export function ReplicationCard() {
   const isReplicating = useSetting(REPLICATION_SETTING) !== null;
   const signInSheet = useDisclosure();
   const start = useCommand(startReplication, {
-    onSuccess: runAllNow,
+    onSuccess: () => void runAllNow(),
     onError: (error) => getErrorDetails(error, 'unauthorized') && signInSheet.open(),
   });
-  const stop = useCommand(stopReplication);
+  const stopConfirmation = useDisclosure();
+  const stop = useCommand(stopReplication, { onSuccess: stopConfirmation.close });
 
   function toggleReplication() {
-    if (isReplicating) stop.run();
+    if (isReplicating) stopConfirmation.open();
     else if (account) start.run();
     else signInSheet.open();
   }
@@ -63,16 +36,14 @@ export function ReplicationCard() {
   return (
     <>
       <RowCard>
-        <Column paddingY="sm">
-          <SwitchRow
-            paddingX="lg"
-            label={t('backup.toggle')}
-            description={t('backup.description')}
-            value={isReplicating}
-            isDisabled={start.isPending}
-            onChange={toggleReplication}
-          />
-        </Column>
+        <SwitchRow
+          paddingX="lg"
+          label={t('backup.toggle')}
+          description={t('backup.description')}
+          value={isReplicating}
+          isDisabled={start.isPending}
+          onChange={toggleReplication}
+        />
         {isReplicating && <SyncStatusRow status={replication.status} pendingCount={replicationPendingCount} />}
         {getErrorDetails(replication.status.error, 'unauthorized') && (
           <Button variant="text" label={t('backup.signInAgain')} onPress={signInSheet.open} />
@@ -87,6 +58,18 @@ export function ReplicationCard() {
         )}
         {account && <AccountRow email={account.email} />}
       </RowCard>
+      {stopConfirmation.isOpen && (
+        <ConfirmationSheet
+          icon={CloudOff}
+          title={t('backup.stopTitle')}
+          message={t('backup.stopMessage')}
+          confirmLabel={t('stop')}
+          cancelLabel={t('keepOn')}
+          isLoading={stop.isPending}
+          onConfirm={stop.run}
+          onClose={stopConfirmation.close}
+        />
+      )}
       {signInSheet.isOpen && <SignInSheet onSignedIn={start.run} onClose={signInSheet.close} />}
     </>
   );

@@ -16,7 +16,13 @@ const REPLICATION_INTERVAL_MS = 10_000;
 const WEB_API_INTERVAL_MS = 60_000;
 const LICENSE_INTERVAL_MS = 15 * 60_000;
 
-const SyncContext = createContext<{ replication: SyncHandle; webApi: SyncHandle; runAllNow: () => void } | null>(null);
+interface Sync {
+  replication: SyncHandle;
+  webApi: SyncHandle;
+  runAllNow: () => Promise<unknown>;
+}
+
+const SyncContext = createContext<Sync | null>(null);
 
 /** Runs the configured syncs in the background. Billing never waits for them. */
 export function SyncProvider({ children }: { children: ReactNode }) {
@@ -42,7 +48,7 @@ export function SyncProvider({ children }: { children: ReactNode }) {
     runsAfterWrites: false,
     runCycle: () => refreshLicense(context),
   });
-  const runAllNow = () => [replication, webApi, license].forEach((sync) => sync.runNow());
+  const runAllNow = () => Promise.all([replication, webApi, license].map((sync) => sync.runNow()));
 
   return <SyncContext value={{ replication, webApi, runAllNow }}>{children}</SyncContext>;
 }

@@ -4,7 +4,7 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Server from 'lucide-react-native/icons/server';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
-import { useSetting } from '../../data';
+import { useAction, useSetting } from '../../data';
 import {
   ActionBar,
   AppBar,
@@ -27,6 +27,8 @@ function WebApiCard() {
   const { webApi } = useSync();
   const { webApiPendingCount, rejectedCount } = useSyncCounts();
   const endpoint = useSetting(WEB_API_SETTING);
+  // The status row would say "Up to date".
+  const hasOnlyRejections = rejectedCount > 0 && webApiPendingCount === 0 && !webApi.status.error;
   return (
     <RowCard>
       <ListRow
@@ -36,7 +38,7 @@ function WebApiCard() {
         hasChevron
         onPress={() => router.navigate('/settings/sync/web-api')}
       />
-      {endpoint && <SyncStatusRow status={webApi.status} pendingCount={webApiPendingCount + rejectedCount} />}
+      {endpoint && !hasOnlyRejections && <SyncStatusRow status={webApi.status} pendingCount={webApiPendingCount} />}
       {rejectedCount > 0 && (
         <ListRow
           icon={TriangleAlert}
@@ -52,10 +54,10 @@ function WebApiCard() {
 
 export function SyncScreen() {
   const { t } = useTranslation('sync');
-  const { runAllNow } = useSync();
+  const syncNow = useAction(useSync().runAllNow);
   const footer = useIsSyncConfigured() && (
     <ActionBar>
-      <Button flex={1} icon={RefreshCw} label={t('syncNow')} onPress={runAllNow} />
+      <Button flex={1} icon={RefreshCw} label={t('syncNow')} isLoading={syncNow.isPending} onPress={syncNow.run} />
     </ActionBar>
   );
   return (

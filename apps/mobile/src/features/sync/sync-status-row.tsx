@@ -1,13 +1,22 @@
 import type { SyncStatus } from '@pos/database';
-import { formatTime, getErrorDetails } from '@pos/domain';
+import { formatTime, getBusinessDate, getErrorDetails } from '@pos/domain';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useTranslation } from 'react-i18next';
+import { useToday } from '../../data';
 import { useErrorMessage } from '../../i18n/use-error-message';
 import { IconTile, ListRow } from '../../ui';
 import { formatPendingCount } from './use-sync-counts';
+
+function useLastSuccessText(timestamp: number | null): string | null {
+  const { t } = useTranslation('sync');
+  const today = useToday();
+  if (timestamp === null) return null;
+  const date = getBusinessDate(timestamp);
+  return date === today ? t('syncedAt', { time: formatTime(timestamp) }) : t('syncedOn', { date });
+}
 
 export function SyncStatusRow({
   status: { phase, error, lastSuccessAt, nextRunAt },
@@ -19,13 +28,13 @@ export function SyncStatusRow({
   const { t } = useTranslation('sync');
   const getErrorMessage = useErrorMessage();
   const countText = formatPendingCount(pendingCount);
-  const lastSuccessText = lastSuccessAt !== null && t('syncedAt', { time: formatTime(lastSuccessAt) });
+  const lastSuccessText = useLastSuccessText(lastSuccessAt);
 
   if (getErrorDetails(error, 'serverUnreachable')) {
     return (
       <ListRow
         leading={<IconTile icon={CloudOff} tone="neutral" />}
-        title={t('offline', { countText })}
+        title={pendingCount > 0 ? t('offline', { countText }) : t('offlineWithoutChanges')}
         subtitle={lastSuccessText}
       />
     );
@@ -40,7 +49,7 @@ export function SyncStatusRow({
     return (
       <ListRow
         leading={<IconTile icon={RefreshCw} />}
-        title={phase === 'running' ? t('syncing') : t('waiting', { countText })}
+        title={phase === 'running' || pendingCount === 0 ? t('syncing') : t('waiting', { countText })}
         subtitle={lastSuccessText}
       />
     );

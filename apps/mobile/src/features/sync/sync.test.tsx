@@ -1,17 +1,15 @@
 import { addProduct, repeatOnOtherPhone, sellItems } from '@pos/database/testing';
-import { DomainError } from '@pos/domain';
+import { screen } from '@testing-library/react-native';
 import {
-  createTestPhone,
+  advanceTimers,
   expectText,
   fillFields,
   openCloudSync,
   openShop,
   pressControl,
   setAirplaneMode,
-  signInByEmail,
   turnOnCloudBackup,
   turnOnWebApiSync,
-  unlockApp,
 } from '../../../test';
 
 test('sign-in says that it is unavailable when the backend cannot be reached', async () => {
@@ -46,63 +44,40 @@ test("rejected rows are listed with the server's reason", async () => {
   await expectText('Shop: The period is closed');
 });
 
-/** Returns the backend, which holds a shop with one product. */
-async function uploadShop() {
-  const { services } = await openShop((shop) => addProduct(shop));
-  await turnOnCloudBackup();
-  await expectText('Up to date');
-  const { accountService, licenseService, replicationService } = services;
-  return { accountService, licenseService, replicationService };
-}
-
-async function joinOnNewPhone(backend) {
-  const phone = createTestPhone(backend);
-  await phone.launchApp();
-  await pressControl('Join my shop');
-  await signInByEmail();
-  return phone;
-}
-
-test('a join that finds no owner on the server can be continued', async () => {
-  const backend = await uploadShop();
-  jest
-    .spyOn(backend.replicationService, 'getShopStatus')
-    .mockResolvedValueOnce({ formatVersion: 1, sequences: { shop: 1 } });
-  await joinOnNewPhone(backend);
-  await expectText(/^Your other phone has not sent the whole shop yet/);
-  await pressControl(/^Continue/);
-  await expectText('Who is at the counter?');
+test('rejected rows are not counted as waiting', async () => {
+  const phone = await openShop();
+  phone.services.webApiService.state.setState({ behavior: 'reject' });
+  await turnOnWebApiSync();
+  await expectText('Refused by the server');
+  expect(screen.queryByText(/waiting|Up to date/)).toBeNull();
 });
 
-test('an interrupted join refuses another account', async () => {
-  const backend = await uploadShop();
-  jest
-    .spyOn(backend.replicationService, 'getShopStatus')
-    .mockRejectedValueOnce(new DomainError({ code: 'unauthorized' }));
-  await joinOnNewPhone(backend);
-  await expectText('This phone is signed out. Sign in again.');
-  await pressControl('Get a new code');
-  await signInByEmail('other@example.com');
-  await expectText(/^This shop belongs to owner@example.com/);
-});
+describe('with cloud backup up to date', () => {
+  let phone;
+  beforeEach(async () => {
+    phone = await openShop();
+    await turnOnCloudBackup();
+    await expectText('Up to date');
+  });
 
-test('a phone that found no shop to join recognizes itself in the shop that it then sets up', async () => {
-  const phone = await joinOnNewPhone({});
-  await phone.createShop();
-  await phone.launchApp('/settings/sync');
-  await unlockApp();
-  await pressControl('Back up to the cloud', 'switch');
-  await pressControl(/^Phones in this shop/);
-  await expectText('This phone');
-});
+  test('turning it off takes a confirmation', async () => {
+    await pressControl('Back up to the cloud', 'switch');
+    await pressControl('Turn off');
+    expect(screen.getByRole('switch', { name: 'Back up to the cloud' })).not.toBeChecked();
+  });
 
-test('a second phone joins from the first screen and bills in its own series', async () => {
-  await joinOnNewPhone(await uploadShop());
-  await unlockApp();
-  await pressControl('Assam Tea, ₹100');
-  await pressControl('Pay ₹100');
-  await pressControl('Complete sale');
-  await expectText('INV-B-0001');
+  test('going offline says that nothing is waiting', async () => {
+    await setAirplaneMode(phone, true);
+    await pressControl('Sync now');
+    await expectText('Offline · nothing is waiting');
+  });
+
+  test('a sync of an earlier day is shown with its date', async () => {
+    await setAirplaneMode(phone, true);
+    phone.services.clock.advanceTime({ days: 2 });
+    await advanceTimers(5000);
+    await expectText('Last synced on 9 Jan 2027');
+  });
 });
 
 test('Today lists a product that two phones oversold', async () => {

@@ -1,4 +1,5 @@
 import { getSyncCounts, MAX_PENDING_COUNT, REPLICATION_SETTING, WEB_API_SETTING } from '@pos/database';
+import { formatCount } from '@pos/domain';
 import { useDatabaseQuery, useSetting } from '../../data';
 
 export function useSyncCounts() {
@@ -17,5 +18,5 @@ export function useIsSyncConfigured(): boolean {
 }
 
 export function formatPendingCount(pendingCount: number): string {
-  return pendingCount < MAX_PENDING_COUNT ? String(pendingCount) : `${MAX_PENDING_COUNT}+`;
+  return pendingCount < MAX_PENDING_COUNT ? formatCount(pendingCount) : `${formatCount(MAX_PENDING_COUNT)}+`;
 }

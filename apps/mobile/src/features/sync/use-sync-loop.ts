@@ -4,7 +4,7 @@ import { useDeviceContext } from '../../data';
 
 export interface SyncHandle {
   status: SyncStatus;
-  runNow: () => void;
+  runNow: () => Promise<void>;
 }
 
 interface SyncLoopSettings {
@@ -41,5 +41,5 @@ export function useSyncLoop({ configuration, intervalMs, runsAfterWrites, runCyc
     };
   }, [configuration, intervalMs, runsAfterWrites, clock, database, networkMonitor]);
 
-  return { status: configuration ? status : INITIAL_SYNC_STATUS, runNow: () => void loopRef.current?.runNow() };
+  return { status: configuration ? status : INITIAL_SYNC_STATUS, runNow: async () => loopRef.current?.runNow() };
 }

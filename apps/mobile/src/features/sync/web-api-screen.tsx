@@ -53,7 +53,7 @@ function WebApiForm({ savedApiKey }: { savedApiKey: string | null }) {
   const stop = useCommand(stopWebApiSync, { onSuccess: () => leaveScreen() });
   const save = useCommand(saveWebApiEndpoint, {
     onSuccess() {
-      webApi.runNow();
+      void webApi.runNow();
       showSuccess(t('webApi.saved'));
       leaveScreen();
     },
@@ -63,7 +63,7 @@ function WebApiForm({ savedApiKey }: { savedApiKey: string | null }) {
     <AppBar
       title={t('webApi.title')}
       navigation="close"
-      trailing={savedUrl && <Button variant="text" label={t('webApi.stop')} onPress={stopConfirmation.open} />}
+      trailing={savedUrl && <Button variant="text" label={t('stop')} onPress={stopConfirmation.open} />}
     />
   );
   const footer = (
@@ -81,15 +81,21 @@ function WebApiForm({ savedApiKey }: { savedApiKey: string | null }) {
     <FormScreen header={header} footer={footer}>
       <Text color="onSurfaceVariant">{t('webApi.description')}</Text>
       <FormTextField control={control} name="url" label={t('webApi.url')} kind="url" placeholder="https://" />
-      <FormTextField control={control} name="apiKey" label={t('webApi.apiKey')} kind="secret" />
+      <FormTextField
+        control={control}
+        name="apiKey"
+        label={t('webApi.apiKey')}
+        kind="secret"
+        onSubmit={handleSubmit(connectionTest.run)}
+      />
       {confirmationSheet}
       {stopConfirmation.isOpen && (
         <ConfirmationSheet
           icon={CloudOff}
           title={t('webApi.stopTitle')}
           message={t('webApi.stopMessage')}
-          confirmLabel={t('webApi.stop')}
-          cancelLabel={t('webApi.keep')}
+          confirmLabel={t('stop')}
+          cancelLabel={t('keepOn')}
           onConfirm={stop.run}
           onClose={stopConfirmation.close}
         />
@@ -104,7 +110,7 @@ export function WebApiScreen() {
   const keyQuery = useQuery({ queryKey: ['webApiKey'], queryFn: () => secureStore.getSecret(API_KEY_SECRET_KEY) });
   return (
     <PermissionGate permission="administerShop" screenTitle={t('webApi.title')}>
-      <QueryScreen title={t('webApi.title')} query={keyQuery}>
+      <QueryScreen title={t('webApi.title')} navigation="close" query={keyQuery}>
         {(apiKey) => <WebApiForm savedApiKey={apiKey} />}
       </QueryScreen>
     </PermissionGate>
