@@ -7,7 +7,7 @@ import Share2 from 'lucide-react-native/icons/share-2';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSetting } from '../../data';
-import { Column, OptionSheet, RowCard, SectionTitle, type Option } from '../../ui';
+import { Column, MenuSheet, RowCard, SectionTitle } from '../../ui';
 import { useDriveEmail, useLocalBackups, useBackupText } from '../backup-files';
 import { LogRow } from './log-row';
 import { useBackupAction } from './use-backup-state';
@@ -27,21 +27,20 @@ export function BackupLog({ onRestore }: { onRestore: (fileName: string) => void
   );
   if (entries.length === 0) return null;
 
-  function listActions(entry: BackupLogEntry) {
+  function listMenuItems(entry: BackupLogEntry) {
     const { fileName } = entry;
-    const actions: Option<() => void>[] = [
-      { icon: RotateCcwClock, label: t('log.restore'), value: () => onRestore(fileName) },
+    const canUpload = hasDrive && !isBackupUploaded(entry);
+    return [
+      { icon: RotateCcwClock, label: t('log.restore'), onPress: () => onRestore(fileName) },
       {
         icon: FolderDown,
         label: t('log.saveCopy'),
         description: t('log.saveCopyHint'),
-        value: () => saveCopy(fileName),
+        onPress: () => saveCopy(fileName),
       },
-      { icon: Share2, label: t('log.share'), description: t('log.shareHint'), value: () => shareBackup(fileName) },
+      { icon: Share2, label: t('log.share'), description: t('log.shareHint'), onPress: () => shareBackup(fileName) },
+      canUpload && { icon: CloudUpload, label: t('log.upload'), onPress: () => backupAction.run(entry) },
     ];
-    if (hasDrive && !isBackupUploaded(entry))
-      actions.push({ icon: CloudUpload, label: t('log.upload'), value: () => backupAction.run(entry) });
-    return actions;
   }
 
   return (
@@ -57,10 +56,9 @@ export function BackupLog({ onRestore }: { onRestore: (fileName: string) => void
         ))}
       </RowCard>
       {selectedEntry && (
-        <OptionSheet
+        <MenuSheet
           title={formatBackupTime(selectedEntry.createdAt)}
-          options={listActions(selectedEntry)}
-          onSelect={(performAction) => performAction()}
+          items={listMenuItems(selectedEntry)}
           onClose={() => setSelectedEntry(null)}
         />
       )}

@@ -8,7 +8,7 @@ import { useToday } from '../../data';
 import { IconTile, ListRow, StatusBadge, Text, type IconComponent, type Tone } from '../../ui';
 import { GatedRow } from '../lock';
 import { useDriveEmail, useBackupText } from '../backup-files';
-import { useBackupProgress, useShopBackupLog } from './use-backup-state';
+import { findLocalFailureReason, useBackupProgress, useShopBackupLog } from './use-backup-state';
 
 const openBackupScreen = () => router.navigate('/settings/backup');
 
@@ -47,7 +47,7 @@ function useBackupNotice(): { icon: IconComponent; tone: Tone; title: string; su
   const hasDrive = Boolean(useDriveEmail().data);
   const log = useShopBackupLog();
   const externalCopy = findRecentExternalCopy(log, useToday());
-  const failureReason = log[0]?.target === 'local' ? log[0].failureReason : null;
+  const failureReason = findLocalFailureReason(log);
 
   if (isRunning)
     return { icon: CloudUpload, tone: 'primary', title: t('progress.title'), subtitle: t('progress.hint') };

@@ -6,7 +6,7 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import { useTranslation } from 'react-i18next';
 import { useCommand, useSetting } from '../../data';
 import { useDisclosure } from '../../lib/use-disclosure';
-import { Button, Card, Column, OptionSheet, Row, SegmentedControl, SPACING, Text } from '../../ui';
+import { Button, Card, Column, MenuSheet, Row, SegmentedControl, SPACING, Text } from '../../ui';
 import { useDriveConnection } from './use-drive-connection';
 
 export function ScheduleCard() {
@@ -47,18 +47,17 @@ export function ScheduleCard() {
         )}
       </Column>
       {accountMenu.isOpen && (
-        <OptionSheet
+        <MenuSheet
           title={t('backupFiles:googleDrive')}
-          options={[
-            { value: connect, icon: UserRound, label: t('schedule.switchAccount') },
+          items={[
+            { icon: UserRound, label: t('schedule.switchAccount'), onPress: connect.run },
             {
-              value: disconnect,
               icon: LogOut,
               label: t('schedule.disconnect'),
               description: t('schedule.disconnectHint'),
+              onPress: disconnect.run,
             },
           ]}
-          onSelect={(command) => command.run()}
           onClose={accountMenu.close}
         />
       )}

@@ -10,7 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { useToday } from '../../data';
 import { Banner, Button, Card, Column, IconTile, Row, Text } from '../../ui';
 import { useBackupText } from '../backup-files';
-import { useBackupAction, useShopBackupLog } from './use-backup-state';
+import { findLocalFailureReason, useBackupAction, useShopBackupLog } from './use-backup-state';
 import { useDriveConnection } from './use-drive-connection';
 import { useExportBackup } from './use-export-backup';
 
@@ -71,7 +71,7 @@ export function StatusCard() {
   const log = useShopBackupLog();
   const hasExternalCopy = findRecentExternalCopy(log, useToday()) !== undefined;
   const backup = log.find((entry) => isBackupWritten(entry) && getBackupKind(entry.fileName) === 'backup');
-  const failureReason = log[0]?.target === 'local' ? log[0].failureReason : null;
+  const failureReason = findLocalFailureReason(log);
   return (
     <Card padding="lg" gap="md">
       <Row gap="md">

@@ -21,6 +21,11 @@ export function useShopBackupLog(): BackupLogEntry[] {
   return useSetting(BACKUP_LOG_SETTING).filter((entry) => entry.shopId === shop.id);
 }
 
+/** Returns why the latest attempt wrote no file, or null when it wrote one. */
+export function findLocalFailureReason([latestEntry]: BackupLogEntry[]) {
+  return latestEntry?.target === 'local' ? latestEntry.failureReason : null;
+}
+
 /** Makes a new backup, or uploads the given one. */
 export function useBackupAction() {
   const { t } = useTranslation('backup');

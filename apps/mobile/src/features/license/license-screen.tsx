@@ -1,26 +1,66 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import { useTranslation } from 'react-i18next';
-import { ActionBar, AppBar, Banner, Column, FormScreen, IconTile, Text } from '../../ui';
+import {
+  ActionBar,
+  AppBar,
+  Card,
+  Column,
+  FormScreen,
+  Icon,
+  IconTile,
+  Row,
+  SectionTitle,
+  SPACING,
+  Text,
+} from '../../ui';
 import { useLicenseSummary } from './use-license-summary';
 import { useVoucherForm } from './use-voucher-form';
 
+const UNLICENSED_FEATURES = ['viewing', 'collections', 'exports'] as const;
+
 export function LicenseScreen() {
   const { t } = useTranslation('license');
-  const { isExpired, tone, statusText, remainingText, validityText } = useLicenseSummary();
+  const { statusText, remainingText, validityText } = useLicenseSummary();
   const { fields, redeemButton, signInSheet } = useVoucherForm();
+
+  const header = (
+    <>
+      <AppBar title={t('title')} />
+      <Row gap="md" paddingX="lg" style={{ paddingBottom: SPACING.lg }}>
+        <IconTile icon={KeyRound} size={56} />
+        <Column accessible flex={1}>
+          <Text variant="headline" color="onHeader">
+            {remainingText}
+          </Text>
+          <Text color="onHeaderVariant">{`${statusText} · ${validityText}`}</Text>
+        </Column>
+      </Row>
+    </>
+  );
   return (
-    <FormScreen header={<AppBar title={t('title')} />} footer={<ActionBar isStacked>{redeemButton}</ActionBar>}>
-      <Column align="center" gap="sm" paddingY="xl">
-        <IconTile icon={KeyRound} tone={tone} size={64} />
-        <Text variant="label" color="onSurfaceVariant">
-          {statusText}
+    <FormScreen
+      header={header}
+      headerColor="header"
+      background="background"
+      footer={<ActionBar isStacked>{redeemButton}</ActionBar>}
+    >
+      <SectionTitle title={t('addDays')} />
+      <Card padding="lg" gap="md">
+        {fields}
+      </Card>
+      <SectionTitle title={t('unlicensed.title')} />
+      <Card padding="lg" gap="sm">
+        {UNLICENSED_FEATURES.map((feature) => (
+          <Row key={feature} gap="sm">
+            <Icon icon={CircleCheck} color="success" />
+            <Text>{t(`unlicensed.${feature}`)}</Text>
+          </Row>
+        ))}
+        <Text variant="bodySmall" color="onSurfaceVariant">
+          {t('unlicensed.hint')}
         </Text>
-        <Text variant="headline">{remainingText}</Text>
-        <Text color="onSurfaceVariant">{validityText}</Text>
-      </Column>
-      {fields}
-      {isExpired && <Banner tone="success" icon={CircleCheck} message={t('dataIsSafe')} />}
+      </Card>
       {signInSheet}
     </FormScreen>
   );

@@ -1,7 +1,7 @@
 import type { Permission } from '@pos/domain';
-import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import { usePermission } from '../../data';
-import { Icon, ListRow, Row, type ListRowProps } from '../../ui';
+import { ListRow, Row, type ListRowProps } from '../../ui';
+import { LockIcon } from './lock-icon';
 
 /** A row that opens a gated screen. Without `permission`, a lock replaces its value and chevron. */
 export function GatedRow({ permission, valueText, ...props }: ListRowProps & { permission: Permission }) {
@@ -13,7 +13,7 @@ export function GatedRow({ permission, valueText, ...props }: ListRowProps & { p
       trailing={
         <Row gap="sm">
           {props.trailing}
-          <Icon icon={LockKeyhole} size={18} color="onSurfaceVariant" />
+          <LockIcon />
         </Row>
       }
     />

@@ -1,5 +1,6 @@
 export * from './approval-prompt';
 export * from './gated-row';
+export * from './gated-tile';
 export * from './lock-gate';
 export * from './new-pin-fields';
 export * from './permission-gate';

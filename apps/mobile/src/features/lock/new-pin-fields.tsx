@@ -40,6 +40,7 @@ export function NewPinFields<Values extends typeof EMPTY_NEW_PIN, Output>({
         name={'pinConfirmation' as FieldName}
         label={t('newPinAgain')}
         kind="pin"
+        isLast
         onSubmit={onSubmit}
       />
     </Row>

@@ -10,6 +10,9 @@ import { BACKSPACE_KEY, Column, createStyles, Keypad, RADII, Row, Text, type Key
 import { getFirstName } from './staff-names';
 import { usePinLockoutSeconds } from './use-pin-lockout';
 
+/** A screen reader would otherwise read the countdown every second. */
+const LOCKOUT_ANNOUNCEMENT_INTERVAL_SECONDS = 30;
+
 interface PinPadProps {
   staff: StaffMember;
   onVerified: (staffId: string) => void;
@@ -67,7 +70,13 @@ export function PinPad({ staff, onVerified, cornerKey, keyHeight }: PinPadProps)
           {t('enterPin', { name: getFirstName(staff.name) })}
         </Text>
         <PinIndicator enteredCount={digits.length} pinLength={staff.pinLength} />
-        <Text aria-live="assertive" variant="bodySmall" weight="500" color="error" align="center">
+        <Text
+          aria-live={lockoutSeconds % LOCKOUT_ANNOUNCEMENT_INTERVAL_SECONDS === 0 ? 'assertive' : 'off'}
+          variant="bodySmall"
+          weight="500"
+          color="error"
+          align="center"
+        >
           {getStatusMessage()}
         </Text>
       </Column>

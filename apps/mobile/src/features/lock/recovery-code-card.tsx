@@ -12,6 +12,7 @@ export function RecoveryCodeCard({ recoveryCode }: { recoveryCode: string }) {
         </Text>
         <Text
           selectable
+          maxFontSizeMultiplier={1}
           variant="headline"
           color="onPrimaryContainer"
           align="center"

@@ -61,6 +61,7 @@ export const en = {
   denied: {
     title: 'You cannot open {{screenTitle}}',
     message: 'Ask {{ownerName}} to allow it in Staff and roles, or switch user.',
+    locked: 'Needs permission',
     ownerOnly: 'Only {{ownerName}}, the owner, can open it.',
   },
   permissions: {
@@ -148,6 +149,7 @@ export const hi: typeof en = {
   denied: {
     title: 'आप {{screenTitle}} नहीं खोल सकते',
     message: '{{ownerName}} से अनुमति माँगें, या यूज़र बदलें।',
+    locked: 'अनुमति चाहिए',
     ownerOnly: 'इसे सिर्फ़ मालिक, {{ownerName}}, खोल सकते हैं।',
   },
   permissions: {

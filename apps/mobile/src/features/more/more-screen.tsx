@@ -19,7 +19,6 @@ import {
   IconButton,
   IconTile,
   ListRow,
-  OptionTile,
   Row,
   RowCard,
   Screen,
@@ -32,7 +31,7 @@ import { BackupSettingsRow } from '../backup';
 import { LabelsRow } from '../barcode-labels';
 import { DayCloseRow } from '../day-close';
 import { LicenseSettingsRow } from '../license';
-import { GatedRow, LockSettingsRow } from '../lock';
+import { GatedRow, GatedTile, LockSettingsRow } from '../lock';
 import { PrinterRow } from '../printing';
 import { BillSettingsRow } from '../receipt';
 import { RemindersRow } from '../reminders';
@@ -89,20 +88,20 @@ export function MoreScreen() {
       <ShopHeader />
       <ScrollContent>
         <Row gap="sm">
-          <OptionTile
-            layout="stacked"
+          <GatedTile
+            permission="viewReports"
             icon={ChartColumn}
             label={t('reports')}
             onPress={() => router.navigate('/reports')}
           />
-          <OptionTile
-            layout="stacked"
+          <GatedTile
+            permission="managePurchases"
             icon={Truck}
             label={t('purchases')}
             onPress={() => router.navigate('/documents?type=purchase')}
           />
-          <OptionTile
-            layout="stacked"
+          <GatedTile
+            permission="manageExpenses"
             icon={Wallet}
             label={t('expenses')}
             onPress={() => router.navigate('/expenses')}

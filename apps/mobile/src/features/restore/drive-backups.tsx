@@ -61,11 +61,7 @@ function DriveBackupList({ onSelect, onSignIn }: DriveBackupsProps & { onSignIn:
   }
   return (
     <RowCard>
-      {!backups && (
-        <Column style={{ height: 136 }}>
-          <SkeletonList />
-        </Column>
-      )}
+      {!backups && <SkeletonList rowCount={2} />}
       {backups?.length === 0 && <ListRow title={t('driveEmpty')} subtitle={t('driveEmptyHint')} />}
       {backups?.map((backup) => (
         <ListRow

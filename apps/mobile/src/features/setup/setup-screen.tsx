@@ -14,6 +14,7 @@ import {
   FormScreen,
   FormTextField,
   ProgressBar,
+  SPACING,
   Text,
   useDiscardGuard,
   useZodForm,
@@ -35,8 +36,6 @@ export function SetupScreen() {
   const ownerForm = useZodForm(ownerFormSchema, { ...EMPTY_NEW_PIN, ownerName: '' });
   const step = STEPS[stepIndex] ?? 'recovery';
 
-  const { isDirty } = useFormState({ control: shopForm.control });
-  const { confirmationSheet } = useDiscardGuard(isDirty && step !== 'recovery');
   const showPreviousStep = () => setStepIndex(stepIndex - 1);
   const showNextStep = () => setStepIndex(stepIndex + 1);
   useAndroidBack(showPreviousStep, stepIndex > 0);
@@ -45,6 +44,8 @@ export function SetupScreen() {
     isErrorInline: true,
     onSuccess: (owner) => signIn(owner.id),
   });
+  const { isDirty } = useFormState({ control: shopForm.control });
+  const { confirmationSheet } = useDiscardGuard(isDirty && !createShop.isPending && !createShop.isSuccess);
   const submitStep = {
     shop: shopForm.handleSubmit(showNextStep),
     owner: ownerForm.handleSubmit(showNextStep),
@@ -68,7 +69,7 @@ export function SetupScreen() {
           </Text>
         }
       />
-      <Column paddingX="lg" style={{ paddingBottom: 8 }}>
+      <Column paddingX="lg" style={{ paddingBottom: SPACING.sm }}>
         <ProgressBar fraction={(stepIndex + 1) / STEPS.length} label={stepText} />
       </Column>
     </>

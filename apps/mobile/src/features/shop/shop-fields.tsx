@@ -49,7 +49,7 @@ export function ShopFields({ form }: { form: ZodForm<typeof shopFormSchema> }) {
         />
       )}
       <FormTextField control={control} name="upiId" label={t('upiId')} hint={t('upiIdHint')} kind="email" />
-      <FormTextField control={control} name="phone" label={t('phone')} kind="phone" />
+      <FormTextField control={control} name="phone" label={t('phone')} kind="phone" isLast />
     </>
   );
 }

@@ -22,7 +22,7 @@ export function RenameStaffSheet({ staff, onClose }: { staff: Staff; onClose: ()
       footer={<Button label={t('common:save')} isLoading={save.isPending} onPress={submitForm} />}
       onClose={onClose}
     >
-      <FormTextField control={control} name="name" label={t('name')} kind="name" onSubmit={submitForm} />
+      <FormTextField control={control} name="name" label={t('name')} kind="name" autoFocus onSubmit={submitForm} />
     </BottomSheet>
   );
 }

@@ -1,22 +1,19 @@
 import { BIOMETRICS_SETTING, disableBiometrics, enableBiometrics } from '@pos/database';
-import { pinTextSchema } from '@pos/domain';
 import FingerprintPattern from 'lucide-react-native/icons/fingerprint-pattern';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 import { useCommand, useCurrentStaff, useSetting } from '../../../data';
 import { useDisclosure } from '../../../lib/use-disclosure';
 import { Button, FormTextField, MessageSheet, SwitchRow, useZodForm } from '../../../ui';
 import { getFirstName, useStaffName } from '../staff-names';
 import { useBiometricPrompt } from '../use-biometric-prompt';
-
-const formSchema = z.object({ currentPin: pinTextSchema });
+import { currentPinFormSchema } from './current-pin-form';
 
 function EnableBiometricsSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation('lock');
   const staff = useCurrentStaff();
-  const { control, handleSubmit, getValues } = useZodForm(formSchema, { currentPin: '' });
+  const { control, handleSubmit, getValues } = useZodForm(currentPinFormSchema, { currentPin: '' });
   const enable = useCommand(enableBiometrics, { isErrorInline: true, onSuccess: onClose });
-  const prompt = useBiometricPrompt(() => enable.run(formSchema.parse(getValues())));
+  const prompt = useBiometricPrompt(() => enable.run(currentPinFormSchema.parse(getValues())));
   const submitForm = handleSubmit(() => prompt.run(staff.name));
   return (
     <MessageSheet

@@ -14,7 +14,6 @@ import {
   AppBar,
   Banner,
   Button,
-  Column,
   ListRow,
   RowCard,
   Screen,
@@ -28,16 +27,19 @@ import { BiometricsRow } from './biometrics-row';
 import { ChangePinSheet } from './change-pin-sheet';
 import { RecoveryCodeSheet } from './recovery-code-sheet';
 
+function useFormatTimeout(): (minutes: number) => string {
+  const { t } = useTranslation('lock');
+  return (minutes) => (minutes === 0 ? t('settings.immediately') : t('settings.afterMinutes', { count: minutes }));
+}
+
 function PhoneSettings() {
   const { t } = useTranslation('lock');
   const appLock = useSetting(APP_LOCK_SETTING);
   const update = useCommand(updateAppLock);
   const canChangeSettings = usePermission('changeSettings');
   const ownerName = useOwnerFirstName();
-  const timeoutOptions = LOCK_TIMEOUT_MINUTES.map((value) => ({
-    value,
-    label: value === 0 ? t('settings.immediately') : t('settings.afterMinutes', { count: value }),
-  }));
+  const formatTimeout = useFormatTimeout();
+  const timeoutOptions = LOCK_TIMEOUT_MINUTES.map((value) => ({ value, label: formatTimeout(value) }));
   return (
     <>
       <SectionTitle title={t('settings.thisPhone')} />
@@ -49,19 +51,15 @@ function PhoneSettings() {
           value={appLock.timeoutMinutes}
           onChange={(timeoutMinutes) => update.run({ timeoutMinutes })}
         />
-        <Column paddingY="sm">
-          <BiometricsRow />
-        </Column>
-        <Column paddingY="sm">
-          <SwitchRow
-            paddingX="lg"
-            icon={EyeOff}
-            label={t('settings.hideInAppSwitcher')}
-            description={t('settings.hideInAppSwitcherHint')}
-            value={appLock.isHiddenInAppSwitcher}
-            onChange={(isHiddenInAppSwitcher) => update.run({ isHiddenInAppSwitcher })}
-          />
-        </Column>
+        <BiometricsRow />
+        <SwitchRow
+          paddingX="lg"
+          icon={EyeOff}
+          label={t('settings.hideInAppSwitcher')}
+          description={t('settings.hideInAppSwitcherHint')}
+          value={appLock.isHiddenInAppSwitcher}
+          onChange={(isHiddenInAppSwitcher) => update.run({ isHiddenInAppSwitcher })}
+        />
       </RowCard>
       {!canChangeSettings && (
         <Banner tone="neutral" icon={LockKeyhole} message={t('settings.needsApproval', { ownerName })} />
@@ -108,10 +106,13 @@ export function LockSettingsScreen() {
 
 export function LockSettingsRow() {
   const { t } = useTranslation('lock');
+  const formatTimeout = useFormatTimeout();
+  const { timeoutMinutes } = useSetting(APP_LOCK_SETTING);
   return (
     <ListRow
       icon={LockKeyhole}
       title={t('settings.title')}
+      valueText={formatTimeout(timeoutMinutes)}
       hasChevron
       onPress={() => router.navigate('/settings/lock')}
     />

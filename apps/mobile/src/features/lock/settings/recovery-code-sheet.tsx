@@ -1,13 +1,11 @@
 import { replaceRecoveryCode } from '@pos/database';
-import { generateRandomCode, pinTextSchema } from '@pos/domain';
+import { generateRandomCode } from '@pos/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 import { useCommand, useDeviceContext } from '../../../data';
 import { BottomSheet, Button, FormTextField, useSnackbar, useZodForm } from '../../../ui';
 import { RecoveryCodeCard } from '../recovery-code-card';
-
-const formSchema = z.object({ currentPin: pinTextSchema });
+import { currentPinFormSchema } from './current-pin-form';
 
 /** Shows the new code before it replaces the old one, so that the shop never has a code that nobody saw. */
 export function RecoveryCodeSheet({ onClose }: { onClose: () => void }) {
@@ -15,7 +13,7 @@ export function RecoveryCodeSheet({ onClose }: { onClose: () => void }) {
   const { showSuccess } = useSnackbar();
   const { cryptography } = useDeviceContext();
   const [recoveryCode] = useState(() => generateRandomCode(cryptography.getRandomBytes));
-  const { control, handleSubmit } = useZodForm(formSchema, { currentPin: '' });
+  const { control, handleSubmit } = useZodForm(currentPinFormSchema, { currentPin: '' });
   const save = useCommand(replaceRecoveryCode, {
     isErrorInline: true,
     onSuccess() {
