@@ -40,7 +40,7 @@ export function NewPinFields<Values extends typeof EMPTY_NEW_PIN, Output>({
         name={'pinConfirmation' as FieldName}
         label={t('newPinAgain')}
         kind="pin"
-        isLast
+        isLast={!onSubmit}
         onSubmit={onSubmit}
       />
     </Row>

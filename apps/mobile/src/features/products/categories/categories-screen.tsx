@@ -3,6 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Tags from 'lucide-react-native/icons/tags';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
 import { useDatabaseQuery } from '../../../data';
 import { useDisclosure } from '../../../lib/use-disclosure';
 import { ActionBar, AppBar, Button, Divider, EmptyState, QueryContent, Screen } from '../../../ui';
