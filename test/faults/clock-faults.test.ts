@@ -1,15 +1,15 @@
 import assert from 'node:assert/strict';
 import { afterEach, beforeEach, test } from 'node:test';
-import { LICENSE_SETTING, recordClockDate, saveSetting } from '@pos/database';
+import { LICENSE_SETTING, recordClockReading, saveSetting } from '@pos/database';
 import { addProduct, openTestShop, sellItems } from '@pos/database/testing';
-import { getBusinessDate } from '@pos/domain';
+import { getClockReading } from '@pos/domain';
 
 let shop, product;
 
-/** The app records the date whenever it changes. */
+/** The app records the clock whenever its hour changes. */
 async function setClock(localTime) {
   shop.clock.setTime(`${localTime}+05:30`);
-  await recordClockDate(shop.database, getBusinessDate(shop.clock.getTimestamp()));
+  await recordClockReading(shop.database, getClockReading(shop.clock.getTimestamp()));
 }
 
 async function sellAt(localTime) {

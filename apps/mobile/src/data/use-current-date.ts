@@ -1,5 +1,5 @@
-import { recordClockDate } from '@pos/database';
-import { getBusinessDate, type BusinessDate } from '@pos/domain';
+import { recordClockReading } from '@pos/database';
+import { getBusinessDate, getClockReading, type BusinessDate } from '@pos/domain';
 import { useEffect, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 import { useDeviceContext } from './connection';
@@ -15,12 +15,14 @@ function subscribeToTime(listener: () => void) {
   };
 }
 
-/** Follows the clock past midnight, and records each date for the license. */
+/** Follows the clock past midnight, and records each hour for the license. */
 export function useCurrentDate(): BusinessDate {
   const { clock, database } = useDeviceContext();
   const today = useSyncExternalStore(subscribeToTime, () => getBusinessDate(clock.getTimestamp()));
+  const hour = useSyncExternalStore(subscribeToTime, () => getClockReading(clock.getTimestamp()).hour);
+  // The effect reads the clock itself, because `today` and `hour` can change in separate renders.
   useEffect(() => {
-    recordClockDate(database, today).catch(console.warn);
-  }, [database, today]);
+    recordClockReading(database, getClockReading(clock.getTimestamp())).catch(console.warn);
+  }, [clock, database, today, hour]);
   return today;
 }

@@ -1,11 +1,23 @@
-import { businessDateSchema, updateClockHistory, type BusinessDate, type LicenseDates, type Shop } from '@pos/domain';
+import {
+  businessDateSchema,
+  updateClockHistory,
+  type BusinessDate,
+  type ClockReading,
+  type LicenseDates,
+  type Shop,
+} from '@pos/domain';
 import { z } from 'zod';
 import type { Database } from '../database.ts';
 import { defineSetting, readSetting, writeSetting } from '../settings/index.ts';
 
 const licenseCacheSchema = z.object({
   paidUntil: businessDateSchema.nullable(),
-  clockHistory: z.object({ lastObservedDate: businessDateSchema, latestTrustedDate: businessDateSchema }).nullable(),
+  clockHistory: z
+    .object({
+      lastReading: z.object({ date: businessDateSchema, hour: z.int() }),
+      latestTrustedDate: businessDateSchema,
+    })
+    .nullable(),
 });
 type LicenseCache = z.infer<typeof licenseCacheSchema>;
 
@@ -20,11 +32,11 @@ export function getLicenseDates(
   return { shopCreatedAt: shop.createdAt, paidUntil, effectiveDate: trustedDate > today ? trustedDate : today };
 }
 
-/** Call at launch and whenever the date changes, so that setting the clock back gains no license days. */
-export function recordClockDate(database: Database, today: BusinessDate): Promise<void> {
+/** Call at launch and whenever the hour changes, so that setting the clock back gains no license days. */
+export function recordClockReading(database: Database, reading: ClockReading): Promise<void> {
   return database.runTransaction(async (transaction) => {
     const cache = await readSetting(transaction.executor, LICENSE_SETTING);
-    const clockHistory = updateClockHistory(cache.clockHistory, today);
+    const clockHistory = updateClockHistory(cache.clockHistory, reading);
     if (clockHistory !== cache.clockHistory)
       await writeSetting(transaction, LICENSE_SETTING, { ...cache, clockHistory });
   });

@@ -1,4 +1,4 @@
-import { getBusinessDate, type BusinessDate, type LicenseService } from '@pos/domain';
+import { getClockReading, type BusinessDate, type LicenseService } from '@pos/domain';
 import type { DeviceContext } from '../commands/index.ts';
 import { readSetting, writeSetting } from '../settings/index.ts';
 import { LICENSE_SETTING } from './license-cache.ts';
@@ -15,10 +15,10 @@ export function storeLicense(
   return database.runTransaction(async (transaction) => {
     const cache = await readSetting(transaction.executor, LICENSE_SETTING);
     const isLonger = (validUntil ?? '') > (cache.paidUntil ?? '');
-    const lastObservedDate = getBusinessDate(clock.getTimestamp());
+    const lastReading = getClockReading(clock.getTimestamp());
     await writeSetting(transaction, LICENSE_SETTING, {
       paidUntil: isLonger ? validUntil : cache.paidUntil,
-      clockHistory: serverDate ? { lastObservedDate, latestTrustedDate: serverDate } : cache.clockHistory,
+      clockHistory: serverDate ? { lastReading, latestTrustedDate: serverDate } : cache.clockHistory,
     });
     return isLonger;
   });

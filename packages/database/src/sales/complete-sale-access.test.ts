@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { afterEach, beforeEach, test } from 'node:test';
 import { addParty, addProduct, addStaff, openTestShop, sellItems } from '../../test/index.ts';
-import { recordClockDate } from '../index.ts';
+import { recordClockReading } from '../index.ts';
 
 let owner, cashier, product;
 beforeEach(async () => {
@@ -64,7 +64,7 @@ test('a sale is refused after the trial', async () => {
 });
 
 test('setting the clock back does not reopen an expired trial', async () => {
-  await recordClockDate(owner.database, '2027-01-09');
-  await recordClockDate(owner.database, '2027-02-08');
+  await recordClockReading(owner.database, { date: '2027-01-09', hour: 10 });
+  await recordClockReading(owner.database, { date: '2027-02-08', hour: 10 });
   await assert.rejects(sellItems(owner, { items: [{ product }] }), { code: 'licenseExpired' });
 });

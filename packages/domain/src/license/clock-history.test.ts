@@ -2,8 +2,13 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { updateClockHistory } from './clock-history.ts';
 
-const getTrustedDateAfter = (dates) =>
-  dates.reduce((history, date) => updateClockHistory(history, date), null).latestTrustedDate;
+/** Each reading is a date, optionally with its hour: "2027-01-09 21". */
+function getTrustedDateAfter(readings) {
+  let history = null;
+  for (const [date, hour = '12'] of readings.map((reading) => reading.split(' ')))
+    history = updateClockHistory(history, { date, hour: Number(hour) });
+  return history.latestTrustedDate;
+}
 
 test('setting the clock back keeps the latest date', () => {
   assert.equal(getTrustedDateAfter(['2027-01-09', '2027-02-10', '2027-01-10']), '2027-02-10');
@@ -15,6 +20,32 @@ test('days pass on a clock that stays set back', () => {
 
 test('a clock that is set back a day and corrected costs no day', () => {
   assert.equal(getTrustedDateAfter(['2027-02-06', '2027-02-05', '2027-02-06']), '2027-02-06');
+});
+
+test('days pass on a clock that is set back every morning before the app opens', () => {
+  const day = ['2027-02-06 9', '2027-02-06 21'];
+  assert.equal(getTrustedDateAfter([...day, ...day, ...day]), '2027-02-08');
+});
+
+test('days pass on a clock that is set back every morning after the app has seen the new date', () => {
+  const nextDay = ['2027-02-07 0', '2027-02-07 9', '2027-02-06 9', '2027-02-06 21'];
+  assert.equal(getTrustedDateAfter(['2027-02-06 21', ...nextDay, ...nextDay, ...nextDay]), '2027-02-09');
+});
+
+test('a night on a correct clock counts once', () => {
+  assert.equal(getTrustedDateAfter(['2027-02-06 21', '2027-02-07 9']), '2027-02-07');
+});
+
+test('correcting the time by three hours costs no day', () => {
+  assert.equal(getTrustedDateAfter(['2027-02-06 15', '2027-02-06 12']), '2027-02-06');
+});
+
+test('a clock that a flat battery reset costs no day once it is corrected', () => {
+  assert.equal(getTrustedDateAfter(['2027-02-06 18', '2020-01-01 0', '2027-02-06 19']), '2027-02-06');
+});
+
+test('a jump of years is not trusted within its first day', () => {
+  assert.equal(getTrustedDateAfter(['2027-01-09 9', '2035-01-01 20', '2035-01-01 21', '2027-01-09 10']), '2027-01-09');
 });
 
 test('a jump of years that is corrected is not trusted', () => {

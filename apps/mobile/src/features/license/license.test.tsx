@@ -1,5 +1,4 @@
-import { recordClockDate } from '@pos/database';
-import { addToDate, getBusinessDate } from '@pos/domain';
+import { recordClockReading } from '@pos/database';
 import {
   advanceTimers,
   expectText,
@@ -46,10 +45,18 @@ test('the POS warns in the last week of the license', async () => {
 });
 
 test("the POS warns when the phone's date has gone back", async () => {
-  await openShop((shop) =>
-    recordClockDate(shop.database, addToDate(getBusinessDate(shop.clock.getTimestamp()), { days: 3 })),
-  );
+  await openShop((shop) => recordClockReading(shop.database, { date: '2027-01-12', hour: 0 }));
   await expectText(/^Is today/);
+});
+
+test('a night counts when the date is set back in the morning', async () => {
+  const { services } = await openLicenseScreen();
+  for (const time of ['21:00', '09:00']) {
+    services.clock.setTime(`2027-01-09T${time}+05:30`);
+    await advanceTimers(5000);
+    await advanceTimers();
+  }
+  await expectText('29 days left');
 });
 
 test('a corrected clock unblocks a paid shop at once', async () => {
