@@ -1,5 +1,6 @@
+import type { ImmutableRecordType, RecordByType } from '@pos/domain';
 import { sql } from 'kysely';
-import { getRecord } from '../records/read-records.ts';
+import { findRecords } from '../records/read-records.ts';
 import { createPage, PAGE_SIZE, type Executor, type Page } from '../sql/index.ts';
 import { describeActivity, type ActivityDetails } from './describe-activity.ts';
 import type { ActivityKind, ActivityTables } from './tables.ts';
@@ -12,10 +13,25 @@ export interface Activity extends ActivityRow, ActivityDetails {
   approverIds: string[];
 }
 
-async function loadActivity(executor: Executor, row: ActivityRow): Promise<Activity> {
-  const record = await getRecord(executor, row.recordType, row.recordId);
-  const approverIds = [...new Set(record.approvals.map((approval) => approval.staffId))];
-  return { ...row, ...(await describeActivity(executor, record, row.kind)), approverIds };
+async function getRecordsById(executor: Executor, rows: ActivityRow[]) {
+  const recordsById = new Map<string, RecordByType[ImmutableRecordType]>();
+  for (const recordType of new Set(rows.map((row) => row.recordType))) {
+    const ids = rows.filter((row) => row.recordType === recordType).map((row) => row.recordId);
+    for (const record of await findRecords(executor, recordType, ids)) recordsById.set(record.id, record);
+  }
+  return recordsById;
+}
+
+async function loadActivities(executor: Executor, rows: ActivityRow[]): Promise<Activity[]> {
+  const recordsById = await getRecordsById(executor, rows);
+  const activities = [];
+  for (const row of rows) {
+    const record = recordsById.get(row.recordId);
+    if (!record) throw new Error(`The activity log lists ${row.recordType} ${row.recordId}, which does not exist`);
+    const approverIds = [...new Set(record.approvals.map((approval) => approval.staffId))];
+    activities.push({ ...row, ...(await describeActivity(executor, record, row.kind)), approverIds });
+  }
+  return activities;
 }
 
 /** Lists the activity of every phone, newest first. A null field of the filter matches everything. */
@@ -38,6 +54,6 @@ export async function listActivities(
     .limit(PAGE_SIZE)
     .execute();
 
-  const activities = await Promise.all(rows.map((row) => loadActivity(executor, row)));
+  const activities = await loadActivities(executor, rows);
   return createPage(activities, (last) => ({ createdAt: last.createdAt, recordId: last.recordId, kind: last.kind }));
 }

@@ -59,3 +59,15 @@ test('the second page continues after the first', async () => {
     ['QT-0002'],
   );
 });
+
+test('the second page of a search continues after the first', async () => {
+  const party = await addParty(shop, { name: 'Zubin Stores' });
+  const oldestInvoice = await sellItems(shop, { items, customer: party });
+  for (let count = 0; count < PAGE_SIZE; count++) await sellItems(shop, { items, customer: party });
+  const { nextCursor } = await listDocuments(shop.executor, { searchText: 'zubin' });
+  const page = await listDocuments(shop.executor, { searchText: 'zubin' }, nextCursor);
+  assert.deepEqual(
+    page.items.map((item) => item.id),
+    [oldestInvoice.id],
+  );
+});

@@ -7,9 +7,9 @@ import {
   type DocumentType,
 } from '@pos/domain';
 import { sql } from 'kysely';
-import { createPage, PAGE_SIZE, sumColumn, type Executor, type Page } from '../sql/index.ts';
+import { createPage, createValueList, PAGE_SIZE, sumColumn, type Executor, type Page } from '../sql/index.ts';
 import type { DocumentSummary } from './get-document.ts';
-import { createSearchCondition } from './search-documents.ts';
+import { searchDocumentIds } from './search-documents.ts';
 
 export type DocumentCursor = Pick<DocumentSummary, 'date' | 'createdAt' | 'id'>;
 
@@ -54,8 +54,12 @@ export async function listDocuments(
   const needsBill = BILL_STATUS_FILTERS.some((name) => name === status?.name);
   if (needsBill && type && !isBillType(type)) return { items: [], nextCursor: null };
 
-  let query = executor.selectFrom('documents').selectAll();
-  if (searchText.trim() !== '') query = query.where(await createSearchCondition(executor, searchText));
+  let query = executor
+    .selectFrom('documents')
+    .orderBy('date', 'desc')
+    .orderBy('createdAt', 'desc')
+    .orderBy('id', 'desc')
+    .limit(PAGE_SIZE);
   if (type) query = query.where(getTypeCondition(type));
   if (status) query = query.where(getStatusCondition(status.name, status.today));
   if (omitsCancelled) query = query.where('isCancelled', '=', 0);
@@ -64,12 +68,10 @@ export async function listDocuments(
   if (cursor)
     query = query.where(sql<boolean>`(date, createdAt, id) < (${cursor.date}, ${cursor.createdAt}, ${cursor.id})`);
   else if (range) query = query.where('date', '<=', range.endDate);
-  const rows = await query
-    .orderBy('date', 'desc')
-    .orderBy('createdAt', 'desc')
-    .orderBy('id', 'desc')
-    .limit(PAGE_SIZE)
-    .execute();
+  if (searchText.trim() !== '')
+    query = query.where('id', 'in', createValueList(await searchDocumentIds(executor, query, searchText)));
+
+  const rows = await query.selectAll().execute();
   return createPage(rows, ({ date, createdAt, id }) => ({ date, createdAt, id }));
 }
 

@@ -6,13 +6,13 @@ import {
   getSearchWords,
   SERIES_LETTERS,
 } from '@pos/domain';
-import { sql } from 'kysely';
+import { sql, type SelectQueryBuilder } from 'kysely';
 import { findMatchingPartyIds } from '../parties/search-parties.ts';
-import { containsSearchWords, createValueList, exceedsRowCount, type Executor } from '../sql/index.ts';
-import { NO_LEDGER_ENTRY_CONDITION } from './tables.ts';
+import type { Tables } from '../schema/tables.ts';
+import { containsSearchWords, createValueList, type Executor } from '../sql/index.ts';
 
-// With more ledger entries than this, matches are dense enough that reading in date order fills a page sooner.
-const MAX_SORTED_ENTRY_COUNT = 500;
+// With more matching parties than this, their documents are dense enough that reading in date order fills a page.
+const MAX_PARTY_COUNT = 400;
 
 async function listFinancialYears(executor: Executor): Promise<string[]> {
   const { rows } = await sql<{ firstDate: string | null; lastDate: string }>`SELECT
@@ -48,20 +48,20 @@ async function findIdsByNumber(executor: Executor, searchText: string): Promise<
     .map((row) => row.id);
 }
 
-/** Returns a condition on `documents` that matches a number, or a party's current name or phone. */
-export async function createSearchCondition(executor: Executor, searchText: string) {
-  const numberIds = createValueList(await findIdsByNumber(executor, searchText));
-  const matchingPartyIds = await findMatchingPartyIds(executor, searchText);
-  if (!matchingPartyIds) {
-    return sql<boolean>`(id IN ${numberIds}
-      OR EXISTS (SELECT 1 FROM parties WHERE parties.id = partyId AND ${containsSearchWords(searchText)}))`;
-  }
-
-  const partyIds = createValueList(matchingPartyIds);
-  const entryIds = sql`SELECT id FROM ledgerEntries WHERE partyId IN ${partyIds}`;
-  if (await exceedsRowCount(executor, entryIds, MAX_SORTED_ENTRY_COUNT))
-    return sql<boolean>`(partyId IN ${partyIds} OR id IN ${numberIds})`;
-  return sql<boolean>`id IN (
-    SELECT value FROM ${numberIds} UNION ALL ${entryIds}
-    UNION ALL SELECT id FROM documents WHERE partyId IN ${partyIds} AND ${sql.raw(NO_LEDGER_ENTRY_CONDITION)})`;
+/**
+ * Returns the ids of the documents that match by number, and of the first page of those that match by their party's
+ * current name or phone. `pageQuery` has the other filters, the order and the limit.
+ */
+export async function searchDocumentIds(
+  executor: Executor,
+  pageQuery: SelectQueryBuilder<Tables, 'documents', object>,
+  searchText: string,
+): Promise<string[]> {
+  const numberIds = await findIdsByNumber(executor, searchText);
+  const partyIds = await findMatchingPartyIds(executor, searchText, MAX_PARTY_COUNT);
+  const hasMatchingParty = partyIds
+    ? sql<boolean>`partyId IN ${createValueList(partyIds)}`
+    : sql<boolean>`EXISTS (SELECT 1 FROM parties WHERE parties.id = +partyId AND ${containsSearchWords(searchText)})`;
+  const rows = await pageQuery.select('id').where(hasMatchingParty).execute();
+  return [...numberIds, ...rows.map((row) => row.id)];
 }

@@ -48,10 +48,7 @@ export interface DocumentTables {
   };
 }
 
-/** Selects the documents that cannot be found through their party's ledger. */
-export const NO_LEDGER_ENTRY_CONDITION = "(isCancelled OR type IN ('quotation', 'purchaseOrder'))";
-
-// A paid sale writes none of the partial indexes.
+// A walk-in's paid sale writes none of the partial indexes.
 export const DOCUMENT_TABLES: TableDefinition[] = [
   {
     name: 'documents',
@@ -95,9 +92,9 @@ export const DOCUMENT_TABLES: TableDefinition[] = [
       'CREATE INDEX documents_open ON documents (date, createdAt, id, dueDate, type) WHERE outstandingPaise > 0',
       "CREATE INDEX documents_partPaid ON documents (date, createdAt, id) WHERE status = 'partPaid'",
       'CREATE INDEX documents_due ON documents (dueDate, date, createdAt, id) WHERE outstandingPaise > 0',
-      'CREATE INDEX documents_cancelled ON documents (date, createdAt, id) WHERE isCancelled',
+      'CREATE INDEX documents_cancelled ON documents (date, createdAt, id, partyId) WHERE isCancelled',
       'CREATE INDEX documents_converted ON documents (date, createdAt, id) WHERE isConverted',
-      `CREATE INDEX documents_party ON documents (partyId) WHERE ${NO_LEDGER_ENTRY_CONDITION}`,
+      'CREATE INDEX documents_party ON documents (partyId, date, createdAt, id, type) WHERE partyId IS NOT NULL',
     ],
   },
   {

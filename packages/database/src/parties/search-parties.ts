@@ -13,18 +13,19 @@ export interface PartyFilter {
   searchText?: string;
 }
 
-const MAX_LISTED_MATCH_COUNT = 400;
+// With more matches than this, a list fills a page sooner by checking its rows in their own order.
+const MAX_LISTED_MATCH_COUNT = 80;
 
-/**
- * Returns the ids of the parties that match `searchText`. Returns null when so many match that a list fills a page
- * sooner by checking its rows in their own order.
- */
-export async function findMatchingPartyIds(executor: Executor, searchText: string): Promise<string[] | null> {
+/** Returns the ids of the parties that match `searchText`, or null when there are over `maxCount` candidates. */
+export async function findMatchingPartyIds(
+  executor: Executor,
+  searchText: string,
+  maxCount: number,
+): Promise<string[] | null> {
   const wordGroups = getSearchTerms(searchText).map((term) => [term.word, term.phoneticPrefix]);
   if (wordGroups.length === 0) return null;
   const isCandidate = matchesSearchIndex('partySearch', wordGroups);
-  if (await exceedsRowCount(executor, sql`SELECT 1 FROM partySearch WHERE ${isCandidate}`, MAX_LISTED_MATCH_COUNT))
-    return null;
+  if (await exceedsRowCount(executor, sql`SELECT 1 FROM partySearch WHERE ${isCandidate}`, maxCount)) return null;
 
   const { rows } = await sql<{ id: string }>`
     SELECT id FROM partySearch CROSS JOIN parties ON id = recordId
@@ -38,7 +39,7 @@ export async function createPartyCondition(
   { type, searchText = '' }: PartyFilter,
   isArchived: boolean,
 ) {
-  const ids = await findMatchingPartyIds(executor, searchText);
+  const ids = await findMatchingPartyIds(executor, searchText, MAX_LISTED_MATCH_COUNT);
   const archived = isArchived ? 1 : 0;
   // The unary plus makes SQLite look up the ids, and not read the whole name index.
   return ids

@@ -1,6 +1,5 @@
 import { getCancellationId, sumBy, type BusinessDate } from '@pos/domain';
 import { sql } from 'kysely';
-import { NO_LEDGER_ENTRY_CONDITION } from '../documents/tables.ts';
 import { sumColumn, type Executor } from '../sql/index.ts';
 
 /** The part of a note or cancellation that the payments citing its bill do not cover. */
@@ -33,8 +32,8 @@ async function listBillReductions(executor: Executor, partyId: string, startDate
         AND kind IN ('return', 'creditNote', 'purchaseReturn')
       UNION ALL
       SELECT id, totalPaise - (SELECT total(totalPaise) FROM documents WHERE replacesDocumentId = cancelled.id)
-      FROM documents AS cancelled INDEXED BY documents_party
-      WHERE partyId = ${partyId} AND ${sql.raw(NO_LEDGER_ENTRY_CONDITION)} AND type IN ('invoice', 'purchase')
+      FROM documents AS cancelled INDEXED BY documents_cancelled
+      WHERE partyId = ${partyId} AND isCancelled AND type IN ('invoice', 'purchase')
         AND (SELECT data ->> 'date' FROM cancellationRecords WHERE id = ${getCancellationId('')} || cancelled.id) >= ${startDate}
     ) CROSS JOIN documentRecords AS bill USING (id)
     ORDER BY billDate`.execute(executor);

@@ -46,7 +46,8 @@ export async function sumDailyCredit(executor: Executor, date: BusinessDate): Pr
     .selectFrom('documents')
     .select(sumColumn('outstandingPaise'))
     .where('date', '=', date)
-    // The unary plus keeps SQLite on the date index.
+    .where('outstandingPaise', '>', sql.lit(0))
+    // The unary plus keeps SQLite on `documents_open`.
     .where(sql`+type`, '=', 'invoice')
     .executeTakeFirstOrThrow();
   return row.outstandingPaise;

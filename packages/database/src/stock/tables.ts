@@ -63,6 +63,7 @@ export const STOCK_TABLES: TableDefinition[] = [
         reason TEXT NOT NULL,
         PRIMARY KEY (productId, date, createdAt, id)
       ) STRICT, WITHOUT ROWID`,
+      'CREATE INDEX stockAdjustments_date ON stockAdjustments (date)',
     ],
   },
   {

@@ -2,7 +2,7 @@ import { formatItemName, getUnitLabel, type Language, type ReportRow } from '@po
 import { sql } from 'kysely';
 import { parseRecord } from '../../records/read-records.ts';
 import { getNextCursor, type ReportSource } from './report-source.ts';
-import { ALL_GOODS, describeMovements, selectClosingStock } from './stock-queries.ts';
+import { describeMovements, findLaterRange, GOODS_QUERIES, selectClosingStock } from './stock-queries.ts';
 
 interface StockRow {
   id: string;
@@ -34,9 +34,14 @@ function createRow({ id, data, sortKey, ...figures }: StockRow, language: Langua
 
 export const stockSource: ReportSource = {
   async loadOverview(executor, { range }) {
-    const closingStock = await selectClosingStock(executor, range.endDate, ALL_GOODS, sql`true`);
+    const laterRange = await findLaterRange(executor, range.endDate);
+    // Summed separately, because SQLite copies every row of a UNION that feeds an aggregate.
+    const values = GOODS_QUERIES.map(
+      (goods) =>
+        sql`(SELECT total(${STOCK_VALUE}) FROM ${selectClosingStock(range.endDate, laterRange, sql`(${goods})`, sql`true`)})`,
+    );
     const { rows } = await sql<{ stockValuePaise: number }>`
-      SELECT total(${STOCK_VALUE}) AS stockValuePaise FROM ${closingStock}`.execute(executor);
+      SELECT ${sql.join(values, sql` + `)} AS stockValuePaise`.execute(executor);
     return { totals: { ...rows[0] } };
   },
 
@@ -46,16 +51,17 @@ export const stockSource: ReportSource = {
     const [sortKey, id] = cursor ?? ['', ''];
     const isOnPage = sql`productId IN (SELECT id FROM page)`;
     const movements = describeMovements(range, isOnPage);
+    const laterRange = await findLaterRange(executor, endDate);
     const { rows } = await sql<StockRow>`
       WITH page AS MATERIALIZED (
-        SELECT * FROM ${ALL_GOODS} AS goods WHERE (sortKey, id) > (${sortKey}, ${id}) AND (
+        SELECT * FROM (${sql.join(GOODS_QUERIES, sql` UNION ALL `)}) AS goods WHERE (sortKey, id) > (${sortKey}, ${id}) AND (
           EXISTS (SELECT 1 FROM stockAdjustments WHERE productId = goods.id AND date <= ${endDate})
           OR EXISTS (SELECT 1 FROM documentLines WHERE productId = goods.id AND documentType = 'purchase' AND date <= ${endDate})
         ) ORDER BY sortKey, id LIMIT ${limit}
       )
       SELECT goods.*, data, ${STOCK_VALUE} AS stockValuePaise,
         ${movements.selectSum('inMilli')} AS inMilli, ${movements.selectSum('outMilli')} AS outMilli
-      FROM ${await selectClosingStock(executor, endDate, sql`page`, isOnPage)} AS goods
+      FROM ${selectClosingStock(endDate, laterRange, sql`page`, isOnPage)} AS goods
       CROSS JOIN productRecords USING (id) ${movements.join}
       ORDER BY sortKey, id`.execute(executor);
     return {

@@ -93,21 +93,22 @@ export function splitSummaryRows(summary: LineSummary, range: DateRange) {
     ...years.filter((year) => isWholePeriod(year, 'year')).map((year) => year.startDate.slice(0, 4)),
     ...months.filter((month) => isWholePeriod(month, 'month')).map((month) => getMonth(month.startDate)),
   ];
-  const { name, keys, sums, samples, condition } = summary;
-  const columns = Object.keys({ ...keys, ...sums, ...samples });
   return {
-    periodRows: sql`SELECT ${sql.raw(columns.join())} FROM ${sql.id(name)} WHERE period IN (${sql.join(periods)})`,
+    periods,
     lineRows: sql`
       SELECT ${selectLineColumns(summary)} FROM json_each(${JSON.stringify(lineRanges)}) AS days
       CROSS JOIN documents ON documents.date BETWEEN days.value ->> 'startDate' AND days.value ->> 'endDate'
       CROSS JOIN documentLines AS line ON line.documentId = documents.id
-      WHERE ${sql.raw(condition)}`,
+      WHERE ${sql.raw(summary.condition)}`,
     hasLineRows: lineRanges.length > 0,
   };
 }
 
 /** Returns a subquery with the columns of `summary` whose rows add up to `range`. */
 export function selectSummaryRows(summary: LineSummary, range: DateRange) {
-  const { periodRows, lineRows, hasLineRows } = splitSummaryRows(summary, range);
+  const { periods, lineRows, hasLineRows } = splitSummaryRows(summary, range);
+  const { name, keys, sums, samples } = summary;
+  const columns = Object.keys({ ...keys, ...sums, ...samples });
+  const periodRows = sql`SELECT ${sql.raw(columns.join())} FROM ${sql.id(name)} WHERE period IN (${sql.join(periods)})`;
   return hasLineRows ? sql`(${periodRows} UNION ALL ${lineRows})` : sql`(${periodRows})`;
 }
