@@ -10,6 +10,35 @@ const googleUrlScheme = (process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID ?? 'unset.
   .reverse()
   .join('.');
 
+/** Libraries and the project template declare these, and the app uses none of them. */
+const UNUSED_ANDROID_PERMISSIONS = [
+  'android.permission.ACCESS_WIFI_STATE',
+  'android.permission.DOWNLOAD_WITHOUT_NOTIFICATION',
+  'android.permission.READ_EXTERNAL_STORAGE',
+  'android.permission.READ_MEDIA_IMAGES',
+  'android.permission.RECORD_AUDIO',
+  'android.permission.SYSTEM_ALERT_WINDOW',
+  // From the Maven dependencies of expo-notifications: push messages, the install referrer and launcher badges.
+  'com.google.android.c2dm.permission.RECEIVE',
+  'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
+  'android.permission.READ_APP_BADGE',
+  'com.anddoes.launcher.permission.UPDATE_COUNT',
+  'com.htc.launcher.permission.READ_SETTINGS',
+  'com.htc.launcher.permission.UPDATE_SHORTCUT',
+  'com.huawei.android.launcher.permission.CHANGE_BADGE',
+  'com.huawei.android.launcher.permission.READ_SETTINGS',
+  'com.huawei.android.launcher.permission.WRITE_SETTINGS',
+  'com.majeur.launcher.permission.UPDATE_BADGE',
+  'com.oppo.launcher.permission.READ_SETTINGS',
+  'com.oppo.launcher.permission.WRITE_SETTINGS',
+  'com.sec.android.provider.badge.permission.READ',
+  'com.sec.android.provider.badge.permission.WRITE',
+  'com.sonyericsson.home.permission.BROADCAST_BADGE',
+  'com.sonymobile.home.permission.PROVIDER_INSERT_BADGE',
+  'me.everything.badger.permission.BADGE_COUNT_READ',
+  'me.everything.badger.permission.BADGE_COUNT_WRITE',
+];
+
 export default {
   name: 'Shop Billing',
   slug: 'shop-billing',
@@ -28,14 +57,7 @@ export default {
     },
     // The system's backup would copy this phone's id and number series to another phone.
     allowBackup: false,
-    // Libraries and the project template declare these, and the app uses none of them.
-    blockedPermissions: [
-      'READ_EXTERNAL_STORAGE',
-      'READ_MEDIA_IMAGES',
-      'DOWNLOAD_WITHOUT_NOTIFICATION',
-      'SYSTEM_ALERT_WINDOW',
-      'RECORD_AUDIO',
-    ].map((name) => `android.permission.${name}`),
+    blockedPermissions: UNUSED_ANDROID_PERMISSIONS,
   },
   ios: {
     bundleIdentifier: APPLICATION_ID,

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
+import { globSync, readFileSync } from 'node:fs';
 import { test } from 'node:test';
 
 const output = execFileSync('npx', ['expo', 'config', '--type', 'introspect', '--json'], {
@@ -25,6 +26,27 @@ test('Android asks for these permissions and no others', () => {
     'USE_FINGERPRINT',
     'VIBRATE',
   ]);
+});
+
+test("the libraries' own manifests add these permissions and no others", () => {
+  const appPermissions = new Set(manifest['uses-permission'].map(getName));
+  const libraryPermissions = globSync('node_modules/{*,@*/*}/android/src/main/AndroidManifest*.xml').flatMap((path) =>
+    [...readFileSync(path, 'utf8').matchAll(/<uses-permission[^>]*name="(?:android\.permission\.)?([^"]+)"/g)].map(
+      ([, name]) => name,
+    ),
+  );
+  // expo-screen-capture registers a screenshot callback at startup, for which Android 14 requires DETECT_SCREEN_CAPTURE.
+  assert.deepEqual([...new Set(libraryPermissions).difference(appPermissions)].sort(), [
+    'ACCESS_NETWORK_STATE',
+    'DETECT_SCREEN_CAPTURE',
+    'POST_NOTIFICATIONS',
+    'RECEIVE_BOOT_COMPLETED',
+    'WAKE_LOCK',
+  ]);
+});
+
+test("Android's own backup does not copy the shop to another phone", () => {
+  assert.equal(manifest.application[0].$['android:allowBackup'], 'false');
 });
 
 test('Android asks for location and storage only on the old versions that need them', () => {

@@ -15,4 +15,4 @@ const EFFECTS: Record<HapticEffect, () => Promise<void>> = {
   error: () => notificationAsync(NotificationFeedbackType.Error),
 };
 
-export const expoHaptics: Haptics = { playEffect: (effect) => void EFFECTS[effect]() };
+export const expoHaptics: Haptics = { playEffect: (effect) => void EFFECTS[effect]().catch(console.warn) };

@@ -3,6 +3,7 @@ import type { Archiver, FileExtension, FilePath, FileStore } from '@pos/domain';
 export interface PickedFile {
   name: string;
   byteCount: number;
+  /** Can be called once. */
   copyTo(path: FilePath): Promise<void>;
 }
 

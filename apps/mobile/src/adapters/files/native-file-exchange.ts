@@ -28,7 +28,8 @@ export const nativeFileExchange: FileExchange = {
     return {
       name: asset.name,
       byteCount: file.size,
-      copyTo: (path) => file.copy(prepareFile(path), { overwrite: true }),
+      // `file` is already the picker's copy, and would otherwise stay in the cache.
+      copyTo: (path) => file.move(prepareFile(path), { overwrite: true }),
     };
   },
 };

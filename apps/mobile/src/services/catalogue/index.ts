@@ -4,10 +4,11 @@ import type { Notifier } from './notifier';
 import type { PhotoPicker } from './photo-picker';
 
 export type * from './barcode-scanner';
-export * from './device-permission';
+export type * from './device-permission';
 export type * from './image-encoder';
 export type * from './notifier';
 export type * from './photo-picker';
+export * from './use-is-permission-granted';
 
 export interface CatalogueServices {
   barcodeScanner: BarcodeScanner;
