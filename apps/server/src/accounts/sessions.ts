@@ -4,7 +4,7 @@ import type { FastifyRequest } from 'fastify';
 import type { Database, Tables } from '../database/tables.ts';
 import { RequestError } from '../errors.ts';
 
-export type Session = Pick<Tables['sessions'], 'token_hash' | 'account_id' | 'device_id'>;
+export type Session = Pick<Tables['sessions'], 'token_hash' | 'account_id' | 'device_id' | 'device_name'>;
 
 declare module 'fastify' {
   interface FastifyRequest {

@@ -102,12 +102,18 @@ describe('records', () => {
     ]);
   });
 
-  test('the newest updatedAt wins, and the server keeps a tie', async () => {
+  test('the server keeps its version when updatedAt is equal', async () => {
+    await service.pushRecords(shopId, 'product', [createProduct({ name: 'First' })]);
+    assert.deepEqual(await service.pushRecords(shopId, 'product', [createProduct({ name: 'Second' })]), [
+      createProduct({ name: 'First' }),
+    ]);
+  });
+
+  test('the newest updatedAt wins', async () => {
     for (const [name, updatedAt] of [
       ['First', 10],
       ['Newest', 30],
       ['Older', 20],
-      ['Tie', 30],
     ]) {
       await service.pushRecords(shopId, 'product', [createProduct({ name, updatedAt })]);
     }

@@ -18,7 +18,7 @@ export const shopParametersSchema = z.object({ shopId: z.uuid() });
 const SELECT_ACCESS = {
   name: 'select_access',
   text: `
-    SELECT token_hash, sessions.account_id, device_id, shops.id AS shop_id, format_version, type_sequences
+    SELECT token_hash, sessions.account_id, device_id, device_name, shops.id AS shop_id, format_version, type_sequences
     FROM sessions LEFT JOIN shops ON shops.id = $2 AND shops.account_id = sessions.account_id
     WHERE token_hash = $1`,
 };

@@ -146,12 +146,17 @@ test('a signed-out account needs a new sign-in', async () => {
   await assert.rejects(client.listBackups(), { code: 'driveSignInRequired' });
 });
 
-test('the listing has every page, newest first, without the trash', async () => {
+test('the listing omits a file in the trash', async () => {
+  await uploadContent(SMALL_CONTENT);
+  server.files[0].isTrashed = true;
+  assert.deepEqual(await client.listBackups(), []);
+});
+
+test('the listing joins its pages, from the newest file', async () => {
   for (const fileName of ['a', 'b', 'c', 'd', 'e', 'f']) await uploadContent(SMALL_CONTENT, { fileName });
-  server.files[1].isTrashed = true;
   assert.deepEqual(
     (await client.listBackups()).map((backup) => backup.fileName),
-    ['f', 'e', 'd', 'c', 'a'],
+    ['f', 'e', 'd', 'c', 'b', 'a'],
   );
 });
 

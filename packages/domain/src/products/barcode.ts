@@ -1,6 +1,4 @@
 const GTIN_LENGTH = 14;
-// expo-camera repeats a code that stays in view every 500 ms, and can miss a frame.
-const RESCAN_DELAY_MS = 1500;
 
 /**
  * Returns a key that is equal for the UPC-A, EAN-13 and GTIN-14 forms of one code, and ignores letter case.
@@ -14,15 +12,4 @@ export function getBarcodeKey(barcode: string): string {
 /** Returns whether searched `text` is a barcode rather than a name. */
 export function isNumericBarcode(text: string): boolean {
   return /^\d{6,}$/.test(text);
-}
-
-/** Returns a function that records each code a camera sees, and tells whether it has just come into view. */
-export function createScanDebouncer(): (code: string, timestamp: number) => boolean {
-  const lastSeenTimestamps = new Map<string, number>();
-  return (code, timestamp) => {
-    const key = getBarcodeKey(code);
-    const elapsedMs = Math.abs(timestamp - (lastSeenTimestamps.get(key) ?? -Infinity));
-    lastSeenTimestamps.set(key, timestamp);
-    return elapsedMs >= RESCAN_DELAY_MS;
-  };
 }

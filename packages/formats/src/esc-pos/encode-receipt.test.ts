@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { getBarcodeKey } from '@pos/domain';
 import { buildDocument, buildLine } from '@pos/domain/testing';
 import * as fc from 'fast-check';
 import { decodeEscPos, getPrintedText } from '../../../../dev/fakes/printing/decode-esc-pos.ts';
@@ -81,6 +82,23 @@ for (const paperWidth of PAPER_WIDTHS) {
     assert.deepEqual((await decodeBarcodes(png)).sort(), LABEL_REQUESTS.map(({ label }) => label.barcode).sort());
   });
 }
+
+test('a scanner reads any printed QR code', () => {
+  const property = fc.asyncProperty(fc.string({ minLength: 1, maxLength: 300, size: 'max' }), async (content) => {
+    const bytes = await encodeReceipt({ paperWidth: 58, blocks: [{ type: 'qrCode', content }] }, rasterizer);
+    assert.deepEqual(await decodeBarcodes(await printToPng(bytes, rasterizer)), [content]);
+  });
+  return fc.assert(property, { seed: 1, numRuns: 30 });
+});
+
+test('a scanner reads any printed barcode', () => {
+  const property = fc.asyncProperty(fc.stringMatching(/^(\d{6,14}|[!-~]{2,12})$/), async (barcode) => {
+    const label = { ...LABEL_REQUESTS[0].label, barcode };
+    const png = await printToPng(await encodeLabels([{ label, copyCount: 1 }], 58, rasterizer), rasterizer);
+    assert.deepEqual((await decodeBarcodes(png)).map(getBarcodeKey), [getBarcodeKey(barcode)]);
+  });
+  return fc.assert(property, { seed: 1 });
+});
 
 test('a code of 18 letters fits only the wider roll', () => {
   assert.deepEqual(

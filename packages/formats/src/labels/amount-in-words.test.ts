@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import * as fc from 'fast-check';
 import { spellAmount } from './amount-in-words.ts';
 
 const CASES = [
@@ -17,3 +18,18 @@ for (const [amountPaise, language, expectedWords] of CASES) {
     assert.equal(spellAmount(amountPaise, language), expectedWords);
   });
 }
+
+test('changing any digit of an amount changes its words', () => {
+  const property = fc.property(
+    fc.stringMatching(/^\d{13}$/),
+    fc.nat(12),
+    fc.nat(9),
+    fc.constantFrom('en', 'hi'),
+    (digits, index, digit, language) => {
+      const changedDigits = [...digits].with(index, String(digit)).join('');
+      fc.pre(changedDigits !== digits);
+      assert.notEqual(spellAmount(Number(changedDigits), language), spellAmount(Number(digits), language));
+    },
+  );
+  fc.assert(property, { seed: 1, numRuns: 1000 });
+});

@@ -1,13 +1,22 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import { strFromU8, unzipSync } from 'fflate';
-import { createWorkbook, CSV_BYTE_ORDER_MARK, formatCsvRows, readSpreadsheet } from './index.ts';
+import { createCsvFile, createWorkbook, CSV_BYTE_ORDER_MARK, formatCsvRows, readSpreadsheet } from './index.ts';
 
 const readRows = async (content) => (await readSpreadsheet(Buffer.from(content)))[0].rows;
 
 describe('CSV', () => {
-  test('formula text is escaped, and a negative number is not', () => {
-    assert.equal(formatCsvRows([['=1+1', -5, null]]), `"'=1+1",-5,\r\n`);
+  test('formula text is escaped', () => {
+    assert.equal(formatCsvRows([['=1+1', null]]), `"'=1+1",\r\n`);
+  });
+
+  test('a negative number is not escaped', () => {
+    assert.equal(formatCsvRows([[-5]]), '-5\r\n');
+  });
+
+  test('a file of several chunks reads back in order', async () => {
+    const rows = Array.from({ length: 2500 }, (_, index) => [`Item ${index}`]);
+    assert.deepEqual((await readRows(await createCsvFile(rows))).slice(0, -1), rows);
   });
 
   test('appended chunks read back as their rows', async () => {

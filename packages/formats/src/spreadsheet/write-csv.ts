@@ -1,3 +1,4 @@
+import { processInChunks } from '@pos/domain';
 import Papa from 'papaparse';
 import type { SpreadsheetCell } from './sheet.ts';
 
@@ -11,4 +12,11 @@ const FORMULA_PATTERN = /^'*[=+\-@\t\r]/;
 export function formatCsvRows(rows: SpreadsheetCell[][]): string {
   if (rows.length === 0) return '';
   return Papa.unparse(rows, { newline: LINE_BREAK, escapeFormulae: FORMULA_PATTERN }) + LINE_BREAK;
+}
+
+/** Returns the text of a whole CSV file, and yields between chunks of rows. */
+export async function createCsvFile(rows: SpreadsheetCell[][]): Promise<string> {
+  const texts = [CSV_BYTE_ORDER_MARK];
+  await processInChunks(rows, {}, (chunk) => void texts.push(formatCsvRows(chunk)));
+  return texts.join('');
 }
