@@ -79,7 +79,6 @@ function MonthGrid({ visibleDate, ...props }: CalendarProps & { visibleDate: Bus
 export function Calendar(props: CalendarProps) {
   const { t } = useTranslation();
   const language = useLanguage();
-  const styles = useStyles();
   const [visibleDate, setVisibleDate] = useState(props.selection.startDate);
 
   return (
