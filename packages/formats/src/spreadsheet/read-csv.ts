@@ -1,13 +1,12 @@
 import { DomainError, sumBy } from '@pos/domain';
 import Papa from 'papaparse';
+import { convertDecimalCommas, POSSIBLE_DECIMAL_COMMA_PATTERN } from './decimal-commas.ts';
 import { assertRowCount, MAX_SURROUNDING_ROW_COUNT } from './limits.ts';
 import { isBlankRow } from './sheet.ts';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const SAMPLE_LENGTH = 20_000;
 const FORMULA_ESCAPE_PATTERN = /^'(?='*[=+\-@])/;
-const DECIMAL_COMMA_PATTERN = /^-?[\d.\s]+,\d{1,2}$/;
-const EUROPEAN_NUMBER_PATTERN = /^-?(\d+|\d{1,3}([.\s]\d{3})+)(,\d+)?$/;
 
 /** Chooses the delimiter that splits the most lines. Papa's own guess fails when a title stands above two columns. */
 function chooseDelimiter(text: string): string {
@@ -21,14 +20,6 @@ function chooseDelimiter(text: string): string {
     cellCount: sumBy(lines, (line) => line.split(delimiter).length),
   })).sort((a, b) => b.lineCount - a.lineCount || b.cellCount - a.cellCount);
   return best?.delimiter ?? ',';
-}
-
-/** A spreadsheet that separates with semicolons often writes 1200.5 as "1.200,5" or "1 200,5". */
-function convertDecimalCommas(rows: string[][]): string[][] {
-  if (!rows.some((row) => row.some((cell) => DECIMAL_COMMA_PATTERN.test(cell)))) return rows;
-  return rows.map((row) =>
-    row.map((cell) => (EUROPEAN_NUMBER_PATTERN.test(cell) ? cell.replace(/[.\s]/g, '').replace(',', '.') : cell)),
-  );
 }
 
 export function readCsv(bytes: Uint8Array): string[][] {
@@ -47,5 +38,6 @@ export function readCsv(bytes: Uint8Array): string[][] {
       if (!isBlankRow(row)) assertRowCount(++filledRowCount - MAX_SURROUNDING_ROW_COUNT);
     },
   });
-  return delimiter === ';' ? convertDecimalCommas(rows) : rows;
+  // A spreadsheet separates with semicolons where the comma is the decimal mark.
+  return delimiter === ';' ? convertDecimalCommas(rows, POSSIBLE_DECIMAL_COMMA_PATTERN) : convertDecimalCommas(rows);
 }

@@ -1,5 +1,6 @@
 import { strFromU8, unzipSync, zipSync } from 'fflate';
 import readXlsxFile, { type CellValue } from 'read-excel-file/universal';
+import { convertDecimalCommas } from './decimal-commas.ts';
 import { assertRowCount, assertSpreadsheetSize, MAX_SURROUNDING_ROW_COUNT } from './limits.ts';
 import type { Sheet } from './sheet.ts';
 
@@ -39,5 +40,8 @@ export async function readXlsx(bytes: Uint8Array): Promise<Sheet<string>[]> {
   }
   // read-excel-file inflates a large entry in a Worker, which Hermes lacks, so it receives uncompressed entries.
   const sheets = await readXlsxFile(zipSync(files, { level: 0 }));
-  return sheets.map(({ sheet, data }) => ({ name: sheet, rows: data.map((row) => row.map(formatCell)) }));
+  return sheets.map(({ sheet, data }) => ({
+    name: sheet,
+    rows: convertDecimalCommas(data).map((row) => row.map(formatCell)),
+  }));
 }

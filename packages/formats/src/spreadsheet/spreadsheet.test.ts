@@ -59,6 +59,16 @@ describe('XLSX', () => {
     assert.doesNotMatch(strFromU8(files['xl/worksheets/sheet1.xml']), /<f>/);
   });
 
+  test('only text cells are read with decimal commas', async () => {
+    const bytes = await createWorkbook([{ name: 'Items', rows: [['2.450,75', '2.999', 1.125]] }]);
+    assert.deepEqual(await readRows(bytes), [['2450.75', '2999', '1.125']]);
+  });
+
+  test('a list of sizes is not taken for a decimal comma', async () => {
+    const rows = [['36,38', '1.250']];
+    assert.deepEqual(await readRows(await createWorkbook([{ name: 'Items', rows }])), rows);
+  });
+
   test('a control character reads back', async () => {
     assert.deepEqual(await readRows(await createWorkbook([{ name: 'Items', rows: [['Tea\x1b']] }])), [['Tea\x1b']]);
   });
