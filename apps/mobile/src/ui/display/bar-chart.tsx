@@ -37,6 +37,7 @@ export function BarChart({ bars, background = 'surface', maxBarHeight = 68 }: Ba
           color: isHighlighted ? palette.highlightedText : palette.text,
           maxFontSizeMultiplier: 1.1,
           numberOfLines: 1,
+          style: styles.text,
         } as const;
         const height = Math.max(MIN_BAR_HEIGHT, (value / maxValue) * maxBarHeight);
         return (
@@ -56,6 +57,8 @@ export function BarChart({ bars, background = 'surface', maxBarHeight = 68 }: Ba
 }
 
 const styles = StyleSheet.create({
+  // One height for Latin, Devanagari and empty text keeps the bars on one baseline.
+  text: { minHeight: 18, lineHeight: 18 },
   bar: {
     width: '72%',
     maxWidth: 48,

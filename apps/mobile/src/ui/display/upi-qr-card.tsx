@@ -8,6 +8,7 @@ import { Column } from '../primitives/layout';
 import { Text } from '../primitives/text';
 import { ColorSchemeContext } from '../theme/theme';
 import { COLORS, RADII } from '../theme/tokens';
+import { useIsShortScreen } from '../theme/use-is-short-screen';
 import { QrCode } from './qr-code';
 
 const MAX_QR_SIZE = 272;
@@ -17,13 +18,14 @@ const QR_SIZE_PER_SCREEN_HEIGHT = 0.34;
 export function UpiQrCard(request: UpiPaymentRequest) {
   const { t } = useTranslation();
   const qrSize = Math.min(MAX_QR_SIZE, Math.round(useSafeAreaFrame().height * QR_SIZE_PER_SCREEN_HEIGHT));
+  const isShortScreen = useIsShortScreen();
   return (
     <ColorSchemeContext value="light">
       <Column background="surface" style={styles.card}>
-        <View style={styles.awning}>
+        <View style={{ height: isShortScreen ? 24 : 40 }}>
           <Awning stripeCount={9} stripeColors={[COLORS.dark.primary, COLORS.light.primaryContainer]} />
         </View>
-        <Column paddingX="sm" paddingY="lg">
+        <Column paddingX="sm" paddingY={isShortScreen ? 'sm' : 'lg'}>
           <Text variant="bodyLarge" align="center" numberOfLines={2}>
             {request.payeeName}
           </Text>
@@ -45,5 +47,4 @@ export function UpiQrCard(request: UpiPaymentRequest) {
 
 const styles = StyleSheet.create({
   card: { width: '100%', maxWidth: 312, alignSelf: 'center', borderRadius: RADII.sheet, overflow: 'hidden' },
-  awning: { height: 40 },
 });

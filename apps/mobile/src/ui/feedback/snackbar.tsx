@@ -1,6 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { createContext, useEffect, useState, type Dispatch, type ReactNode, type SetStateAction } from 'react';
+import { createContext, use, useEffect, useState, type Dispatch, type ReactNode, type SetStateAction } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -12,8 +12,8 @@ import { Text } from '../primitives/text';
 import { MAX_CONTENT_WIDTH, RADII, SPACING } from '../theme/tokens';
 
 const DISPLAY_DURATION_MS = { success: 4000, error: 7000 };
-// Clears a tab bar together with an action bar.
-const BOTTOM_OFFSET = 148;
+// Clears the bottom button of a sheet, and an action bar that has moved up with the keyboard.
+const MIN_BOTTOM_OFFSET = 77;
 
 interface SnackbarMessage {
   kind: 'success' | 'error';
@@ -21,6 +21,16 @@ interface SnackbarMessage {
 }
 
 const ShowMessageContext = createContext<Dispatch<SetStateAction<SnackbarMessage | null>> | null>(null);
+
+const SetFooterHeightContext = createContext<(height: number) => void>(() => {});
+
+/** Keeps the snackbar above the bottom `footerHeight` dp of the window. Null has no effect. */
+export function useSnackbarOffset(footerHeight: number | null): void {
+  const setFooterHeight = use(SetFooterHeightContext);
+  useEffect(() => {
+    if (footerHeight !== null) setFooterHeight(footerHeight);
+  }, [footerHeight, setFooterHeight]);
+}
 
 /** Hides a success message when the caller mounts, so that it does not cover a sheet that has just opened. */
 export function useSuccessDismissal(): void {
@@ -38,13 +48,14 @@ export function useSnackbar() {
   };
 }
 
-function Snackbar({ kind, text }: SnackbarMessage) {
+function Snackbar({ kind, text, footerHeight }: SnackbarMessage & { footerHeight: number }) {
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
+  const bottom = Math.max(footerHeight, Math.max(insets.bottom, keyboardHeight) + MIN_BOTTOM_OFFSET) + SPACING.sm;
   const isError = kind === 'error';
   const foreground = isError ? 'onError' : 'onInverseSurface';
   return (
-    <View style={[styles.container, { bottom: Math.max(insets.bottom, keyboardHeight) + BOTTOM_OFFSET }]}>
+    <View style={[styles.container, { bottom }]}>
       <Row
         role="status"
         background={isError ? 'error' : 'inverseSurface'}
@@ -63,6 +74,7 @@ function Snackbar({ kind, text }: SnackbarMessage) {
 
 export function SnackbarProvider({ children }: { children: ReactNode }) {
   const [message, setMessage] = useState<SnackbarMessage | null>(null);
+  const [footerHeight, setFooterHeight] = useState(0);
 
   useEffect(() => {
     if (!message) return;
@@ -73,8 +85,8 @@ export function SnackbarProvider({ children }: { children: ReactNode }) {
 
   return (
     <ShowMessageContext value={setMessage}>
-      {children}
-      {message && <Snackbar {...message} />}
+      <SetFooterHeightContext value={setFooterHeight}>{children}</SetFooterHeightContext>
+      {message && <Snackbar footerHeight={footerHeight} {...message} />}
     </ShowMessageContext>
   );
 }

@@ -1,5 +1,7 @@
+import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import { FittedText } from '../primitives/fitted-text';
-import { Column } from '../primitives/layout';
+import { Icon } from '../primitives/icon';
+import { Column, Row } from '../primitives/layout';
 import { Text } from '../primitives/text';
 import { Touchable } from '../primitives/touchable';
 import { RADII, TONES, type Tone } from '../theme/tokens';
@@ -12,14 +14,15 @@ interface AmountProps {
   variant?: 'headline' | 'titleLarge';
 }
 
+interface AmountFieldProps extends AmountProps {
+  isActive: boolean;
+  /** Shows a lock, for a value whose change needs an approval. */
+  isLocked?: boolean;
+  onPress: () => void;
+}
+
 /** Shows a number that a `Keypad` edits. Fields share the width of their row. */
-export function AmountField({
-  label,
-  text,
-  variant = 'titleLarge',
-  isActive,
-  onPress,
-}: AmountProps & { isActive: boolean; onPress: () => void }) {
+export function AmountField({ label, text, variant = 'titleLarge', isActive, isLocked, onPress }: AmountFieldProps) {
   const state = isActive ? 'focused' : 'normal';
   return (
     <Touchable
@@ -31,10 +34,15 @@ export function AmountField({
       style={[useFieldBoxStyle(state), useBoxStyle()]}
     >
       <Column flex={1}>
-        <Text variant="caption" color={FIELD_LABEL_COLORS[state]} numberOfLines={1}>
-          {label}
-        </Text>
-        <FittedText variant={variant}>{text}</FittedText>
+        <Row gap="xs">
+          <Text variant="caption" color={FIELD_LABEL_COLORS[state]} numberOfLines={1}>
+            {label}
+          </Text>
+          {isLocked && <Icon icon={LockKeyhole} size={13} color={FIELD_LABEL_COLORS[state]} />}
+        </Row>
+        <FittedText variant={variant} hasCaret={isActive}>
+          {text}
+        </FittedText>
       </Column>
     </Touchable>
   );

@@ -4,6 +4,7 @@ import { Text } from '../primitives/text';
 import { Touchable } from '../primitives/touchable';
 import { useColors } from '../theme/theme';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '../theme/tokens';
+import { useIsNarrowScreen } from '../theme/use-is-narrow-screen';
 
 const VARIANTS = {
   filled: { background: 'primary', foreground: 'onPrimary' },
@@ -39,6 +40,7 @@ export function Button({
   flex,
 }: ButtonProps) {
   const colors = useColors();
+  const isNarrowScreen = useIsNarrowScreen();
   const { background, foreground } = VARIANTS[variant];
   return (
     <Touchable
@@ -49,6 +51,7 @@ export function Button({
       style={[
         styles.button,
         isCompact && styles.compact,
+        isNarrowScreen && styles.narrow,
         background ? { backgroundColor: colors[background] } : styles.text,
         { flex },
       ]}
@@ -71,8 +74,10 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.xs,
     borderRadius: RADII.control,
   },
   compact: { minHeight: MIN_TOUCH_SIZE },
+  narrow: { paddingHorizontal: 10 },
   text: { paddingHorizontal: SPACING.xs, gap: 6 },
 });

@@ -3,6 +3,8 @@ import { Text } from '../primitives/text';
 import { Touchable } from '../primitives/touchable';
 import { createStyles } from '../theme/theme';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '../theme/tokens';
+import { useIsNarrowScreen } from '../theme/use-is-narrow-screen';
+import { useIsShortScreen } from '../theme/use-is-short-screen';
 
 interface OptionTileProps {
   label: string;
@@ -18,6 +20,9 @@ interface OptionTileProps {
 /** Tiles share the width of their row. */
 export function OptionTile({ label, onPress, icon, isSelected, isDisabled, layout = 'inline' }: OptionTileProps) {
   const styles = useStyles();
+  const isShortScreen = useIsShortScreen();
+  // Equal widths would break the longest label of a narrow row.
+  const flexBasis = useIsNarrowScreen() ? 'auto' : 0;
   const isAction = isSelected === undefined;
   const unselectedColor = layout === 'segment' ? 'onSurfaceVariant' : 'onSurface';
   const color = isSelected ? 'onPrimaryContainer' : unselectedColor;
@@ -28,7 +33,7 @@ export function OptionTile({ label, onPress, icon, isSelected, isDisabled, layou
       aria-checked={isSelected}
       disabled={isDisabled}
       onPress={onPress}
-      style={[styles.tile, styles[layout], isSelected && styles.selected]}
+      style={[styles.tile, styles[layout], isShortScreen && styles.short, isSelected && styles.selected, { flexBasis }]}
     >
       {icon && <Icon icon={icon} size={layout === 'stacked' ? 22 : 18} color={isAction ? 'primary' : color} />}
       <Text variant={layout === 'stacked' ? 'bodySmall' : 'label'} weight="600" color={color} align="center">
@@ -40,7 +45,9 @@ export function OptionTile({ label, onPress, icon, isSelected, isDisabled, layou
 
 const useStyles = createStyles((colors) => ({
   tile: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
+    padding: 1,
     minHeight: MIN_TOUCH_SIZE,
     alignSelf: 'stretch',
     alignItems: 'center',
@@ -51,7 +58,8 @@ const useStyles = createStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   inline: { flexDirection: 'row', gap: 6 },
-  stacked: { minHeight: 64, gap: SPACING.xs },
+  stacked: { minWidth: MIN_TOUCH_SIZE, minHeight: 64, gap: SPACING.xs },
   segment: { flexDirection: 'row', gap: 6, borderColor: 'transparent', backgroundColor: 'transparent' },
-  selected: { borderWidth: 2, borderColor: colors.primary, backgroundColor: colors.primaryContainer },
+  short: { minHeight: MIN_TOUCH_SIZE, rowGap: 0 },
+  selected: { padding: 0, borderWidth: 2, borderColor: colors.primary, backgroundColor: colors.primaryContainer },
 }));

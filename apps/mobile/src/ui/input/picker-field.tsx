@@ -4,6 +4,7 @@ import { Icon, type IconComponent } from '../primitives/icon';
 import { Column } from '../primitives/layout';
 import { Text } from '../primitives/text';
 import { Touchable } from '../primitives/touchable';
+import { useHasLargeText } from '../theme/use-has-large-text';
 import { FIELD_LABEL_COLORS, FieldFrame, useFieldBoxStyle, type FieldProps } from './field-frame';
 
 interface PickerFieldProps extends FieldProps {
@@ -34,7 +35,7 @@ export function PickerField({
         feedback="fade"
         style={useFieldBoxStyle(state)}
       >
-        <Column flex={1}>
+        <Column flex={1} style={{ paddingVertical: 6 }}>
           <Text variant="caption" color={FIELD_LABEL_COLORS[state]} numberOfLines={1}>
             {label}
           </Text>
@@ -42,7 +43,7 @@ export function PickerField({
             variant="bodyLarge"
             weight={valueText ? '500' : '400'}
             color={valueText ? 'onSurface' : 'onSurfaceVariant'}
-            numberOfLines={1}
+            numberOfLines={useHasLargeText() ? 2 : 1}
           >
             {valueText ?? t('choose')}
           </Text>

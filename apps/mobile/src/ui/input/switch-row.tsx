@@ -30,7 +30,7 @@ export function SwitchRow({ label, value, onChange, description, icon, isDisable
       hapticEffect="selection"
       onPress={() => onChange(!value)}
     >
-      <Row gap="md" paddingX={paddingX} paddingY="xs" style={styles.row}>
+      <Row gap="md" paddingX={paddingX} paddingY={paddingX ? 'sm' : 'xs'} style={styles.row}>
         {icon && <Icon icon={icon} color="onSurfaceVariant" />}
         <Column flex={1}>
           <Text variant="bodyStrong" weight="500">

@@ -1,9 +1,10 @@
 import { useRef, useState, type ComponentRef, type ReactNode } from 'react';
-import { Pressable, type TextInput as NativeTextInput } from 'react-native';
+import { Keyboard, Pressable, type TextInput as NativeTextInput } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 import { Column, Row } from '../primitives/layout';
 import { Text } from '../primitives/text';
 import { TextInput, type TextInputProps } from '../primitives/text-input';
+import { useHasLargeText } from '../theme/use-has-large-text';
 import { FIELD_LABEL_COLORS, FieldFrame, useFieldBoxStyle, type FieldProps } from './field-frame';
 
 const KEYBOARDS = {
@@ -29,6 +30,8 @@ export interface TextFieldProps
   onBlur?: () => void;
   /** Makes the return key submit, instead of moving to the next field. */
   onSubmit?: () => void;
+  /** Makes the return key close the keyboard. */
+  isLast?: boolean;
   inputRef?: (input: ComponentRef<typeof NativeTextInput> | null) => void;
 }
 
@@ -40,12 +43,14 @@ export function TextField({
   kind = 'text',
   trailing,
   onBlur,
+  isLast,
   onSubmit,
   inputRef,
   ...inputProps
 }: TextFieldProps) {
   const ownInputRef = useRef<ComponentRef<typeof NativeTextInput>>(null);
   const [isFocused, setIsFocused] = useState(false);
+  const submitField = isLast ? () => Keyboard.dismiss() : onSubmit;
   const validState = isFocused ? 'focused' : 'normal';
   const state = errorMessage === undefined ? validState : 'invalid';
 
@@ -58,7 +63,12 @@ export function TextField({
         style={useFieldBoxStyle(state)}
       >
         <Column flex={1} style={{ paddingVertical: 6 }}>
-          <Text variant="caption" color={FIELD_LABEL_COLORS[state]} numberOfLines={1} aria-hidden>
+          <Text
+            variant="caption"
+            color={FIELD_LABEL_COLORS[state]}
+            numberOfLines={useHasLargeText() ? 2 : 1}
+            aria-hidden
+          >
             {label}
           </Text>
           <Row>
@@ -73,9 +83,9 @@ export function TextField({
                 inputRef?.(input);
               }}
               aria-label={label}
-              enterKeyHint={onSubmit ? 'done' : 'next'}
+              enterKeyHint={submitField ? 'done' : 'next'}
               submitBehavior="submit"
-              onSubmitEditing={() => (onSubmit ? onSubmit() : KeyboardController.setFocusTo('next'))}
+              onSubmitEditing={() => (submitField ? submitField() : KeyboardController.setFocusTo('next'))}
               onFocus={() => setIsFocused(true)}
               onBlur={() => {
                 setIsFocused(false);

@@ -1,6 +1,7 @@
 import {
   BASIS_POINTS_PER_WHOLE,
   formatDecimal,
+  formatRupeesInput,
   groupDigits,
   MAX_AMOUNT_PAISE,
   MAX_QUANTITY_MILLI,
@@ -45,7 +46,8 @@ export function useKeypadFields<Field extends string>(
 
   function getPlainText(field: Field): string {
     if (field === activeField && typedText !== null) return typedText;
-    return formatDecimal(getValue(field), NUMBER_FORMATS[fields[field].kind].decimalCount);
+    const { prefix, decimalCount } = NUMBER_FORMATS[fields[field].kind];
+    return prefix === '₹' ? formatRupeesInput(getValue(field)) : formatDecimal(getValue(field), decimalCount);
   }
 
   function getText(field: Field): string {

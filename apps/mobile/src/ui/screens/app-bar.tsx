@@ -6,6 +6,7 @@ import { navigateBack } from '../../lib/navigate-back';
 import { IconButton, type IconButtonProps } from '../input/icon-button';
 import { Column, Row } from '../primitives/layout';
 import { Text } from '../primitives/text';
+import { useIsNarrowScreen } from '../theme/use-is-narrow-screen';
 import { HeaderColorContext } from './screen';
 
 const FOREGROUNDS = {
@@ -21,6 +22,8 @@ interface AppBarProps {
   navigation?: 'back' | 'close' | 'none';
   onNavigate?: () => void;
   actions?: IconButtonProps[];
+  /** An `IconButton` together with its sheets, drawn after `actions`. */
+  menu?: ReactNode;
   trailing?: ReactNode;
 }
 
@@ -30,13 +33,15 @@ export function AppBar({
   navigation = 'back',
   onNavigate = navigateBack,
   actions = [],
+  menu,
   trailing,
 }: AppBarProps) {
   const { t } = useTranslation();
   const colors = FOREGROUNDS[use(HeaderColorContext)];
+  const subtitleLineCount = useIsNarrowScreen() ? 2 : 1;
   const isRoot = navigation === 'none';
   return (
-    <Row paddingX="xs" style={{ minHeight: 56 }}>
+    <Row padding="xs" style={{ minHeight: 56 }}>
       {!isRoot && (
         <IconButton
           icon={navigation === 'back' ? ArrowLeft : X}
@@ -50,7 +55,7 @@ export function AppBar({
           {title}
         </Text>
         {subtitle !== undefined && (
-          <Text variant="caption" color={colors.subtitle} numberOfLines={1}>
+          <Text variant="caption" color={colors.subtitle} numberOfLines={subtitleLineCount}>
             {subtitle}
           </Text>
         )}
@@ -58,7 +63,8 @@ export function AppBar({
       {actions.map((action) => (
         <IconButton key={action.label} color={colors.title} {...action} />
       ))}
-      {trailing !== undefined && <Row paddingX="sm">{trailing}</Row>}
+      {menu}
+      {Boolean(trailing) && <Row paddingX="sm">{trailing}</Row>}
     </Row>
   );
 }

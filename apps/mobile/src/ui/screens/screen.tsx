@@ -1,8 +1,9 @@
 import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { createContext, use, type ReactNode } from 'react';
+import { createContext, use, useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSnackbarOffset } from '../feedback/snackbar';
 import { Column } from '../primitives/layout';
 import { useColorSchemeName } from '../theme/theme';
 import type { ColorName, ColorScheme } from '../theme/tokens';
@@ -40,6 +41,9 @@ export function ScreenFrame({
   const isFocused = useIsFocused();
   const statusBarStyle = STATUS_BAR_STYLES[useColorSchemeName()][headerColor];
   const bottomInset = use(IsAboveTabBarContext) ? 0 : insets.bottom;
+  const windowHeight = useSafeAreaFrame().height;
+  const [contentBottom, setContentBottom] = useState(windowHeight);
+  useSnackbarOffset(isFocused ? windowHeight - contentBottom : null);
   return (
     <Column flex={1} background={background} style={{ paddingLeft: insets.left, paddingRight: insets.right }}>
       {isFocused && <StatusBar style={statusBarStyle} />}
@@ -48,7 +52,9 @@ export function ScreenFrame({
           <HeaderColorContext value={headerColor}>{header}</HeaderColorContext>
         </Column>
       )}
-      <Column flex={1}>{children}</Column>
+      <Column flex={1} onLayout={({ nativeEvent: { layout } }) => setContentBottom(layout.y + layout.height)}>
+        {children}
+      </Column>
       {footer}
       <Column background={footer ? 'surface' : background} style={{ height: bottomInset }} />
     </Column>

@@ -3,10 +3,10 @@ import type { IconComponent } from '../primitives/icon';
 import { Column } from '../primitives/layout';
 import { Text } from '../primitives/text';
 import type { Tone } from '../theme/tokens';
-import { BottomSheet, type BottomSheetProps } from './bottom-sheet';
+import { SheetFrame, type SheetFrameProps } from './sheet-frame';
 
 export interface MessageSheetProps extends Pick<
-  BottomSheetProps,
+  SheetFrameProps,
   'title' | 'onClose' | 'children' | 'footer' | 'error'
 > {
   icon: IconComponent;
@@ -17,7 +17,7 @@ export interface MessageSheetProps extends Pick<
 /** Says what happened, with the next steps in `footer`. */
 export function MessageSheet({ icon, tone, message, children, ...sheetProps }: MessageSheetProps) {
   return (
-    <BottomSheet heading={<IconTile icon={icon} tone={tone} size={56} />} {...sheetProps}>
+    <SheetFrame heading={<IconTile icon={icon} tone={tone} size={56} />} {...sheetProps}>
       <Column gap="xs">
         <Text role="heading" variant="titleLarge">
           {sheetProps.title}
@@ -27,6 +27,6 @@ export function MessageSheet({ icon, tone, message, children, ...sheetProps }: M
         </Text>
       </Column>
       {children}
-    </BottomSheet>
+    </SheetFrame>
   );
 }

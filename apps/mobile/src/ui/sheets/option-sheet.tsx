@@ -14,7 +14,7 @@ export interface Option<Value> {
 interface OptionSheetProps<Value> {
   title: string;
   options: readonly Option<Value>[];
-  /** Omit it for a menu of actions. */
+  /** Omit it when nothing is chosen yet. */
   value?: Value;
   onSelect: (value: Value) => void;
   onClose: () => void;

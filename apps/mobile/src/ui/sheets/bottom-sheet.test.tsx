@@ -1,0 +1,26 @@
+import { addParty } from '@pos/database/testing';
+import { act, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
+import { expectText, openShop, pressControl, pressKeys } from '../../../test';
+
+const describeOnAndroid = Platform.OS === 'android' ? describe : describe.skip;
+const pressBackButton = () => act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+
+describeOnAndroid('the back button', () => {
+  beforeEach(async () => {
+    await openShop((shop) => addParty(shop, { id: 'meena' }), { url: '/party/meena' });
+    await pressControl('You gave');
+  });
+
+  test('closes an untouched sheet', async () => {
+    await pressBackButton();
+    expect(screen.queryByText('Given on credit')).toBeNull();
+  });
+
+  test('asks before it drops a typed amount', async () => {
+    await pressKeys('40');
+    await pressBackButton();
+    await pressControl('Keep editing');
+    await expectText('Save ₹40');
+  });
+});
