@@ -1,6 +1,7 @@
 import {
   amountSchema,
   assertNotInFuture,
+  codeSchema,
   documentDraftSchema,
   DomainError,
   getCreditLimitExcess,
@@ -31,11 +32,17 @@ const inputSchema = z.object({
   draft: documentDraftSchema,
   /** The total that the user was shown. */
   expectedTotalPaise: amountSchema,
-  payment: z.object({ mode: paymentModeSchema, amountPaise: positiveAmountSchema }).nullable(),
+  payment: z
+    .object({
+      mode: paymentModeSchema,
+      amountPaise: positiveAmountSchema,
+      reference: codeSchema.nullable().default(null),
+    })
+    .nullable(),
   /** Applies when a corrected copy totals less than was paid. Null keeps the difference as an advance. */
   refundMode: paymentModeSchema.nullable(),
 });
-export type FinalizeDraftInput = z.infer<typeof inputSchema>;
+export type FinalizeDraftInput = z.input<typeof inputSchema>;
 
 function getHeaderFields(draft: DocumentDraft, today: BusinessDate, isOnCredit: boolean) {
   const { id, type, deliveryAddress, notes, sourceDocumentId, replacesDocumentId } = draft;
@@ -93,7 +100,7 @@ export function finalizeDraft(context: CommandContext, input: FinalizeDraftInput
 
     const fields = { ...getHeaderFields(draft, command.today, creditPaise > 0), ...priced, settlementId };
     const payments: PaymentEntry[] = payment
-      ? [{ ...payment, id: command.generateId(), kind: 'payment', reference: null, settlementId }]
+      ? [{ ...payment, id: command.generateId(), kind: 'payment', settlementId }]
       : [];
     if (original) {
       const copy = { ...fields, carriedPaymentPaise: totalPaise - creditPaise };

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { afterEach, beforeEach, test } from 'node:test';
 import { addParty, addPayment, openTestShop } from '../../test/index.ts';
-import { getAccount, getPartyTotals, listAccounts, setPartyArchived } from '../index.ts';
+import { getAccount, getPartyTotals, listAccounts, setPartyArchived, sumAccountSections } from '../index.ts';
 import { PAGE_SIZE } from '../sql/index.ts';
 
 const FILTER = { type: 'customer', isArchived: false, today: '2027-01-09' } as const;
@@ -33,6 +33,15 @@ test('a page that ends inside a section continues there, and starts the next sec
   await addDebtor('Chetan', '2027-01-08');
   const { nextCursor } = await listAccounts(shop.executor, FILTER);
   assert.deepEqual(await listNames({}, nextCursor), ['Chetan', 'Asha']);
+});
+
+test('a section’s total is the sum of its dues, without advances', async () => {
+  await addDebtor('Asha', '2027-01-09');
+  await addDebtor('Bina', '2027-01-08');
+  await addDebtor('Chetan', '2027-01-02');
+  await addParty(shop, { openingBalancePaise: 70_00 });
+  await addParty(shop, { openingBalancePaise: -5_00 });
+  assert.deepEqual(await sumAccountSections(shop.executor, FILTER), { dueToday: 10_00, overdue: 20_00, other: 70_00 });
 });
 
 test('a customer’s advance counts as payable, and is not netted against dues', async () => {

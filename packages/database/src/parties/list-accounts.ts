@@ -72,6 +72,26 @@ function getSectionCondition(section: AccountSection, { type, today }: AccountFi
   }[section];
 }
 
+/** Returns the sum of the positive balances in each section that has one. */
+export async function sumAccountSections(
+  executor: Executor,
+  filter: AccountFilter,
+): Promise<Partial<Record<AccountSection, number>>> {
+  const section = sql<AccountSection>`CASE
+    WHEN ${getSectionCondition('dueToday', filter)} THEN 'dueToday'
+    WHEN ${getSectionCondition('overdue', filter)} THEN 'overdue'
+    ELSE 'other' END`;
+  const rows = await executor
+    .selectFrom('parties')
+    .innerJoin('partyBalances', 'partyId', 'id')
+    .select([section.as('section'), sql<number>`sum(balancePaise)`.as('totalPaise')])
+    .where(await createPartyCondition(executor, filter, filter.isArchived))
+    .where('balancePaise', '>', 0)
+    .groupBy('section')
+    .execute();
+  return Object.fromEntries(rows.map((row) => [row.section, row.totalPaise]));
+}
+
 /** Lists parties by section, and by name within each. */
 export async function listAccounts(
   executor: Executor,

@@ -11,7 +11,7 @@ export interface PrintableDocument {
   /** From the oldest: the payments and refunds that cite a bill, or the refunds made with a note. */
   payments: DescribedEntry[];
   /** The party's current name and phone number, which can differ from the document's copy. Null for a walk-in. */
-  recipient: { name: string; phone: string | null } | null;
+  recipient: { id: string; name: string; phone: string | null } | null;
 }
 
 /** Reads less than `getDocumentDetail`, because the cashier waits for it after each sale. */
