@@ -9,6 +9,7 @@ export const en = {
   searchPlaceholder: 'Name or number',
   billedThisWeek: 'Billed this week',
   billedInRange: 'Billed in these dates',
+  exportSales: 'Export sales',
   drafts: 'Drafts',
   filters: { type: 'Type', allTypes: 'All types', status: 'Status', allStatuses: 'Any status' },
   types: {
@@ -103,6 +104,7 @@ export const hi: typeof en = {
   searchPlaceholder: 'नाम या नंबर',
   billedThisWeek: 'इस हफ़्ते के बिल',
   billedInRange: 'इन तारीखों के बिल',
+  exportSales: 'बिक्री एक्सपोर्ट करें',
   drafts: 'ड्राफ़्ट',
   filters: { type: 'प्रकार', allTypes: 'सभी प्रकार', status: 'स्थिति', allStatuses: 'कोई भी स्थिति' },
   types: {

@@ -33,7 +33,7 @@ export function CustomItemSheet({ onSave, onClose }: { onSave: (line: DraftLine)
         label={t('customItemName')}
         value={name}
         onChangeText={setName}
-        onSubmit={() => Keyboard.dismiss()}
+        isLast
         errorMessage={isNameTooLong ? t('validation:tooLong') : undefined}
       />
       <Row>

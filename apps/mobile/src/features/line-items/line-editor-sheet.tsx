@@ -13,10 +13,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePermission } from '../../data';
 import { useLanguage } from '../../i18n/use-language';
-import { AmountField, Banner, BottomSheet, Button, Column, Keypad, Row, SwitchRow, Text } from '../../ui';
-import { GstRateControl } from '../products';
+import { AmountField, Banner, BottomSheet, Button, Keypad, Row } from '../../ui';
 import { DiscountTypeControl } from './discount-type-control';
 import { LineThumbnail } from './line-display';
+import { TaxFields } from './tax-fields';
 import { UnitControl } from './unit-control';
 import { useLineEditor } from './use-line-editor';
 
@@ -51,7 +51,8 @@ export function LineEditorSheet({
   const { grossPaise, totalPaise } = calculateLineTotals(editedLine, true);
   const isDiscountTooLarge = editedLine.discountPaise > grossPaise;
   const isIncomplete = editedLine.quantityMilli === 0 || (editedLine.unitPricePaise === 0 && !onRemove);
-  const mayNeedApproval = !hasOwnTerms && line.listPricePaise !== null && !(canOverridePrices && canGiveLargeDiscounts);
+  const hasListPrice = !hasOwnTerms && line.listPricePaise !== null;
+  const mayNeedApproval = hasListPrice && !(canOverridePrices && canGiveLargeDiscounts);
   // With the GST fields too, the keypad would not fit a small phone.
   const showsDiscountType = !hasOwnTerms || keypad.activeField === discountType;
   const rateText = formatPercent(gstRateBasisPoints);
@@ -78,28 +79,15 @@ export function LineEditorSheet({
       {product && <UnitControl product={product} isBulk={isBulkLine(editedLine)} onChange={editor.selectUnit} />}
       <Row gap="sm">
         <AmountField label={t('quantity')} {...keypad.getFieldProps('quantity')} />
-        <AmountField label={t('price')} {...keypad.getFieldProps('price')} />
+        <AmountField
+          label={t('price')}
+          isLocked={hasListPrice && !canOverridePrices}
+          {...keypad.getFieldProps('price')}
+        />
         <AmountField label={t('discount')} {...keypad.getFieldProps(discountType)} />
       </Row>
       {showsDiscountType && <DiscountTypeControl value={discountType} onChange={editor.selectDiscountType} />}
-      {hasOwnTerms && (
-        <>
-          <Row gap="sm">
-            <Text variant="label">GST</Text>
-            <Column flex={1}>
-              <GstRateControl
-                value={gstRateBasisPoints}
-                onChange={(rate) => editor.changeTax({ gstRateBasisPoints: rate })}
-              />
-            </Column>
-          </Row>
-          <SwitchRow
-            label={t('products:gst.includesGst')}
-            value={taxInclusive}
-            onChange={(value) => editor.changeTax({ taxInclusive: value })}
-          />
-        </>
-      )}
+      {hasOwnTerms && <TaxFields terms={editedLine} onChange={editor.changeTax} />}
       {children}
       {isDiscountTooLarge && (
         <Banner tone="error" icon={CircleAlert} message={t('discountTooLarge', { maxPaise: grossPaise })} />

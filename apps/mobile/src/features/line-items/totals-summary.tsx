@@ -29,7 +29,7 @@ export function TotalsSummary({ lines, totals, shopStateCode }: TotalsSummaryPro
           <ValueRow
             key={label}
             label={t(`totals.${label}`)}
-            valueText={formatRupeesWithPaise(amountPaise)}
+            valueText={(label === 'roundOff' && amountPaise > 0 ? '+' : '') + formatRupeesWithPaise(amountPaise)}
             valueColor={label === 'discount' ? 'success' : undefined}
           />
         ))}

@@ -2,6 +2,7 @@ import { isBulkLine, setLineQuantity, setLineUnit, setSaleLineUnit, type DraftLi
 import { useState } from 'react';
 import { useKeypadFields } from '../../ui';
 import type { DiscountType } from './discount-type-control';
+import type { TaxTerms } from './tax-fields';
 
 /** Holds what the user has entered for `initialLine`, and returns the result as `editedLine`. */
 export function useLineEditor(initialLine: DraftLine, product: Product | undefined, hasOwnTerms: boolean) {
@@ -42,7 +43,7 @@ export function useLineEditor(initialLine: DraftLine, product: Product | undefin
     setIsBulk(selectsBulk);
   }
 
-  function changeTax(taxFields: Partial<Pick<DraftLine, 'gstRateBasisPoints' | 'taxInclusive'>>) {
+  function changeTax(taxFields: Partial<TaxTerms>) {
     setPricedLine({ ...pricedLine, ...taxFields });
   }
 

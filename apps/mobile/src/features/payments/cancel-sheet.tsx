@@ -3,7 +3,6 @@ import Ban from 'lucide-react-native/icons/ban';
 import type { ReactNode } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 import { BottomSheet, Button, FormTextField, IconTile, Row, Text, useZodForm } from '../../ui';
 
 const formSchema = cancellationSchema.pick({ reason: true });
@@ -14,13 +13,15 @@ interface CancelSheetProps {
   message: string;
   confirmLabel: string;
   command: { isPending: boolean; error: Error | null };
+  isDisabled?: boolean;
   onConfirm: (reason: string) => void;
   onClose: () => void;
   children?: ReactNode;
 }
 
 /** Confirms the cancellation of a record, and takes its reason. */
-export function CancelSheet({ title, message, confirmLabel, command, onConfirm, onClose, children }: CancelSheetProps) {
+export function CancelSheet(props: CancelSheetProps) {
+  const { title, message, confirmLabel, command, isDisabled, onConfirm, onClose, children } = props;
   const { t } = useTranslation('payments');
   const { control, handleSubmit } = useZodForm(formSchema, { reason: '' });
   const { isDirty } = useFormState({ control });
@@ -31,6 +32,7 @@ export function CancelSheet({ title, message, confirmLabel, command, onConfirm, 
         flex={1}
         variant="destructive"
         label={confirmLabel}
+        isDisabled={isDisabled}
         isLoading={command.isPending}
         onPress={handleSubmit(({ reason }) => onConfirm(reason))}
       />
@@ -46,7 +48,7 @@ export function CancelSheet({ title, message, confirmLabel, command, onConfirm, 
       onClose={onClose}
     >
       <Text color="onSurfaceVariant">{message}</Text>
-      <FormTextField control={control} name="reason" label={t('cancel.reason')} onSubmit={() => Keyboard.dismiss()} />
+      <FormTextField control={control} name="reason" label={t('cancel.reason')} isLast />
       {children}
     </BottomSheet>
   );

@@ -65,7 +65,7 @@ export function DetailFields({ kind, form: { control, mode } }: FieldsProps) {
         {kind === 'charge' && <FormDateField control={control} name="dueDate" label={t('dueDate')} flex={1} />}
       </Row>
       {mode !== null && <FormTextField control={control} name="reference" label={t('reference')} kind="code" />}
-      <FormTextField control={control} name="note" label={t('note')} />
+      <FormTextField control={control} name="note" label={t('note')} isLast />
     </>
   );
 }

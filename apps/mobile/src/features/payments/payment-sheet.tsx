@@ -1,4 +1,4 @@
-import type { PaymentKind } from '@pos/domain';
+import { getPaymentDirection, type PaymentKind } from '@pos/domain';
 import CalendarIcon from 'lucide-react-native/icons/calendar';
 import Check from 'lucide-react-native/icons/check';
 import Info from 'lucide-react-native/icons/info';
@@ -10,7 +10,7 @@ import { useDisclosure } from '../../lib/use-disclosure';
 import { Banner, BottomSheet, Button, Keypad, Row, SPACING } from '../../ui';
 import { AmountFields, DetailFields } from './payment-fields';
 import { PaymentModeTiles } from './payment-mode-tiles';
-import { UpiQrOverlay } from './upi-collection';
+import { CollectionQrOverlay } from './upi-collection';
 import { usePaymentForm, type PaymentTarget } from './use-payment-form';
 
 /** Records a payment, refund, write-off or amount-only charge, and then closes. */
@@ -34,13 +34,24 @@ export function PaymentSheet({
   const dueText = duePaise > 0 ? t(`owes.${partyType}`, { name, duePaise }) : name;
   const offersQr = upiId !== null && form.mode === 'upi' && kind === 'payment' && partyType === 'customer';
 
+  const direction = form.mode === null ? 'none' : getPaymentDirection(kind, partyType);
+  const saveButton = (
+    <Button
+      icon={Check}
+      label={t(`saveLabels.${direction}`, { amountPaise: form.amountPaise })}
+      isDisabled={form.amountPaise === 0}
+      isLoading={form.command.isPending}
+      onPress={() => form.savePayment(null)}
+    />
+  );
+
   return (
     <>
       <BottomSheet
         title={t(`titles.${partyType}.${kind}`)}
         subtitle={target.bill ? `${dueText} · ${target.bill.number}` : dueText}
-        footer={<Button icon={Check} {...form.saveButton} />}
-        error={form.error}
+        footer={saveButton}
+        error={form.command.error}
         hasUnsavedChanges={isDirty || form.amountPaise !== form.fullPaise}
         onClose={onClose}
       >
@@ -70,7 +81,7 @@ export function PaymentSheet({
         </Row>
       </BottomSheet>
       {offersQr && qrOverlay.isOpen && (
-        <UpiQrOverlay upiId={upiId} target={target} form={form} onClose={qrOverlay.close} />
+        <CollectionQrOverlay upiId={upiId} target={target} form={form} onClose={qrOverlay.close} />
       )}
     </>
   );

@@ -27,7 +27,17 @@ export const en = {
   note: 'Note',
   against: 'Against',
   showQr: 'UPI QR',
-  qrCheck: 'The app cannot see this payment. Check your UPI app or sound box first.',
+  upi: {
+    title: 'Pay by UPI',
+    check: 'Check that the money has arrived in your UPI app or soundbox, then mark it.',
+    otherWay: 'Pay another way',
+    received: 'Mark {{amountPaise, rupees}} received',
+  },
+  overLimit: {
+    title: '{{excessPaise, rupees}} over the credit limit.',
+    needsOwner: 'The owner needs to allow this bill.',
+    allowed: 'Saving this bill allows it.',
+  },
   entries: {
     in: '{{modeText}} received',
     out: '{{modeText}} paid',
@@ -82,7 +92,17 @@ export const hi: typeof en = {
   note: 'नोट',
   against: 'बिल',
   showQr: 'UPI QR',
-  qrCheck: 'ऐप यह भुगतान नहीं देख सकता। पहले अपना UPI ऐप या साउंड बॉक्स जाँच लें।',
+  upi: {
+    title: 'UPI से भुगतान',
+    check: 'अपने UPI ऐप या साउंडबॉक्स में पैसे आना देख लें, फिर दर्ज करें।',
+    otherWay: 'दूसरे तरीके से लें',
+    received: '{{amountPaise, rupees}} मिल गए',
+  },
+  overLimit: {
+    title: 'उधार की सीमा से {{excessPaise, rupees}} ज़्यादा।',
+    needsOwner: 'इस बिल के लिए मालिक की अनुमति चाहिए।',
+    allowed: 'बिल सेव करने पर यह मंज़ूर हो जाएगा।',
+  },
   entries: {
     in: '{{modeText}} मिला',
     out: '{{modeText}} दिया',

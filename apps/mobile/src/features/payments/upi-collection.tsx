@@ -1,8 +1,4 @@
-import Check from 'lucide-react-native/icons/check';
-import Info from 'lucide-react-native/icons/info';
-import { useTranslation } from 'react-i18next';
-import { useShop } from '../../data';
-import { ActionBar, AppBar, Banner, Button, Column, Overlay, Screen, ScrollContent, UpiQrCard } from '../../ui';
+import { UpiQrOverlay } from './upi-qr-overlay';
 import { usePaymentForm, type PaymentForm, type PaymentTarget } from './use-payment-form';
 
 // Some UPI apps refuse a note that is not ASCII, so it is not translated.
@@ -14,42 +10,21 @@ interface UpiCollectionProps {
   onClose: () => void;
 }
 
-export function UpiQrOverlay({ upiId, target, form, onClose }: UpiCollectionProps & { form: PaymentForm }) {
-  const { t } = useTranslation('payments');
-  const shop = useShop();
-  const footer = (
-    <ActionBar isStacked error={form.error}>
-      <Banner tone="neutral" icon={Info} message={t('qrCheck')} />
-      <Button icon={Check} {...form.saveButton} />
-    </ActionBar>
-  );
+/** Shows a QR code for the amount of `form`, and saves `form` once the user confirms the payment. */
+export function CollectionQrOverlay({ upiId, target, form, onClose }: UpiCollectionProps & { form: PaymentForm }) {
   return (
-    <Overlay label={t('showQr')} onClose={onClose}>
-      <Screen
-        header={
-          <AppBar title={t('showQr')} subtitle={target.bill?.number ?? target.party?.name} onNavigate={onClose} />
-        }
-        headerColor="header"
-        background="header"
-        footer={footer}
-      >
-        <ScrollContent>
-          <Column justify="center" style={{ flexGrow: 1 }}>
-            <UpiQrCard
-              upiId={upiId}
-              payeeName={shop.name}
-              amountPaise={form.amountPaise}
-              note={target.bill?.number ?? LUMP_SUM_NOTE}
-            />
-          </Column>
-        </ScrollContent>
-      </Screen>
-    </Overlay>
+    <UpiQrOverlay
+      subtitle={target.bill?.number ?? target.party?.name}
+      request={{ upiId, amountPaise: form.amountPaise, note: target.bill?.number ?? LUMP_SUM_NOTE }}
+      command={form.command}
+      onReceived={form.savePayment}
+      onClose={onClose}
+    />
   );
 }
 
-/** Shows a QR code for everything that is due, and records the payment once the user confirms it. */
+/** Collects everything that is due. */
 export function UpiCollection(props: UpiCollectionProps) {
   const form = usePaymentForm('payment', props.target, 'upi', props.onClose);
-  return <UpiQrOverlay {...props} form={form} />;
+  return <CollectionQrOverlay {...props} form={form} />;
 }

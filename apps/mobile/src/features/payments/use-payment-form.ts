@@ -4,7 +4,6 @@ import {
   businessDateSchema,
   codeSchema,
   getDraftDates,
-  getPaymentDirection,
   noteSchema,
   type PartyType,
   type PaymentKind,
@@ -61,7 +60,7 @@ export function usePaymentForm(
     note: '',
   });
 
-  const save = useCommand(recordPayment, {
+  const command = useCommand(recordPayment, {
     isErrorInline: true,
     onSuccess() {
       haptics.playEffect('success');
@@ -69,19 +68,22 @@ export function usePaymentForm(
       onSaved();
     },
   });
-  const targetIds = { partyId: target.party?.id ?? null, documentId: target.bill?.id ?? null };
-  const direction = mode === null ? 'none' : getPaymentDirection(kind, target.partyType);
-  const saveButton = {
-    label: t(`saveLabels.${direction}`, { amountPaise }),
-    isDisabled: amountPaise === 0,
-    isLoading: save.isPending,
-    onPress: () =>
-      void handleSubmit(
-        (details) => save.run({ ...details, ...targetIds, id, kind, mode, amountPaise }),
-        detailFields.open,
-      )(),
-  };
-  return { mode, setMode, keypad, amountPaise, fullPaise, control, detailFields, saveButton, error: save.error };
+  /** `defaultReference` applies when the user has typed none. */
+  function savePayment(defaultReference: string | null) {
+    const entry = {
+      id,
+      kind,
+      mode,
+      amountPaise,
+      partyId: target.party?.id ?? null,
+      documentId: target.bill?.id ?? null,
+    };
+    void handleSubmit(
+      (details) => command.run({ ...entry, ...details, reference: details.reference ?? defaultReference }),
+      detailFields.open,
+    )();
+  }
+  return { mode, setMode, keypad, amountPaise, fullPaise, control, detailFields, savePayment, command };
 }
 
 export type PaymentForm = ReturnType<typeof usePaymentForm>;

@@ -1,4 +1,5 @@
 export const en = {
+  search: 'Search',
   viewBill: 'View bill',
   pay: 'Pay {{totalPaise, rupees}}',
   addHint: 'Adds it to the bill',
@@ -31,7 +32,7 @@ export const en = {
     addStock: 'Add stock',
     quantityToAdd: 'Quantity to add',
     allowNegativeStock: 'Allow selling without stock',
-    mrpTitle: 'The price is above the MRP',
+    mrpTitle: 'Price above MRP',
     newMrp: 'MRP on the pack',
   },
   payment: {
@@ -60,22 +61,19 @@ export const en = {
     thisBill: 'This bill',
     newBalance: 'New balance',
     dueDate: 'Due date',
-    overLimit: '{{amountPaise, rupees}} over the credit limit.',
+    dueIn_zero: 'today',
+    dueIn_one: 'in {{count}} day',
+    dueIn_other: 'in {{count}} days',
     takeExcessNow: 'Take {{amountPaise, rupees}} now instead',
     splitCredit: 'The remaining {{amountPaise, rupees}} goes on credit.',
     splitChange: 'Return {{amountPaise, rupees}} in change.',
     splitExcess: 'UPI and card are {{amountPaise, rupees}} more than the bill.',
     splitComplete: 'The bill is fully paid.',
   },
-  upi: {
-    title: 'Pay by UPI',
-    check: 'Check that the money has arrived in your UPI app or soundbox, then mark it.',
-    otherWay: 'Pay another way',
-    received: 'Mark {{amountPaise, rupees}} received',
-  },
 };
 
 export const hi: typeof en = {
+  search: 'खोजें',
   viewBill: 'बिल देखें',
   pay: '{{totalPaise, rupees}} लें',
   addHint: 'बिल में जोड़ें',
@@ -137,17 +135,13 @@ export const hi: typeof en = {
     thisBill: 'यह बिल',
     newBalance: 'नया बकाया',
     dueDate: 'भुगतान की तारीख',
-    overLimit: 'उधार की सीमा से {{amountPaise, rupees}} ज़्यादा।',
+    dueIn_zero: 'आज',
+    dueIn_one: '{{count}} दिन में',
+    dueIn_other: '{{count}} दिन में',
     takeExcessNow: '{{amountPaise, rupees}} अभी ले लें',
     splitCredit: 'बाकी {{amountPaise, rupees}} उधार में जाएँगे।',
     splitChange: '{{amountPaise, rupees}} लौटाने हैं।',
     splitExcess: 'UPI और कार्ड बिल से {{amountPaise, rupees}} ज़्यादा हैं।',
     splitComplete: 'बिल पूरा चुकता है।',
-  },
-  upi: {
-    title: 'UPI से भुगतान',
-    check: 'अपने UPI ऐप या साउंडबॉक्स में पैसे आना देख लें, फिर दर्ज करें।',
-    otherWay: 'दूसरे तरीके से लें',
-    received: '{{amountPaise, rupees}} मिल गए',
   },
 };

@@ -7,7 +7,7 @@ import { ScrollView } from 'react-native';
 import { useLanguage } from '../../i18n/use-language';
 import { useDisclosure } from '../../lib/use-disclosure';
 import { useServices } from '../../services';
-import { ActionBar, Button, ListRow, Overlay, type ButtonProps } from '../../ui';
+import { ActionBar, Button, ListRow, Overlay, PackArtwork, Text, type ButtonProps } from '../../ui';
 import { ScanStatus } from './scan-status';
 import { ScannerView } from './scanner-view';
 import { useCodeLookup } from './use-code-lookup';
@@ -16,9 +16,32 @@ interface ScanProps {
   onProduct: (product: StockedProduct) => void;
 }
 
-function ContinuousScanOverlay({ onProduct, onClose }: ScanProps & { onClose: () => void }) {
-  const { t } = useTranslation('scanning');
+/** `products` has an entry for each scan. */
+function ScannedProducts({ products }: { products: StockedProduct[] }) {
   const language = useLanguage();
+  if (products.length === 0) return <ScanStatus hasScanned={false} isListEmpty />;
+  const distinctProducts = [...new Map(products.map((product) => [product.id, product])).values()];
+  return (
+    <>
+      <ScanStatus hasScanned isListEmpty={false} />
+      <ScrollView aria-live="polite">
+        {distinctProducts.map((product) => (
+          <ListRow
+            key={product.id}
+            leading={<PackArtwork item={product} size={40} />}
+            title={formatItemName(product, language)}
+            trailing={
+              <Text variant="bodyLarge" isNumeric>{`× ${products.filter(({ id }) => id === product.id).length}`}</Text>
+            }
+          />
+        ))}
+      </ScrollView>
+    </>
+  );
+}
+
+function ContinuousScanOverlay({ onProduct, onClose }: ScanProps & { onClose: () => void }) {
+  const { t } = useTranslation(['scanning', 'common']);
   const { haptics } = useServices();
   const isFocused = useIsFocused();
   const [scannedProducts, setScannedProducts] = useState<StockedProduct[]>([]);
@@ -43,7 +66,6 @@ function ContinuousScanOverlay({ onProduct, onClose }: ScanProps & { onClose: ()
     if (isFocused) addCreatedProduct();
   }, [isFocused]);
 
-  const distinctProducts = [...new Map(scannedProducts.map((product) => [product.id, product])).values()];
   return (
     <>
       <Overlay label={t('scanItems')} onClose={onClose}>
@@ -54,18 +76,9 @@ function ContinuousScanOverlay({ onProduct, onClose }: ScanProps & { onClose: ()
           onCode={lookUpCode}
           onClose={onClose}
         >
-          <ScanStatus hasScanned={scannedProducts.length > 0} />
-          <ScrollView aria-live="polite">
-            {distinctProducts.map((product) => (
-              <ListRow
-                key={product.id}
-                title={formatItemName(product, language)}
-                valueText={`× ${scannedProducts.filter(({ id }) => id === product.id).length}`}
-              />
-            ))}
-          </ScrollView>
+          <ScannedProducts products={scannedProducts} />
           <ActionBar>
-            <Button flex={1} label={t('done')} onPress={onClose} />
+            <Button flex={1} label={t('common:done')} onPress={onClose} />
           </ActionBar>
         </ScannerView>
       </Overlay>

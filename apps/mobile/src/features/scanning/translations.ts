@@ -16,7 +16,6 @@ export const en = {
   chooseProduct: 'Which product is it?',
   justAdded: 'Just added',
   nothingScanned: 'Each item you scan appears here.',
-  done: 'Done',
 };
 
 export const hi: typeof en = {
@@ -37,5 +36,4 @@ export const hi: typeof en = {
   chooseProduct: 'यह कौन-सा सामान है?',
   justAdded: 'अभी जोड़ा',
   nothingScanned: 'स्कैन किया हर सामान यहाँ दिखेगा।',
-  done: 'हो गया',
 };

@@ -116,3 +116,14 @@ test('a cashier cannot open a purchase', async () => {
   });
   await expectText('You cannot open New purchase');
 });
+
+test('a walk-in can pay an invoice by a QR code that carries its number', async () => {
+  await openShop(addProduct, { url: '/document/new?type=invoice' });
+  await addTea();
+  await pressControl('Finalise ₹100');
+  await pressControl('UPI', 'radio');
+  await pressControl('UPI QR');
+  await expectText('INV-0001 · 1 item');
+  await pressControl('Mark ₹100 received');
+  await expectLabel('Total ₹100, Paid');
+});

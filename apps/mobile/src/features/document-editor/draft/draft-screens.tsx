@@ -7,18 +7,25 @@ import { useTranslation } from 'react-i18next';
 import { useDatabaseQuery, useDeviceContext, useNewId } from '../../../data';
 import { AppBar, Banner, EmptyState, FormScreen, QueryScreen, Screen } from '../../../ui';
 import { PermissionGate } from '../../lock';
-import { BuyerDetailsWarning, DateFields, OptionalFields, SupplierBillFields } from './draft-fields';
+import { BuyerDetailsWarning } from './buyer-details-warning';
+import { DateFields } from './date-fields';
 import { DraftLines } from './draft-lines';
 import { DraftTotals } from './draft-totals';
-import { EditorFooter, EditorHeader } from './editor-bars';
+import { EditorFooter } from './editor-footer';
+import { EditorHeader } from './editor-header';
+import { FiledMonthBar, useFiledDate } from './filed-month-bar';
+import { OptionalFields } from './optional-fields';
 import { PartyField } from './party-field';
+import { SupplierBillFields } from './supplier-bill-fields';
 import { useDraft, type DraftEditor } from './use-draft';
 
 function DraftForm({ editor }: { editor: DraftEditor }) {
   const { t } = useTranslation('documentEditor');
   const { draft, resolved } = editor;
+  const filedDate = useFiledDate(editor);
+  const footer = filedDate ? <FiledMonthBar editor={editor} filedDate={filedDate} /> : <EditorFooter editor={editor} />;
   return (
-    <FormScreen header={<EditorHeader editor={editor} />} footer={<EditorFooter editor={editor} />}>
+    <FormScreen header={<EditorHeader editor={editor} />} footer={footer}>
       {draft.replacesDocumentId !== null && (
         <Banner tone="primary" icon={Info} message={t('correctionHint', { number: resolved.copiedDocument?.number })} />
       )}
@@ -39,7 +46,7 @@ function DraftScreen({ initialDraft }: { initialDraft: DocumentDraft }) {
   const title = t(`titles.${initialDraft.type}`);
   return (
     <PermissionGate permission={getDraftPermission(initialDraft.type)} screenTitle={title}>
-      <QueryScreen title={title} query={query}>
+      <QueryScreen title={title} navigation="close" query={query}>
         {(resolved) => <DraftForm editor={{ ...editor, resolved }} />}
       </QueryScreen>
     </PermissionGate>
@@ -55,7 +62,7 @@ export function SavedDraftScreen({ draftId }: { draftId: string }) {
   const { t } = useTranslation('documents');
   const query = useDatabaseQuery(['drafts', 'detail', draftId], (executor) => getDraft(executor, draftId));
   return (
-    <QueryScreen title={t('statuses.draft')} query={query}>
+    <QueryScreen title={t('statuses.draft')} navigation="close" query={query}>
       {(draft) => <DraftScreen initialDraft={draft} />}
     </QueryScreen>
   );
@@ -72,7 +79,7 @@ export function LowStockOrderScreen() {
   });
   return (
     <PermissionGate permission="managePurchases" screenTitle={title}>
-      <QueryScreen title={title} query={query}>
+      <QueryScreen title={title} navigation="close" query={query}>
         {(draft) =>
           draft.lines.length > 0 ? (
             <DraftScreen initialDraft={draft} />

@@ -1,9 +1,9 @@
 import type { SettlementPlan } from '@pos/database';
 import { formatRupees, getCreditLimitExcess, getDraftDates } from '@pos/domain';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '../../../data';
-import { Banner, Card, ValueRow } from '../../../ui';
+import { Card, ValueRow } from '../../../ui';
+import { CreditLimitWarning } from '../../payments';
 import type { DraftEditor } from './use-draft';
 
 interface SettlementSummaryProps {
@@ -48,9 +48,7 @@ export function SettlementSummary({
           <ValueRow isEmphasized label={t('settlement.payableNow')} valueText={formatRupees(paidPaise)} />
         )}
       </Card>
-      {excessPaise > 0 && (
-        <Banner tone="warning" icon={TriangleAlert} message={t('settlement.overLimit', { excessPaise })} />
-      )}
+      {excessPaise > 0 && <CreditLimitWarning excessPaise={excessPaise} />}
     </>
   );
 }

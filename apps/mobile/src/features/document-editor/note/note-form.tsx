@@ -14,6 +14,7 @@ import {
   Column,
   FormScreen,
   FormTextField,
+  QueryErrorBanner,
   Row,
   RowCard,
   SectionTitle,
@@ -68,9 +69,9 @@ export function NoteForm({ type, bill, earlierNotes, productsById }: NoteFormPro
     />
   );
   const footer = (
-    <ActionBar error={save.error ?? refundQuery.error}>
+    <ActionBar isStacked error={save.error}>
+      <QueryErrorBanner query={refundQuery} />
       <Button
-        flex={1}
         label={t('note.save', { totalPaise })}
         isDisabled={!hasLines || !refundQuery.isSuccess || refundQuery.isPlaceholderData}
         isLoading={save.isPending}
@@ -104,7 +105,7 @@ export function NoteForm({ type, bill, earlierNotes, productsById }: NoteFormPro
           <TotalsSummary {...note} shopStateCode={bill.shop.stateCode} />
         </Card>
       )}
-      <FormTextField control={control} name="notes" label={t('documents:detail.notes')} />
+      <FormTextField control={control} name="notes" label={t('documents:detail.notes')} isLast />
       {refundSheet.isOpen && (
         <BottomSheet
           title={t('note.refundTitle')}

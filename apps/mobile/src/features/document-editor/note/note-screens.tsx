@@ -5,13 +5,14 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDatabaseQuery } from '../../../data';
 import { ActionBar, AppBar, QueryScreen, Screen, SearchField } from '../../../ui';
-import { DocumentList, NoDocuments } from '../../documents';
+import { DocumentList, NoDocuments, useDocumentList } from '../../documents';
 import { PermissionGate } from '../../lock';
 import { NoteForm } from './note-form';
 
-function BillPicker({ type }: { type: NoteType }) {
+function BillPicker({ type, initialSearchText }: { type: NoteType; initialSearchText: string }) {
   const { t } = useTranslation(['documents', 'documentEditor']);
-  const [searchText, setSearchText] = useState('');
+  const [searchText, setSearchText] = useState(initialSearchText);
+  const query = useDocumentList({ type: getBillType(type), searchText, omitsCancelled: true });
   const footer = (
     <ActionBar>
       <SearchField flex={1} placeholder={t('searchPlaceholder')} value={searchText} onChangeText={setSearchText} />
@@ -23,7 +24,7 @@ function BillPicker({ type }: { type: NoteType }) {
       footer={footer}
     >
       <DocumentList
-        filter={{ type: getBillType(type), searchText, omitsCancelled: true }}
+        query={query}
         emptyState={<NoDocuments searchText={searchText} onClear={() => setSearchText('')} />}
         onSelect={(billId) => router.setParams({ billId })}
       />
@@ -42,17 +43,26 @@ function NoteEditor({ type, billId }: { type: NoteType; billId: string }) {
     };
   });
   return (
-    <QueryScreen title={t(`types.${type}`)} query={query}>
+    <QueryScreen title={t(`types.${type}`)} navigation="close" query={query}>
       {(data) => <NoteForm type={type} {...data} />}
     </QueryScreen>
   );
 }
 
-export function NewNoteScreen({ type, billId }: { type: NoteType; billId: string | undefined }) {
+/** Without `billId`, it first lists the bills that match `searchText`. */
+export function NewNoteScreen({
+  type,
+  billId,
+  searchText = '',
+}: {
+  type: NoteType;
+  billId?: string;
+  searchText?: string;
+}) {
   const { t } = useTranslation('documents');
   return (
     <PermissionGate permission={getNotePermission(type)} screenTitle={t(`types.${type}`)}>
-      {billId ? <NoteEditor type={type} billId={billId} /> : <BillPicker type={type} />}
+      {billId ? <NoteEditor type={type} billId={billId} /> : <BillPicker type={type} initialSearchText={searchText} />}
     </PermissionGate>
   );
 }

@@ -3,7 +3,7 @@ import { affectsBalance, isBillType, type BusinessDocument } from '@pos/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCommand, useDatabaseQuery } from '../../../data';
-import { useSnackbar } from '../../../ui';
+import { QueryErrorBanner, useSnackbar } from '../../../ui';
 import { CancelSheet, getDefaultRefundMode, RefundChoice } from '../../payments';
 
 export function CancelDocumentSheet({ document, onClose }: { document: BusinessDocument; onClose: () => void }) {
@@ -28,9 +28,11 @@ export function CancelDocumentSheet({ document, onClose }: { document: BusinessD
       message={affectsBalance(document) ? t('cancel.message', { totalPaise }) : t('cancel.messageWithoutBalance')}
       confirmLabel={t('cancel.action', { number })}
       command={cancel}
+      isDisabled={!refundQuery.isSuccess}
       onConfirm={(reason) => cancel.run({ id, reason, refundMode: refundQuery.data ? refundMode : null })}
       onClose={onClose}
     >
+      <QueryErrorBanner query={refundQuery} />
       <RefundChoice bill={document} amountPaise={refundQuery.data ?? 0} value={refundMode} onChange={setRefundMode} />
     </CancelSheet>
   );

@@ -1,6 +1,8 @@
 import { startCorrection } from '@pos/database';
 import {
   affectsBalance,
+  getNotePermission,
+  hasPermission,
   isBillType,
   isMonthFiled,
   type BusinessDocument,
@@ -13,9 +15,9 @@ import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useTranslation } from 'react-i18next';
-import { useCommand, useShop } from '../../../data';
+import { useCommand, useCurrentStaff, useShop } from '../../../data';
 import { useDisclosure } from '../../../lib/use-disclosure';
-import { Column, IconButton, OptionSheet, SPACING, type Option } from '../../../ui';
+import { IconButton, MenuSheet } from '../../../ui';
 import { useLicenseGuard } from '../../license';
 import { DOCUMENT_ICONS } from '../document-display';
 import { useStartDocument } from '../use-start-document';
@@ -29,6 +31,7 @@ const NOTE_TYPES_BY_BILL_TYPE: Partial<Record<DocumentType, NoteType[]>> = {
 
 export function DocumentMenu({ document }: { document: BusinessDocument }) {
   const { t } = useTranslation('documents');
+  const staff = useCurrentStaff();
   const startDocument = useStartDocument();
   const guardLicense = useLicenseGuard();
   const menu = useDisclosure();
@@ -36,37 +39,38 @@ export function DocumentMenu({ document }: { document: BusinessDocument }) {
   const filedMonthSheet = useDisclosure();
   const { id, type, number } = document;
   const isFiled = isMonthFiled(useShop(), document.date) && affectsBalance(document);
+  const canCancel = hasPermission(staff, 'cancelRecords');
+
   const correction = useCommand(startCorrection, { onSuccess: (draft) => router.push(`/draft/${draft.id}`) });
   const correctBill = () => guardLicense(() => correction.run(id));
 
-  const options: (Option<() => void> | false)[] = [
-    { icon: ReceiptText, label: t('detail.receipt'), value: () => router.push(`/receipt/${id}`) },
+  const items = [
+    { icon: ReceiptText, label: t('detail.receipt'), onPress: () => router.push(`/receipt/${id}`) },
     ...(NOTE_TYPES_BY_BILL_TYPE[type] ?? []).map((noteType) => ({
       icon: DOCUMENT_ICONS[noteType],
       label: t(`types.${noteType}`),
-      value: () => startDocument({ type: noteType, billId: id }),
+      isLocked: !hasPermission(staff, getNotePermission(noteType)),
+      onPress: () => startDocument({ type: noteType, billId: id }),
     })),
     isBillType(type) && {
       icon: PencilLine,
       label: t('detail.correct'),
       description: t('detail.correctHint'),
-      value: isFiled ? filedMonthSheet.open : correctBill,
+      isLocked: !canCancel,
+      onPress: isFiled ? filedMonthSheet.open : correctBill,
     },
-    { icon: Ban, label: t('cancel.action', { number }), value: isFiled ? filedMonthSheet.open : cancelSheet.open },
+    {
+      icon: Ban,
+      label: t('cancel.action', { number }),
+      isLocked: !canCancel,
+      onPress: isFiled ? filedMonthSheet.open : cancelSheet.open,
+    },
   ];
+
   return (
     <>
-      <Column style={{ marginHorizontal: -SPACING.sm }}>
-        <IconButton icon={EllipsisVertical} label={t('detail.moreActions')} onPress={menu.open} />
-      </Column>
-      {menu.isOpen && (
-        <OptionSheet
-          title={number}
-          options={options.filter((option) => option !== false)}
-          onSelect={(runAction) => runAction()}
-          onClose={menu.close}
-        />
-      )}
+      <IconButton icon={EllipsisVertical} label={t('detail.moreActions')} onPress={menu.open} />
+      {menu.isOpen && <MenuSheet title={number} items={items} onClose={menu.close} />}
       {cancelSheet.isOpen && <CancelDocumentSheet document={document} onClose={cancelSheet.close} />}
       {filedMonthSheet.isOpen && <FiledMonthSheet document={document} onClose={filedMonthSheet.close} />}
     </>

@@ -19,12 +19,20 @@ function openInvoice({ payment = null, isFiled = false } = {}) {
   );
 }
 
-test('confirming the UPI QR pays the amount due', async () => {
-  await openInvoice();
-  await pressControl('UPI QR');
-  await expectLabel('UPI QR code');
-  await pressControl('Save ₹100 received');
-  await expectLabel('Total ₹100, Paid');
+describe('confirming the UPI QR', () => {
+  beforeEach(async () => {
+    await openInvoice();
+    await pressControl('UPI QR');
+    await expectLabel('UPI QR code');
+    await pressControl('Mark ₹100 received');
+  });
+
+  test('pays the amount due', () => expectLabel('Total ₹100, Paid'));
+
+  test('saves its note as the reference', async () => {
+    await pressControl(/^UPI received/);
+    await expectText('Reference or cheque number');
+  });
 });
 
 test('cancelling asks for a reason, and then shows it', async () => {

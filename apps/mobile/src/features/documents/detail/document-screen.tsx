@@ -13,6 +13,7 @@ import { LinesHeader, LineSummary } from '../line-summary';
 import { AmountSummary } from './amount-summary';
 import { DetailsSection, LinkedSection, PartySection, PaymentsSection } from './detail-sections';
 import { DocumentMenu } from './document-menu';
+import { DocumentSkeleton } from './document-skeleton';
 import { MainActions } from './main-actions';
 
 function DocumentView({ detail }: { detail: DocumentDetail }) {
@@ -28,7 +29,7 @@ function DocumentView({ detail }: { detail: DocumentDetail }) {
       title={document.number}
       subtitle={`${formatListDate(document.date)} · ${typeText}`}
       actions={actions}
-      trailing={isActive && <DocumentMenu document={document} />}
+      menu={isActive && <DocumentMenu document={document} />}
     />
   );
   const footer = isActive && (
@@ -69,7 +70,7 @@ export function DocumentScreen({ documentId }: { documentId: string }) {
     getDocumentDetail(executor, documentId),
   );
   return (
-    <QueryScreen title={t('title')} query={query}>
+    <QueryScreen title={t('title')} skeleton={<DocumentSkeleton />} query={query}>
       {(detail) => {
         const view = <DocumentView detail={detail} />;
         if (isSaleType(detail.document.type)) return view;

@@ -5,18 +5,21 @@ import { PagedList } from '../../../ui';
 import { DayHeader } from '../../date-range';
 import { DocumentRow } from '../document-row';
 
+export function useDocumentList(filter: DocumentFilter) {
+  return usePagedQuery(['documents', 'list', filter], (executor, cursor: DocumentCursor | null) =>
+    listDocuments(executor, filter, cursor),
+  );
+}
+
 interface DocumentListProps {
-  filter: DocumentFilter;
+  query: ReturnType<typeof useDocumentList>;
   header?: ReactElement;
   emptyState: ReactNode;
   onSelect: (documentId: string) => void;
 }
 
 /** Lists documents by day, from the newest. */
-export function DocumentList({ filter, header, emptyState, onSelect }: DocumentListProps) {
-  const query = usePagedQuery(['documents', 'list', filter], (executor, cursor: DocumentCursor | null) =>
-    listDocuments(executor, filter, cursor),
-  );
+export function DocumentList({ query, header, emptyState, onSelect }: DocumentListProps) {
   return (
     <PagedList
       query={query}

@@ -55,3 +55,15 @@ test('an expired license stops a new invoice before anything is typed', async ()
   await pressControl('Invoice');
   await expectText('Your license has ended');
 });
+
+test('an empty list hides the search box', async () => {
+  await openShop(undefined, { url: '/documents' });
+  await expectText('No bills yet');
+  expect(screen.queryByLabelText('Name or number')).toBeNull();
+});
+
+test('Export opens the sales report of the chosen dates', async () => {
+  await openShop(addDocuments, { url: '/documents?startDate=2027-01-09&endDate=2027-01-09' });
+  await pressControl('Export sales');
+  expect(await screen.findByLabelText('Net sales ₹100')).toBeOnTheScreen();
+});

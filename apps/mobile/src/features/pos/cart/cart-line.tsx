@@ -4,7 +4,6 @@ import {
   formatPercent,
   formatQuantity,
   formatQuantityWithUnit,
-  formatRupeesWithPaise,
   getQuantityStep,
   stepLineQuantity,
   type DraftLine,
@@ -55,11 +54,19 @@ export function CartLine({
                 {priceText}
               </Text>
               {discountPaise > 0 && (
-                <Text
-                  variant="caption"
-                  weight="600"
-                  color="success"
-                >{`${discountLabel} ${formatRupeesWithPaise(-discountPaise)}`}</Text>
+                <Row style={styles.wrappingRow}>
+                  <Text variant="caption" weight="600" color="success">
+                    {discountLabel}
+                  </Text>
+                  <MoneyText
+                    amountPaise={-discountPaise}
+                    showsPaise
+                    variant="caption"
+                    weight="600"
+                    color="success"
+                    isNumeric={false}
+                  />
+                </Row>
               )}
             </Column>
             <QuantityStepper

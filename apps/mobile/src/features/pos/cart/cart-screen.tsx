@@ -17,7 +17,7 @@ export function CartScreen() {
   const { t } = useTranslation(['pos', 'common']);
   const { showSuccess } = useSnackbar();
   const { changeCart } = useCartActions();
-  const { payButton, paymentSheet } = usePayment('replace');
+  const { payButton, checkoutSheet } = usePayment('replace');
   const lineCount = useCart((state) => state.cart.lines.length);
   const clearConfirmation = useDisclosure();
   const suspension = useAction(useCartStore().suspendCart, {
@@ -62,7 +62,7 @@ export function CartScreen() {
       ) : (
         <EmptyState icon={ShoppingBasket} title={t('cart.emptyTitle')} message={t('cart.emptyMessage')} />
       )}
-      {paymentSheet}
+      {checkoutSheet}
       {clearConfirmation.isOpen && (
         <ConfirmationSheet
           icon={Trash}

@@ -12,7 +12,7 @@ export function CartBar({ isCatalogueEmpty }: { isCatalogueEmpty: boolean }) {
   const { t } = useTranslation(['pos', 'common', 'scanning']);
   const styles = useStyles();
   const lineCount = useCart((state) => state.cart.lines.length);
-  const { payButton, paymentSheet } = usePayment('push');
+  const { payButton, checkoutSheet } = usePayment('push');
   return (
     <>
       {lineCount === 0 && !isCatalogueEmpty && (
@@ -43,7 +43,7 @@ export function CartBar({ isCatalogueEmpty }: { isCatalogueEmpty: boolean }) {
           {payButton}
         </ActionBar>
       )}
-      {paymentSheet}
+      {checkoutSheet}
     </>
   );
 }

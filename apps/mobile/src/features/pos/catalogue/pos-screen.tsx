@@ -11,6 +11,7 @@ import { useCart } from '../cart/cart-provider';
 import { useCartActions } from '../cart/use-cart-actions';
 import { CartBar } from './cart-bar';
 import { EmptyPos } from './empty-pos';
+import { GridSkeleton } from './grid-skeleton';
 import { PosSearchField } from './pos-search-field';
 import { ProductGrid } from './product-grid';
 import { SuspendedCartsButton } from './suspended-carts';
@@ -82,7 +83,7 @@ export function PosScreen() {
       background="background"
       footer={<CartBar isCatalogueEmpty={isCatalogueEmpty} />}
     >
-      <QueryContent query={countsQuery}>
+      <QueryContent query={countsQuery} skeleton={<GridSkeleton />}>
         {() =>
           isCatalogueEmpty ? (
             <EmptyPos onCustomItem={openCustomItem} />

@@ -1,22 +1,11 @@
 import { getBestSellerIds, listProducts, type ProductCursor, type ProductFilter } from '@pos/database';
 import type { StockedProduct } from '@pos/domain';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { useDeviceContext, usePagedQuery, useToday } from '../../../data';
-import { PagedList, SPACING, useHasLargeText } from '../../../ui';
+import { PagedList, SPACING } from '../../../ui';
 import { CategoryChips, NoProductResults } from '../../products';
+import { GridSkeleton } from './grid-skeleton';
 import { ProductTile } from './product-tile';
-
-const MIN_TILE_WIDTHS = { phone: 98, tablet: 128, largeText: 148 };
-const MIN_TABLET_WIDTH = 600;
-
-function useColumnCount(): number {
-  const { width } = useSafeAreaFrame();
-  const deviceClass = width < MIN_TABLET_WIDTH ? 'phone' : 'tablet';
-  const columnCount = Math.floor(
-    (width - 2 * SPACING.md) / MIN_TILE_WIDTHS[useHasLargeText() ? 'largeText' : deviceClass],
-  );
-  return Math.max(2, deviceClass === 'phone' ? Math.min(3, columnCount) : columnCount);
-}
+import { useColumnCount } from './use-column-count';
 
 function useBestSellersFirst(filter: ProductFilter) {
   const { database } = useDeviceContext();
@@ -41,6 +30,7 @@ export function ProductGrid({ searchText, categoryId, onChangeCategory, onSelect
       <CategoryChips categoryId={categoryId} onChange={onChangeCategory} />
       <PagedList
         query={query}
+        skeleton={<GridSkeleton />}
         numColumns={useColumnCount()}
         keyExtractor={(product) => product.id}
         renderItem={({ item }) => <ProductTile product={item} onPress={onSelect} />}

@@ -64,7 +64,7 @@ export function ProductTile({
         <PackArtwork item={product} size={66} />
         <ProductPhoto image={product.images[0]} />
       </View>
-      <Column flex={1} justify="space-between" style={styles.details}>
+      <Column justify="space-between" style={styles.details}>
         <Column>
           <Text variant="bodySmall" weight="600" numberOfLines={3} style={styles.name}>
             {product.name}
@@ -124,7 +124,7 @@ const useStyles = createStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   artwork: { height: 70, paddingTop: 6, alignItems: 'center', overflow: 'hidden' },
-  details: { paddingTop: 6, paddingBottom: SPACING.xs, paddingLeft: 9, paddingRight: SPACING.xs, flexBasis: 'auto' },
+  details: { flexGrow: 1, paddingTop: 6, paddingBottom: SPACING.xs, paddingLeft: 9, paddingRight: SPACING.xs },
   name: { marginTop: -1 },
   outline: { borderRadius: RADII.control, borderWidth: 1, borderColor: colors.outlineVariant },
   selectedOutline: { borderWidth: 2, borderColor: colors.primary },

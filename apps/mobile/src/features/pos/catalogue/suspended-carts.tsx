@@ -15,6 +15,8 @@ import {
   MoneyText,
   QueryContent,
   Row,
+  SkeletonList,
+  SPACING,
 } from '../../../ui';
 import { useCart, useCartStore } from '../cart/cart-provider';
 
@@ -54,10 +56,10 @@ function SuspendedCartsSheet({ onClose }: { onClose: () => void }) {
       subtitle={t(hasActiveLines ? 'held.swapHint' : 'held.hint')}
       onClose={onClose}
     >
-      <QueryContent query={query}>
+      <QueryContent query={query} skeleton={<SkeletonList rowCount={1} />}>
         {(carts) =>
           carts.map(({ cart, customer, totals, suspendedAt }) => (
-            <Row key={cart.id} style={{ paddingRight: 4 }}>
+            <Row key={cart.id} style={{ paddingRight: SPACING.xs }}>
               <Column flex={1}>
                 <ListRow
                   title={customer?.name ?? t('common:walkInCustomer')}

@@ -1,12 +1,12 @@
 import { formatRupees, suggestCashAmounts } from '@pos/domain';
 import { useTranslation } from 'react-i18next';
 import { AmountField, AmountResult, Keypad, OptionTile, Row } from '../../../ui';
-import type { PaymentForm } from './use-payment-form';
+import type { CheckoutForm } from './use-checkout-form';
 
 // Above ₹1 lakh, a suggestion would not fit its tile.
 const MAX_SUGGESTION_PAISE = 99_999_00;
 
-export function CashPanel({ form: { cashKeypad, payablePaise, plan } }: { form: PaymentForm }) {
+export function CashPanel({ form: { cashKeypad, payablePaise, plan } }: { form: CheckoutForm }) {
   const { t } = useTranslation('pos');
   const receivedPaise = cashKeypad.getValue('received');
   return (

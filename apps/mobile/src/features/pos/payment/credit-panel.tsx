@@ -1,13 +1,13 @@
-import { formatRupees } from '@pos/domain';
+import { countDaysBetween, formatRupees } from '@pos/domain';
 import NotebookText from 'lucide-react-native/icons/notebook-text';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '../../../data';
-import { Avatar, Banner, Button, Card, Column, DateField, EmptyState, ListRow, Text, ValueRow } from '../../../ui';
-import type { PaymentForm } from './use-payment-form';
+import { Avatar, Button, Card, Column, DateField, EmptyState, ListRow, Text, ValueRow } from '../../../ui';
+import { CreditLimitWarning } from '../../payments';
+import type { CheckoutForm } from './use-checkout-form';
 
-export function CreditPanel({ form, onChangeCustomer }: { form: PaymentForm; onChangeCustomer: () => void }) {
-  const { t } = useTranslation(['pos', 'common']);
+export function CreditPanel({ form, onChangeCustomer }: { form: CheckoutForm; onChangeCustomer: () => void }) {
+  const { t } = useTranslation(['pos', 'payments', 'common']);
   const today = useToday();
   const { customer, totalPaise, limitExcessPaise } = form;
   if (!customer)
@@ -36,7 +36,10 @@ export function CreditPanel({ form, onChangeCustomer }: { form: PaymentForm; onC
           onPress={onChangeCustomer}
         />
         <Column background="background" gap="xs" paddingX="lg" paddingY="md">
-          <ValueRow label={t('payment.owesNow')} valueText={formatRupees(customer.balancePaise)} />
+          <ValueRow
+            label={t(customer.balancePaise < 0 ? 'payments:advance' : 'payment.owesNow')}
+            valueText={formatRupees(customer.balancePaise)}
+          />
           <ValueRow label={t('payment.thisBill')} valueText={`+${formatRupees(totalPaise)}`} />
           <ValueRow
             label={t('payment.newBalance')}
@@ -45,14 +48,16 @@ export function CreditPanel({ form, onChangeCustomer }: { form: PaymentForm; onC
           />
         </Column>
       </Card>
-      <DateField label={t('payment.dueDate')} value={form.dueDate} minDate={today} onChange={form.setDueDate} />
+      <DateField
+        label={t('payment.dueDate')}
+        value={form.dueDate}
+        valueSuffix={t('payment.dueIn', { count: countDaysBetween(today, form.dueDate) })}
+        minDate={today}
+        onChange={form.setDueDate}
+      />
       {limitExcessPaise > 0 && (
         <>
-          <Banner
-            tone="warning"
-            icon={TriangleAlert}
-            message={t('payment.overLimit', { amountPaise: limitExcessPaise })}
-          />
+          <CreditLimitWarning excessPaise={limitExcessPaise} />
           <Button
             variant="text"
             label={t('payment.takeExcessNow', { amountPaise: upfrontPaise })}

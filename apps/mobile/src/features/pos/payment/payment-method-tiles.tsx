@@ -6,7 +6,7 @@ import Split from 'lucide-react-native/icons/split';
 import { useTranslation } from 'react-i18next';
 import { useShop } from '../../../data';
 import { OptionTile, Row, type Option } from '../../../ui';
-import type { PaymentMethod } from './use-payment-form';
+import type { PaymentMethod } from './use-checkout-form';
 
 export function PaymentMethodTiles({
   value,

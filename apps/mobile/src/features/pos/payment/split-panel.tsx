@@ -1,35 +1,27 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import NotebookText from 'lucide-react-native/icons/notebook-text';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 import { useShop } from '../../../data';
 import { AmountField, Banner, Keypad, Row } from '../../../ui';
-import type { PaymentForm } from './use-payment-form';
+import { CreditLimitWarning } from '../../payments';
+import type { CheckoutForm } from './use-checkout-form';
 
-function SplitStatus({ form: { plan, limitExcessPaise } }: { form: PaymentForm }) {
+function SplitStatus({ form: { plan, limitExcessPaise } }: { form: CheckoutForm }) {
   const { t } = useTranslation('pos');
   const creditMessage = t('payment.splitCredit', { amountPaise: plan.creditPaise });
   if (plan.excessPaise > 0)
     return (
       <Banner tone="error" icon={CircleAlert} message={t('payment.splitExcess', { amountPaise: plan.excessPaise })} />
     );
-  if (limitExcessPaise > 0)
-    return (
-      <Banner
-        tone="warning"
-        icon={TriangleAlert}
-        title={t('payment.overLimit', { amountPaise: limitExcessPaise })}
-        message={creditMessage}
-      />
-    );
+  if (limitExcessPaise > 0) return <CreditLimitWarning excessPaise={limitExcessPaise} message={creditMessage} />;
   if (plan.creditPaise > 0) return <Banner tone="primary" icon={NotebookText} message={creditMessage} />;
   const message =
     plan.changePaise > 0 ? t('payment.splitChange', { amountPaise: plan.changePaise }) : t('payment.splitComplete');
   return <Banner tone="success" icon={CircleCheck} message={message} />;
 }
 
-export function SplitPanel({ form }: { form: PaymentForm }) {
+export function SplitPanel({ form }: { form: CheckoutForm }) {
   const { t } = useTranslation('labels');
   const { splitKeypad, plan } = form;
   const modes = useShop().upiId ? (['cash', 'upi', 'card'] as const) : (['cash', 'card'] as const);

@@ -5,11 +5,11 @@ import { useCommand } from '../../../data';
 import { useServices } from '../../../services';
 import { useCartStore } from '../cart/cart-provider';
 import { useCartActions } from '../cart/use-cart-actions';
-import type { PaymentForm } from './use-payment-form';
+import type { CheckoutForm } from './use-checkout-form';
 
 /** Completes the sale as `form` describes it. */
 export function useCheckout(
-  { plan, totalPaise, dueDate }: PaymentForm,
+  { plan, totalPaise, dueDate }: CheckoutForm,
   onCompleted: (invoice: BusinessDocument) => void,
 ) {
   const store = useCartStore();

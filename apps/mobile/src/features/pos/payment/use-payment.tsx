@@ -5,7 +5,7 @@ import { useDisclosure } from '../../../lib/use-disclosure';
 import { Button } from '../../../ui';
 import { useLicenseGuard } from '../../license';
 import { useCart } from '../cart/cart-provider';
-import { PaymentSheet } from './payment-sheet';
+import { CheckoutSheet } from './checkout-sheet';
 
 /**
  * Returns the Pay button and its sheet. Render the sheet even for an empty cart: the sale empties the cart first.
@@ -24,6 +24,6 @@ export function usePayment(receiptNavigation: 'push' | 'replace') {
 
   return {
     payButton: <Button flex={1} label={t('pay', { totalPaise })} onPress={() => guardLicense(open)} />,
-    paymentSheet: isOpen && <PaymentSheet onCompleted={showReceipt} onClose={close} />,
+    checkoutSheet: isOpen && <CheckoutSheet onCompleted={showReceipt} onClose={close} />,
   };
 }

@@ -26,7 +26,7 @@ export function ScanScreen() {
   const cart = useCart((state) => state.cart);
   const { addProduct } = useCartActions();
   const hasOpenOverlay = useHasOpenOverlay();
-  const { payButton, paymentSheet } = usePayment('replace');
+  const { payButton, checkoutSheet } = usePayment('replace');
   const [lastScan, setLastScan] = useState<{ productId?: string; unknownCode?: string } | null>(null);
   const [initialLines] = useState(cart.lines);
 
@@ -49,18 +49,23 @@ export function ScanScreen() {
       onCode={lookUpCode}
       onClose={navigateBack}
     >
-      <ScanStatus hasScanned={sumBy(cart.lines, getStockQuantity) > sumBy(initialLines, getStockQuantity)} />
-      <ScrollView key={lastScan?.productId}>
-        <CartLines lines={orderLines(cart.lines, lastScan?.productId)} />
-      </ScrollView>
+      <ScanStatus
+        isListEmpty={cart.lines.length === 0}
+        hasScanned={sumBy(cart.lines, getStockQuantity) > sumBy(initialLines, getStockQuantity)}
+      />
       {cart.lines.length > 0 && (
-        <ActionBar>
-          <Button variant="tonal" label={t('pos:viewBill')} onPress={() => router.replace('/cart')} />
-          {payButton}
-        </ActionBar>
+        <>
+          <ScrollView key={lastScan?.productId}>
+            <CartLines lines={orderLines(cart.lines, lastScan?.productId)} />
+          </ScrollView>
+          <ActionBar>
+            <Button variant="tonal" label={t('pos:viewBill')} onPress={() => router.replace('/cart')} />
+            {payButton}
+          </ActionBar>
+        </>
       )}
       {choiceSheet}
-      {paymentSheet}
+      {checkoutSheet}
     </ScannerView>
   );
 }

@@ -5,7 +5,7 @@ import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import User from 'lucide-react-native/icons/user';
 import { useTranslation } from 'react-i18next';
-import { usePermission, useShop } from '../../../data';
+import { usePermission, useShop, useToday } from '../../../data';
 import { useDisclosure } from '../../../lib/use-disclosure';
 import {
   BottomSheet,
@@ -13,38 +13,41 @@ import {
   Column,
   EmptyState,
   FittedText,
+  SPACING,
   SwitchRow,
   Text,
   useIsShortScreen,
   type ButtonProps,
 } from '../../../ui';
+import { NewInvoiceQrOverlay } from '../../payments';
+import { useCart } from '../cart/cart-provider';
 import { CustomerPicker } from '../cart/customer-picker';
 import { BuyerDetailsWarning } from './buyer-details-warning';
 import { CashPanel } from './cash-panel';
 import { CreditPanel } from './credit-panel';
 import { PaymentMethodTiles } from './payment-method-tiles';
 import { SplitPanel } from './split-panel';
-import { UpiPaymentOverlay } from './upi-payment-overlay';
 import { useCheckout } from './use-checkout';
-import { usePaymentForm, type PaymentMethod } from './use-payment-form';
+import { useCheckoutForm, type PaymentMethod } from './use-checkout-form';
 
-// The height of the cash panel. Every panel takes it, so that the method tiles do not move.
-const PANEL_HEIGHTS = { tall: 358, short: 326 };
+// Every panel takes the height of the cash panel, so that the method tiles do not move.
+const PANEL_STYLES = { tall: { minHeight: 358, gap: SPACING.md }, short: { minHeight: 318, gap: SPACING.sm } };
 
-export function PaymentSheet({
+export function CheckoutSheet({
   onCompleted,
   onClose,
 }: {
   onCompleted: (invoice: BusinessDocument) => void;
   onClose: () => void;
 }) {
-  const { t } = useTranslation(['pos', 'common']);
+  const { t } = useTranslation(['pos', 'payments', 'common']);
   const { upiId } = useShop();
   const canExceedCreditLimit = usePermission('exceedCreditLimit');
-  const form = usePaymentForm();
+  const invoice = { date: useToday(), lineCount: useCart((state) => state.cart.lines.length) };
+  const form = useCheckoutForm();
   const checkout = useCheckout(form, onCompleted);
   const customerPicker = useDisclosure();
-  const panelHeight = PANEL_HEIGHTS[useIsShortScreen() ? 'short' : 'tall'];
+  const isShortScreen = useIsShortScreen();
   const { customer, method, payablePaise, plan, upiPaise } = form;
   const balancePaise = customer?.balancePaise ?? 0;
 
@@ -84,7 +87,7 @@ export function PaymentSheet({
       <Text variant="bodySmall" color="onSurfaceVariant" numberOfLines={1}>
         {t('payment.toPay', { customerName: customer?.name ?? t('common:walkInCustomer') })}
       </Text>
-      <FittedText variant="display">{formatRupees(payablePaise)}</FittedText>
+      <FittedText variant={isShortScreen ? 'headline' : 'display'}>{formatRupees(payablePaise)}</FittedText>
     </>
   );
   const footer = <Button {...getPrimaryAction()} isDisabled={plan.excessPaise > 0} isLoading={checkout.isPending} />;
@@ -110,8 +113,11 @@ export function PaymentSheet({
           />
         )}
         <PaymentMethodTiles value={method} onChange={selectMethod} />
-        <Column gap="md" style={{ minHeight: panelHeight }}>
+        <Column style={PANEL_STYLES[isShortScreen ? 'short' : 'tall']}>
           {method === 'cash' && <CashPanel form={form} />}
+          {method === 'upi' && (
+            <EmptyState icon={QrCode} title={t('payments:upi.title')} message={t('common:scanWithUpiApp')} />
+          )}
           {method === 'card' && (
             <EmptyState
               icon={CreditCard}
@@ -125,11 +131,11 @@ export function PaymentSheet({
       </BottomSheet>
       {customerPicker.isOpen && <CustomerPicker onClose={customerPicker.close} />}
       {checkout.isQrCodeShown && upiId !== null && (
-        <UpiPaymentOverlay
+        <NewInvoiceQrOverlay
           upiId={upiId}
           amountPaise={upiPaise}
-          isSaving={checkout.isPending}
-          error={checkout.error}
+          invoice={invoice}
+          command={checkout}
           onReceived={checkout.completeSale}
           onClose={closeUpiOverlay}
         />

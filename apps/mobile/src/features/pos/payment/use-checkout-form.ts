@@ -13,8 +13,8 @@ import { useCart } from '../cart/cart-provider';
 
 export type PaymentMethod = 'cash' | 'upi' | 'card' | 'credit' | 'split';
 
-/** The state of the payment sheet, and the payment plan that follows from it. */
-export function usePaymentForm() {
+/** The state of `CheckoutSheet`, and the payment plan that follows from it. */
+export function useCheckoutForm() {
   const today = useToday();
   const customer = useCart((state) => state.customer);
   const totalPaise = useCart((state) => state.totals.totalPaise);
@@ -59,4 +59,4 @@ export function usePaymentForm() {
   };
 }
 
-export type PaymentForm = ReturnType<typeof usePaymentForm>;
+export type CheckoutForm = ReturnType<typeof useCheckoutForm>;
