@@ -5,7 +5,6 @@ import { router } from 'expo-router';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 import { z } from 'zod';
 import { useCommand, useNewId } from '../../data';
 import { useLanguage } from '../../i18n/use-language';
@@ -113,7 +112,7 @@ export function DayCloseForm({
           label={t('countedCash')}
           hint={t('countedHint')}
           kind="rupees"
-          onSubmit={() => Keyboard.dismiss()}
+          isLast
         />
       </Row>
       <CashCard openingCashPaise={openingCashPaise} totals={totals} />

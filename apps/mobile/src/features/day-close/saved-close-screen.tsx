@@ -19,6 +19,7 @@ import {
   Screen,
   ScrollContent,
   SectionTitle,
+  SkeletonCards,
   Text,
   ValueRow,
 } from '../../ui';
@@ -107,7 +108,12 @@ export function SavedCloseScreen({ closeId }: { closeId: string }) {
   const query = useDatabaseQuery(['events', 'dayClose', closeId], (executor) => getDayClose(executor, closeId));
   return (
     <PermissionGate permission="viewReports" screenTitle={t('title')}>
-      <QueryScreen title={t('title')} query={query}>
+      <QueryScreen
+        title={t('title')}
+        background="background"
+        skeleton={<SkeletonCards heights={[152, 204, 204]} />}
+        query={query}
+      >
         {(close) => <SavedClose close={close} />}
       </QueryScreen>
     </PermissionGate>

@@ -11,18 +11,14 @@ import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useCommand, useNewId, useToday } from '../../data';
 import {
-  ActionBar,
-  AppBar,
-  Button,
   Chip,
   Column,
+  EditorScreen,
   FormDateField,
-  FormScreen,
   FormTextField,
   Row,
   SectionTitle,
   SPACING,
-  useDiscardGuard,
   useFormField,
   useSnackbar,
   useZodForm,
@@ -84,26 +80,19 @@ function ExpenseForm() {
   });
   const { control } = form;
   const mode = useFormField({ control, name: 'mode' });
-  const { confirmationSheet, leaveScreen } = useDiscardGuard(useFormState({ control }).isDirty);
+  const { isDirty } = useFormState({ control });
   const save = useCommand(recordExpense, {
     isErrorInline: true,
-    onSuccess({ amountPaise }) {
-      showSuccess(t('saved', { amountPaise }));
-      leaveScreen();
-    },
+    onSuccess: ({ amountPaise }) => showSuccess(t('saved', { amountPaise })),
   });
-  const footer = (
-    <ActionBar error={save.error}>
-      <Button
-        flex={1}
-        label={t('save')}
-        isLoading={save.isPending}
-        onPress={form.handleSubmit((fields) => save.run({ ...fields, id }))}
-      />
-    </ActionBar>
-  );
   return (
-    <FormScreen header={<AppBar title={t('add')} navigation="close" />} footer={footer}>
+    <EditorScreen
+      title={t('add')}
+      saveLabel={t('save')}
+      hasUnsavedChanges={isDirty}
+      command={save}
+      onSave={form.handleSubmit((fields) => save.run({ ...fields, id }))}
+    >
       <Row gap="sm" align="flex-start">
         <FormTextField control={control} name="amountPaise" label={t('amount')} kind="rupees" flex={1} autoFocus />
         <FormTextField control={control} name="gstPaise" label={t('gstAmount')} kind="rupees" flex={1} />
@@ -112,9 +101,8 @@ function ExpenseForm() {
       <SectionTitle title={t('paidBy')} />
       <PaymentModeTiles value={mode.value} onChange={mode.onChange} />
       <FormDateField control={control} name="date" label={t('date')} maxDate={today} />
-      <FormTextField control={control} name="note" label={t('note')} />
-      {confirmationSheet}
-    </FormScreen>
+      <FormTextField control={control} name="note" label={t('note')} isLast />
+    </EditorScreen>
   );
 }
 

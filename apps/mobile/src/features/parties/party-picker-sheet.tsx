@@ -4,7 +4,7 @@ import User from 'lucide-react-native/icons/user';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDisclosure } from '../../lib/use-disclosure';
-import { BottomSheet, Button, Column, IconTile, ListRow, SearchField } from '../../ui';
+import { BottomSheet, Button, Column, IconTile, ListRow, SearchField, SPACING } from '../../ui';
 import { PartyList } from './party-list';
 import { QuickPartySheet } from './quick-party-sheet';
 
@@ -38,7 +38,7 @@ export function PartyPickerSheet({ type, allowsWalkIn, onSelect, onClose }: Part
       onClose={onClose}
       footer={<Button icon={Plus} label={t(`create.${type}`)} onPress={quickPartySheet.open} />}
     >
-      <Column paddingX="lg" style={{ paddingBottom: 8 }}>
+      <Column paddingX="lg" style={{ paddingBottom: SPACING.sm }}>
         <SearchField placeholder={t('searchPlaceholder')} value={searchText} onChangeText={setSearchText} />
       </Column>
       {allowsWalkIn && searchText === '' && (

@@ -29,7 +29,7 @@ export function ReceiptActions({ printable, isNewSale }: { printable: PrintableD
 
   return (
     <>
-      {isPhoneMissing && <MissingPhoneBanner partyName={recipient.name} />}
+      {isPhoneMissing && <MissingPhoneBanner party={recipient} />}
       <Row gap="xs">
         <OptionTile
           layout="stacked"

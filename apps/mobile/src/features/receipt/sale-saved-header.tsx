@@ -4,10 +4,13 @@ import { useTranslation } from 'react-i18next';
 import Animated, { ZoomIn } from 'react-native-reanimated';
 import { Column, createStyles, DURATION_MS, Icon, MoneyText, RADII, Row, Text } from '../../ui';
 
-export function SaleSavedHeader({ invoice }: { invoice: BusinessDocument }) {
+const EMPTY_SUMMARY = { payments: [], creditPaise: 0, advanceUsedPaise: 0, changePaise: 0 };
+
+/** `invoice` is undefined until it has loaded. */
+export function SaleSavedHeader({ invoice }: { invoice: BusinessDocument | undefined }) {
   const { t } = useTranslation('receipt');
   const styles = useStyles();
-  const { payments, creditPaise, advanceUsedPaise, changePaise } = summarizeCheckout(invoice);
+  const { payments, creditPaise, advanceUsedPaise, changePaise } = invoice ? summarizeCheckout(invoice) : EMPTY_SUMMARY;
   const descriptions: string[] = payments.map(({ mode, amountPaise }) => t(`paid.${mode}`, { amountPaise }));
   if (advanceUsedPaise > 0) descriptions.push(t('fromAdvance', { amountPaise: advanceUsedPaise }));
   if (creditPaise > 0) descriptions.push(t('onCredit', { amountPaise: creditPaise }));

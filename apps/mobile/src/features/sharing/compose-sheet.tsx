@@ -1,4 +1,4 @@
-import { formatPhone, phoneTextSchema, type Language } from '@pos/domain';
+import { formatPhone, phoneTextSchema, type Language, type Party } from '@pos/domain';
 import type { HtmlPage } from '@pos/formats';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
@@ -23,7 +23,7 @@ const phoneFormSchema = z.object({ phone: phoneTextSchema });
 export interface ComposeSheetProps {
   title: string;
   /** Null asks for a phone number. */
-  recipient: { name: string; phone: string | null } | null;
+  recipient: Pick<Party, 'id' | 'name' | 'phone'> | null;
   initialChannel?: MessageChannel;
   createText: (language: Language) => string;
   /** Offers to attach a PDF on WhatsApp. */
@@ -60,7 +60,7 @@ export function ComposeSheet(props: ComposeSheetProps) {
   const footer = (
     <>
       {isPhoneMissing ? (
-        <MissingPhoneBanner partyName={recipient.name} />
+        <MissingPhoneBanner party={recipient} />
       ) : (
         <MessageNotice isSmsFallback={usedChannel !== channel} error={action.error} />
       )}

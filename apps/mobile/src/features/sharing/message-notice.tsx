@@ -1,13 +1,25 @@
+import { router } from 'expo-router';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
 import PhoneOff from 'lucide-react-native/icons/phone-off';
 import { useTranslation } from 'react-i18next';
-import { Banner, ErrorBanner } from '../../ui';
+import { usePermission } from '../../data';
+import { Banner, Button, ErrorBanner } from '../../ui';
 import { MessagingUnavailableError } from './open-message';
 
-export function MissingPhoneBanner({ partyName }: { partyName: string }) {
+export function MissingPhoneBanner({ party }: { party: { id: string; name: string } }) {
   const { t } = useTranslation('sharing');
-  return <Banner tone="neutral" icon={PhoneOff} message={t('missingPhone', { partyName })} />;
+  const addButton = usePermission('manageParties') && (
+    <Button variant="text" label={t('addPhone')} onPress={() => router.push(`/party/edit/${party.id}`)} />
+  );
+  return (
+    <Banner
+      tone="neutral"
+      icon={PhoneOff}
+      message={t('missingPhone', { partyName: party.name })}
+      trailing={addButton}
+    />
+  );
 }
 
 /** Says why the message did not open, or that it will open as an SMS. */

@@ -1,5 +1,5 @@
 import { getPartyStatement, type PartyStatement } from '@pos/database';
-import { formatRupees, type DateRange, type Language } from '@pos/domain';
+import { formatCount, formatRupees, type DateRange, type Language } from '@pos/domain';
 import { createStatementMessage, createStatementPage } from '@pos/formats';
 import FileDown from 'lucide-react-native/icons/file-down';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { useDatabaseQuery, useShop, useToday } from '../../data';
 import { useDisclosure } from '../../lib/use-disclosure';
 import { useServices } from '../../services';
-import { BottomSheet, Button, Card, QueryContent, Row, ValueRow } from '../../ui';
+import { BottomSheet, Button, Card, QueryContent, Row, Skeleton, ValueRow } from '../../ui';
 import { DateRangeChip, getPresetRange } from '../date-range';
 import { MissingPhoneBanner } from './message-notice';
 import { loadLetterhead } from './pdf-files';
@@ -23,14 +23,14 @@ function StatementSummary({ statement }: { statement: PartyStatement }) {
     <>
       <Card padding="lg" gap="sm">
         <ValueRow label={t('labels:statement.openingBalance')} valueText={formatRupees(openingBalancePaise)} />
-        <ValueRow label={t('statement.entryCount')} valueText={String(entries.length)} />
+        <ValueRow label={t('statement.entryCount')} valueText={formatCount(entries.length)} />
         <ValueRow
           label={t('labels:statement.closingBalance')}
           valueText={formatRupees(closingBalancePaise)}
           isEmphasized
         />
       </Card>
-      {!party.phone && <MissingPhoneBanner partyName={party.name} />}
+      {!party.phone && <MissingPhoneBanner party={party} />}
     </>
   );
 }
@@ -103,7 +103,9 @@ function StatementSheet({ partyId, onClose }: { partyId: string; onClose: () => 
       <Row>
         <DateRangeChip value={period} onChange={setPeriod} />
       </Row>
-      <QueryContent query={query}>{(data) => <StatementSummary statement={data} />}</QueryContent>
+      <QueryContent query={query} skeleton={<Skeleton height={112} />}>
+        {(data) => <StatementSummary statement={data} />}
+      </QueryContent>
     </BottomSheet>
   );
 }

@@ -101,3 +101,13 @@ test("a statement goes to WhatsApp as a PDF with today's balance", async () => {
     { fileName: 'Statement-Meena-Joshi-2027-01-09.pdf', text: expect.stringContaining('Closing balance: ₹500') },
   ]);
 });
+
+test('a missing phone number can be added from the receipt', async () => {
+  const { messenger } = await openReceipt({ phone: null });
+  await pressControl('Add number');
+  await fillFields({ 'Phone (optional)': '9000000007' });
+  await pressControl('Save');
+  await pressControl('SMS');
+  await pressControl('Open SMS');
+  expect(messenger.getState().openedMessages).toMatchObject([{ phone: '919000000007' }]);
+});

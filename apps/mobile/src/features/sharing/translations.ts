@@ -6,7 +6,8 @@ export const en = {
   attachPdf: 'Attach PDF',
   phone: 'Customer’s mobile number',
   message: 'Message',
-  missingPhone: '{{partyName}} has no phone number. Add one in Parties to send messages.',
+  missingPhone: '{{partyName}} has no phone number.',
+  addPhone: 'Add number',
   smsFallback: 'WhatsApp is not on this phone, so the message will open as an SMS.',
   unavailable: {
     whatsapp: 'This phone has no WhatsApp and cannot send SMS. Install WhatsApp and try again.',
@@ -24,7 +25,8 @@ export const hi: typeof en = {
   attachPdf: 'साथ में PDF भेजें',
   phone: 'ग्राहक का मोबाइल नंबर',
   message: 'मैसेज',
-  missingPhone: '{{partyName}} का फ़ोन नंबर नहीं है। मैसेज भेजने के लिए खाते में नंबर जोड़ें।',
+  missingPhone: '{{partyName}} का फ़ोन नंबर नहीं है।',
+  addPhone: 'नंबर जोड़ें',
   smsFallback: 'इस फ़ोन में WhatsApp नहीं है, इसलिए मैसेज SMS में खुलेगा।',
   unavailable: {
     whatsapp: 'इस फ़ोन में WhatsApp नहीं है और SMS भी नहीं जा सकता। WhatsApp इंस्टॉल करके फिर कोशिश करें।',

@@ -1,4 +1,4 @@
-import { formatRupees, sumBy } from '@pos/domain';
+import { formatCount, formatRupees, sumBy } from '@pos/domain';
 import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Fragment } from 'react';
@@ -35,7 +35,7 @@ function useFigures(): HeaderFigureProps[] {
   return [
     { label: t('salesToday'), valueText: data && formatRupees(data.salesPaise) },
     { label: t('dueToday'), valueText: data && formatRupees(data.dueTodayPaise) },
-    { label: t('lowStock'), valueText: data && String(data.lowStockCount) },
+    { label: t('lowStock'), valueText: data && formatCount(data.lowStockCount) },
     {
       label: t(`license:statuses.${status}`),
       valueText: status === 'expired' ? t('license:ended') : t('common:dayCount', { count: remainingDayCount }),

@@ -34,10 +34,11 @@ function MoneyByMode({ receipts, creditPaise }: Pick<TodayFigures, 'receipts' | 
     .map(({ mode, amountPaise }) => ({ label: t(`labels:paymentModes.${mode}`), amountPaise }));
   return (
     <Row align="flex-end" gap="md" style={{ flexWrap: 'wrap' }}>
-      {[...figures, { label: t('credit'), amountPaise: creditPaise }].map(({ label, amountPaise }) => (
-        <Column key={label} style={{ flexGrow: 1 }}>
+      {[...figures, { label: t('credit'), amountPaise: creditPaise }].map(({ label, amountPaise }, index) => (
+        <Row key={label} justify="space-between" gap="md" style={{ flexGrow: 1 }}>
           <HeaderFigure label={label} valueText={formatRupees(amountPaise)} />
-        </Column>
+          {index < figures.length && <Divider isVertical color="headerVariant" />}
+        </Row>
       ))}
     </Row>
   );

@@ -5,7 +5,17 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
-import { Card, FittedText, Icon, Row, Text, Touchable, type ColorName, type IconComponent } from '../../ui';
+import {
+  Card,
+  FittedText,
+  Icon,
+  Row,
+  Text,
+  Touchable,
+  useIsNarrowScreen,
+  type ColorName,
+  type IconComponent,
+} from '../../ui';
 
 interface SummaryCardProps {
   icon: IconComponent;
@@ -17,6 +27,7 @@ interface SummaryCardProps {
 }
 
 function SummaryCard({ icon, color, title, valueText, caption, onPress }: SummaryCardProps) {
+  const isNarrowScreen = useIsNarrowScreen();
   return (
     <Touchable onPress={onPress} style={{ flex: 1 }}>
       <Card flex={1} padding="md" gap="xs">
@@ -25,7 +36,7 @@ function SummaryCard({ icon, color, title, valueText, caption, onPress }: Summar
           <Text variant="label" color={color} style={{ flex: 1 }}>
             {title}
           </Text>
-          <Icon icon={ChevronRight} color="onSurfaceVariant" />
+          {!isNarrowScreen && <Icon icon={ChevronRight} color="onSurfaceVariant" />}
         </Row>
         <FittedText variant="titleLarge">{valueText}</FittedText>
         <Text variant="bodySmall" color="onSurfaceVariant">
@@ -46,7 +57,7 @@ export function SummaryCards({ figures }: { figures: TodayFigures }) {
         title={t('dueToday')}
         valueText={formatRupees(figures.dueTodayPaise)}
         caption={t('dueCustomers', { count: figures.dueCustomerCount })}
-        onPress={() => router.navigate('/documents?status=dueToday')}
+        onPress={() => router.navigate('/collect')}
       />
       <SummaryCard
         icon={TriangleAlert}

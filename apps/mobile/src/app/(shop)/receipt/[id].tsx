@@ -2,5 +2,5 @@ import { useLocalSearchParams } from 'expo-router';
 import { ReceiptScreen } from '../../../features/receipt';
 
 export default function ReceiptRoute() {
-  return <ReceiptScreen documentId={useLocalSearchParams<{ id: string }>().id} isNewSale={false} />;
+  return <ReceiptScreen documentId={useLocalSearchParams<{ id: string }>().id} />;
 }

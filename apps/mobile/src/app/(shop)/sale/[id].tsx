@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
-import { ReceiptScreen } from '../../../features/receipt';
+import { SaleSavedScreen } from '../../../features/receipt';
 
 export default function CompletedSaleRoute() {
-  return <ReceiptScreen documentId={useLocalSearchParams<{ id: string }>().id} isNewSale />;
+  return <SaleSavedScreen invoiceId={useLocalSearchParams<{ id: string }>().id} />;
 }

@@ -47,6 +47,7 @@ export function PartyFormFields({
         name="openingBalancePaise"
         label={t('editor.openingBalance')}
         hint={t('editor.openingBalanceHint')}
+        isLast={type === 'supplier'}
         kind="rupees"
       />
       <SegmentedControl
@@ -57,7 +58,13 @@ export function PartyFormFields({
       />
       {type === 'customer' && (
         <>
-          <FormTextField control={control} name="creditLimitPaise" label={t('editor.creditLimit')} kind="rupees" />
+          <FormTextField
+            control={control}
+            name="creditLimitPaise"
+            label={t('editor.creditLimit')}
+            kind="rupees"
+            isLast
+          />
           <FormSwitchRow control={control} name="isWholesale" label={t('editor.wholesale')} />
         </>
       )}

@@ -3,47 +3,29 @@ import { DEFAULT_PARTY_FIELDS, type PartyType } from '@pos/domain';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useCommand, useDatabaseQuery, useNewId } from '../../../data';
-import {
-  ActionBar,
-  AppBar,
-  Button,
-  FormScreen,
-  QueryScreen,
-  useDiscardGuard,
-  useSnackbar,
-  useZodForm,
-} from '../../../ui';
+import { EditorScreen, QueryScreen, useSnackbar, useZodForm } from '../../../ui';
 import { PermissionGate } from '../../lock';
 import { PartyFormFields } from './party-fields';
 import { getPartyFormValues, partyFormSchema, splitSearchText } from './party-form';
 
 function PartyEditor({ title, party }: { title: string; party: SavePartyInput }) {
-  const { t } = useTranslation(['parties', 'common']);
+  const { t } = useTranslation('parties');
   const { showSuccess } = useSnackbar();
   const form = useZodForm(partyFormSchema, getPartyFormValues(party));
-  const { confirmationSheet, leaveScreen } = useDiscardGuard(useFormState({ control: form.control }).isDirty);
+  const { isDirty } = useFormState({ control: form.control });
   const save = useCommand(saveParty, {
     isErrorInline: true,
-    onSuccess({ name }) {
-      showSuccess(t('editor.saved', { name }));
-      leaveScreen();
-    },
+    onSuccess: ({ name }) => showSuccess(t('editor.saved', { name })),
   });
-  const footer = (
-    <ActionBar error={save.error}>
-      <Button
-        flex={1}
-        label={t('common:save')}
-        isLoading={save.isPending}
-        onPress={form.handleSubmit((fields) => save.run({ ...fields, id: party.id }))}
-      />
-    </ActionBar>
-  );
   return (
-    <FormScreen header={<AppBar title={title} navigation="close" />} footer={footer}>
+    <EditorScreen
+      title={title}
+      hasUnsavedChanges={isDirty}
+      command={save}
+      onSave={form.handleSubmit((fields) => save.run({ ...fields, id: party.id }))}
+    >
       <PartyFormFields form={form} type={party.type} />
-      {confirmationSheet}
-    </FormScreen>
+    </EditorScreen>
   );
 }
 

@@ -1,22 +1,20 @@
 import { getAccount, type AccountDetail } from '@pos/database';
 import { formatPhone, type PaymentKind } from '@pos/domain';
 import Phone from 'lucide-react-native/icons/phone';
-import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAction, useDatabaseQuery, useToday } from '../../../data';
 import { useServices } from '../../../services';
-import { ActionBar, AppBar, Button, Divider, QueryScreen, Row, Screen, useSnackbar } from '../../../ui';
+import { AppBar, Column, QueryScreen, Screen, Skeleton, SkeletonList, SPACING, useSnackbar } from '../../../ui';
 import { PermissionGate } from '../../lock';
 import { PaymentSheet } from '../../payments';
-import { RemindButton } from '../../reminders';
-import { ShareStatementButton } from '../../sharing';
 import { BalanceCard } from './balance-card';
+import { LedgerFooter } from './ledger-footer';
 import { LedgerList } from './ledger-list';
 import { PartyMenu } from './party-menu';
 
 function Ledger({ account, opensPayment }: { account: AccountDetail; opensPayment: boolean }) {
-  const { t } = useTranslation(['parties', 'payments']);
+  const { t } = useTranslation('parties');
   const [entryKind, setEntryKind] = useState<PaymentKind | null>(opensPayment ? 'payment' : null);
   const { type, phone, balancePaise } = account;
   const { messenger } = useServices();
@@ -39,43 +37,27 @@ function Ledger({ account, opensPayment }: { account: AccountDetail; opensPaymen
         title={account.name}
         subtitle={phone === null ? t(`types.${type}`) : `${t(`types.${type}`)} · ${formatPhone(phone)}`}
         actions={phone === null ? [] : [{ icon: Phone, label: t('ledger.call'), onPress: call.run }]}
-        trailing={<PartyMenu account={account} onRecord={setEntryKind} />}
+        menu={<PartyMenu account={account} onRecord={setEntryKind} />}
       />
       <BalanceCard account={account} />
     </>
   );
-  const isClosed = account.archived && balancePaise === 0;
-  const footer = !isClosed && (
-    <ActionBar>
-      {type === 'customer' && balancePaise > 0 && <RemindButton partyId={account.id} />}
-      <Button
-        flex={1}
-        label={
-          balancePaise > 0
-            ? t(`payments:settle.${type}`, { amountPaise: balancePaise })
-            : t(`payments:titles.${type}.payment`)
-        }
-        onPress={() => setEntryKind('payment')}
-      />
-    </ActionBar>
-  );
   return (
-    <Screen header={header} headerColor="header" footer={footer}>
+    <Screen header={header} headerColor="header" footer={<LedgerFooter account={account} onRecord={setEntryKind} />}>
       <LedgerList partyId={account.id} />
-      <Divider />
-      <Row justify="space-between" paddingX="md" style={{ flexWrap: 'wrap' }}>
-        <ShareStatementButton partyId={account.id} />
-        {!isClosed && (
-          <Button
-            variant="text"
-            icon={Plus}
-            label={t(`payments:titles.${type}.charge`)}
-            onPress={() => setEntryKind('charge')}
-          />
-        )}
-      </Row>
       {entryKind && <PaymentSheet kind={entryKind} target={target} onClose={() => setEntryKind(null)} />}
     </Screen>
+  );
+}
+
+function LedgerSkeleton() {
+  return (
+    <>
+      <Column background="header" paddingX="lg" style={{ paddingBottom: SPACING.lg }}>
+        <Skeleton height={92} color="headerVariant" />
+      </Column>
+      <SkeletonList />
+    </>
   );
 }
 
@@ -88,7 +70,7 @@ export function LedgerScreen({ partyId, opensPayment }: { partyId: string; opens
     { keepsPreviousData: true },
   );
   return (
-    <QueryScreen title={t('ledger.title')} query={query}>
+    <QueryScreen title={t('ledger.title')} headerColor="header" skeleton={<LedgerSkeleton />} query={query}>
       {(account) => {
         const ledger = <Ledger account={account} opensPayment={opensPayment} />;
         if (account.type === 'customer') return ledger;

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import Clock from 'lucide-react-native/icons/clock';
 import { useTranslation } from 'react-i18next';
 import { useDatabaseQuery, useToday } from '../../../data';
-import { BottomSheet, IconTile, ListRow, MoneyText, QueryContent } from '../../../ui';
+import { BottomSheet, IconTile, ListRow, MoneyText, QueryContent, SkeletonList } from '../../../ui';
 
 export function OverdueSheet({ partyId, onClose }: { partyId: string; onClose: () => void }) {
   const { t } = useTranslation(['parties', 'payments']);
@@ -19,7 +19,7 @@ export function OverdueSheet({ partyId, onClose }: { partyId: string; onClose: (
 
   return (
     <BottomSheet layout="rows" title={t('ledger.overdueBills')} onClose={onClose}>
-      <QueryContent query={query}>
+      <QueryContent query={query} skeleton={<SkeletonList rowCount={1} />}>
         {(debits) =>
           debits.map(({ settlementId, documentId, documentNumber, dueDate, outstandingPaise }) => (
             <ListRow

@@ -9,16 +9,17 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useTranslation } from 'react-i18next';
-import { useCommand } from '../../../data';
+import { useCommand, usePermission } from '../../../data';
 import { navigateBack } from '../../../lib/navigate-back';
 import { useDisclosure } from '../../../lib/use-disclosure';
-import { ConfirmationSheet, IconButton, OptionSheet, useSnackbar, type Option } from '../../../ui';
+import { ConfirmationSheet, IconButton, MenuSheet, useSnackbar } from '../../../ui';
 import { useLicenseGuard } from '../../license';
 
 export function PartyMenu({ account, onRecord }: { account: Account; onRecord: (kind: PaymentKind) => void }) {
   const { t } = useTranslation(['parties', 'payments']);
   const { showSuccess } = useSnackbar();
   const guardLicense = useLicenseGuard();
+  const isLocked = !usePermission('manageParties');
   const menu = useDisclosure();
   const archiveSheet = useDisclosure();
   const { id, type, name, balancePaise, archived } = account;
@@ -36,33 +37,26 @@ export function PartyMenu({ account, onRecord }: { account: Account; onRecord: (
     guardLicense(() => router.push({ pathname: '/document/new', params }));
   }
 
-  const options: (Option<() => void> | false)[] = [
-    !archived && { icon: ReceiptText, label: t(`ledger.newBill.${type}`), value: startBill },
-    balancePaise < 0 && { icon: Undo2, label: t(`payments:titles.${type}.refund`), value: () => onRecord('refund') },
+  const items = [
+    !archived && { icon: ReceiptText, label: t(`ledger.newBill.${type}`), onPress: startBill },
+    balancePaise < 0 && { icon: Undo2, label: t(`payments:titles.${type}.refund`), onPress: () => onRecord('refund') },
     balancePaise > 0 && {
       icon: Eraser,
       label: t(`payments:titles.${type}.writeOff`),
-      value: () => onRecord('writeOff'),
+      onPress: () => onRecord('writeOff'),
     },
-    !archived && { icon: Pencil, label: t('editor.title'), value: () => router.push(`/party/edit/${id}`) },
-    !archived && { icon: Archive, label: t('archive.action'), value: archiveSheet.open },
+    !archived && { icon: Pencil, label: t('editor.title'), isLocked, onPress: () => router.push(`/party/edit/${id}`) },
+    !archived && { icon: Archive, label: t('archive.action'), onPress: archiveSheet.open },
     archived && {
       icon: ArchiveRestore,
       label: t('archive.restore'),
-      value: () => restore.run({ id, archived: false }),
+      onPress: () => restore.run({ id, archived: false }),
     },
   ];
   return (
     <>
       <IconButton icon={EllipsisVertical} color="onHeader" label={t('ledger.moreActions')} onPress={menu.open} />
-      {menu.isOpen && (
-        <OptionSheet
-          title={name}
-          options={options.filter((option) => option !== false)}
-          onSelect={(runAction) => runAction()}
-          onClose={menu.close}
-        />
-      )}
+      {menu.isOpen && <MenuSheet title={name} items={items} onClose={menu.close} />}
       {archiveSheet.isOpen && (
         <ConfirmationSheet
           icon={Archive}

@@ -25,6 +25,7 @@ export function PartiesScreen() {
     getPartyTotals(executor, { includesSuppliers }),
   );
   const isDenied = type === 'supplier' && !includesSuppliers;
+  const isTabEmpty = totals?.[`${type}Count`] === 0 && !isArchived && searchText === '';
   const archiveAction = {
     icon: isArchived ? ArchiveX : Archive,
     label: t(isArchived ? 'archive.hide' : 'archive.show'),
@@ -53,8 +54,10 @@ export function PartiesScreen() {
   );
   const footer = !isDenied && (
     <ActionBar>
-      <SearchField flex={1} placeholder={t('searchPlaceholder')} value={searchText} onChangeText={setSearchText} />
-      <Button isCompact icon={Plus} label={t('common:add')} onPress={addParty} />
+      {!isTabEmpty && (
+        <SearchField flex={1} placeholder={t('searchPlaceholder')} value={searchText} onChangeText={setSearchText} />
+      )}
+      <Button flex={isTabEmpty ? 1 : undefined} isCompact icon={Plus} label={t('common:add')} onPress={addParty} />
     </ActionBar>
   );
   return (

@@ -1,5 +1,5 @@
 import type { PartyTotals } from '@pos/database';
-import { partyTypeSchema, type PartyType } from '@pos/domain';
+import { formatCount, partyTypeSchema, type PartyType } from '@pos/domain';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import { useTranslation } from 'react-i18next';
 import { createStyles, Icon, MIN_TOUCH_SIZE, Row, SPACING, StatusBadge, Text, Touchable } from '../../../ui';
@@ -35,7 +35,7 @@ export function PartyTypeTabs({ value, totals, canOpenSuppliers, onChange }: Par
             </Text>
             {isLocked && <Icon icon={LockKeyhole} size={16} color="onSurfaceVariant" />}
             {!isLocked && totals && (
-              <StatusBadge label={String(totals[`${type}Count`])} tone={isSelected ? 'primary' : 'neutral'} />
+              <StatusBadge label={formatCount(totals[`${type}Count`])} tone={isSelected ? 'primary' : 'neutral'} />
             )}
           </Touchable>
         );

@@ -6,16 +6,12 @@ import { useTranslation } from 'react-i18next';
 import { useCommand, useSetting, useShop } from '../../../data';
 import { LANGUAGE_OPTIONS } from '../../../i18n/use-language';
 import {
-  ActionBar,
-  AppBar,
-  Button,
+  EditorScreen,
   FormHeading,
-  FormScreen,
   FormSelectField,
   FormTextField,
   ListRow,
   Text,
-  useDiscardGuard,
   useFormField,
   useSnackbar,
   useZodForm,
@@ -24,28 +20,25 @@ import { PermissionGate } from '../../lock';
 import { LogoField } from './logo-field';
 
 function BillSettingsForm() {
-  const { t } = useTranslation(['receipt', 'common']);
+  const { t } = useTranslation('receipt');
   const { showSuccess } = useSnackbar();
   const { logo, bankDetails, terms } = useShop();
   const language = useSetting(BILL_LANGUAGE_SETTING);
   const { control, handleSubmit } = useZodForm(billSettingsSchema, { language, logo, bankDetails, terms });
   const logoField = useFormField({ control, name: 'logo' });
-  const { confirmationSheet, leaveScreen } = useDiscardGuard(useFormState({ control }).isDirty);
+  const { isDirty } = useFormState({ control });
   const save = useCommand(saveBillSettings, {
     isErrorInline: true,
-    onSuccess() {
-      showSuccess(t('settings.saved'));
-      leaveScreen();
-    },
+    onSuccess: () => showSuccess(t('settings.saved')),
   });
 
-  const footer = (
-    <ActionBar error={save.error}>
-      <Button flex={1} label={t('common:save')} isLoading={save.isPending} onPress={handleSubmit(save.run)} />
-    </ActionBar>
-  );
   return (
-    <FormScreen header={<AppBar title={t('settings.title')} navigation="close" />} footer={footer}>
+    <EditorScreen
+      title={t('settings.title')}
+      hasUnsavedChanges={isDirty}
+      command={save}
+      onSave={handleSubmit(save.run)}
+    >
       <FormSelectField
         control={control}
         name="language"
@@ -69,8 +62,7 @@ function BillSettingsForm() {
         label={t('settings.terms')}
         hint={t('settings.termsHint')}
       />
-      {confirmationSheet}
-    </FormScreen>
+    </EditorScreen>
   );
 }
 

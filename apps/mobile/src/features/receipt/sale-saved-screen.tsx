@@ -1,0 +1,35 @@
+import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import { useTranslation } from 'react-i18next';
+import { ActionBar, Button, QueryFallback, Screen } from '../../ui';
+import { ReceiptActions } from './receipt-actions';
+import { ReceiptBody, ReceiptSkeleton } from './receipt-body';
+import { SaleSavedHeader } from './sale-saved-header';
+import { usePrintableDocument } from './use-printable-document';
+
+/** Confirms the sale and offers the next one, even when the receipt does not load. */
+export function SaleSavedScreen({ invoiceId }: { invoiceId: string }) {
+  const { t } = useTranslation('receipt');
+  const query = usePrintableDocument(invoiceId);
+  const printable = query.data;
+  const footer = !query.isPending && (
+    <ActionBar isStacked>
+      {printable && <ReceiptActions key={invoiceId} printable={printable} isNewSale />}
+      <Button icon={Plus} label={t('newSale')} onPress={() => router.dismissTo('/')} />
+    </ActionBar>
+  );
+  return (
+    <Screen
+      header={<SaleSavedHeader invoice={printable?.document} />}
+      headerColor="success"
+      background="outlineVariant"
+      footer={footer}
+    >
+      {printable ? (
+        <ReceiptBody printable={printable} />
+      ) : (
+        <QueryFallback query={query} skeleton={<ReceiptSkeleton />} />
+      )}
+    </Screen>
+  );
+}
