@@ -102,8 +102,10 @@ export async function listAccounts(
   const accounts: SectionedAccount[] = [];
   for (const section of ACCOUNT_SECTIONS.slice(cursor ? ACCOUNT_SECTIONS.indexOf(cursor.section) : 0)) {
     if (accounts.length === PAGE_SIZE) break;
+    // The unary plus makes SQLite look up the few parties that are due today, and not read the whole name index.
+    const filterCondition = section === 'dueToday' ? sql`+(${condition})` : condition;
     const ids = await listIdsByName(executor, 'parties', {
-      condition: sql<boolean>`${condition} AND ${getSectionCondition(section, filter)}`,
+      condition: sql<boolean>`${filterCondition} AND ${getSectionCondition(section, filter)}`,
       cursor: cursor?.section === section ? cursor : null,
       limit: PAGE_SIZE - accounts.length,
     });
