@@ -2,7 +2,7 @@ import { DEVICE_SETTING, getNextDocumentNumber } from '@pos/database';
 import type { BusinessDate } from '@pos/domain';
 import { useTranslation } from 'react-i18next';
 import { useDatabaseQuery, useSetting, useShop } from '../../data';
-import { Button, QueryErrorBanner, useHasLargeText, useIsShortScreen } from '../../ui';
+import { Button, QueryErrorBanner } from '../../ui';
 import { UpiQrOverlay, type UpiQrOverlayProps } from './upi-qr-overlay';
 
 interface NewInvoiceQrOverlayProps extends Pick<UpiQrOverlayProps, 'command' | 'onReceived' | 'onClose'> {
@@ -15,8 +15,6 @@ interface NewInvoiceQrOverlayProps extends Pick<UpiQrOverlayProps, 'command' | '
 export function NewInvoiceQrOverlay({ upiId, amountPaise, invoice, ...props }: NewInvoiceQrOverlayProps) {
   const { t } = useTranslation(['payments', 'common']);
   const shop = useShop();
-  const isShortScreen = useIsShortScreen();
-  const hasLargeText = useHasLargeText();
   const seriesLetter = useSetting(DEVICE_SETTING)?.seriesLetter ?? '';
   const series = { type: 'invoice', seriesLetter, date: invoice.date } as const;
   const numberQuery = useDatabaseQuery(['documents', 'nextNumber', series], (executor) =>
@@ -31,7 +29,7 @@ export function NewInvoiceQrOverlay({ upiId, amountPaise, invoice, ...props }: N
       {...props}
     >
       <QueryErrorBanner query={numberQuery} />
-      {!isShortScreen && !hasLargeText && <Button variant="text" label={t('upi.otherWay')} onPress={props.onClose} />}
+      <Button variant="text" label={t('upi.otherWay')} onPress={props.onClose} />
     </UpiQrOverlay>
   );
 }

@@ -17,6 +17,8 @@ import { useServices } from '../../services';
 import { Banner, BottomSheet, Button, MessageSheet, QueryFallback, useSnackbar } from '../../ui';
 import { ComposeSheet, loadDocumentPage, openMessage, type OutgoingMessage } from '../sharing';
 
+export const DUES_QUERY_KEY = ['parties', 'reminderDues'] as const;
+
 interface ReminderSheetProps {
   target: ReminderTarget;
   /** Offers "Skip". It also runs after a reminder, in place of `onClose`. */
@@ -74,7 +76,7 @@ export function ReminderSheet(props: ReminderSheetProps) {
   const today = useToday();
   // The sheet stays open between two targets, so it must act on the target whose dues it shows.
   const query = useDatabaseQuery(
-    ['parties', 'reminderDues', target, today],
+    [...DUES_QUERY_KEY, target, today],
     async (executor) => ({ target, dues: await getReminderDues(executor, target, today) }),
     { keepsPreviousData: true },
   );

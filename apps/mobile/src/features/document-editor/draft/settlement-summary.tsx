@@ -1,4 +1,4 @@
-import type { SettlementPlan } from '@pos/database';
+import { sumAmounts, type SettlementPlan } from '@pos/database';
 import { formatRupees, getCreditLimitExcess, getDraftDates } from '@pos/domain';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '../../../data';
@@ -22,7 +22,7 @@ export function SettlementSummary({
   const { t } = useTranslation('documentEditor');
   const { dueDate } = getDraftDates(draft, useToday());
   const { party, totals } = resolved;
-  const alreadyPaidPaise = totals.totalPaise - plan.duePaise;
+  const alreadyPaidPaise = totals.totalPaise - plan.duePaise + sumAmounts(plan.refundShares);
   const creditPaise = plan.duePaise - paidPaise;
   const isRefundToParty = plan.original?.summary.partyId === party?.id;
   const changePaise = plan.balanceChangePaise - paidPaise + (isRefundToParty ? refundedPaise : 0);

@@ -1,11 +1,10 @@
-import { startCorrection } from '@pos/database';
+import { startCorrection, type DocumentDetail } from '@pos/database';
 import {
   affectsBalance,
   getNotePermission,
   hasPermission,
   isBillType,
   isMonthFiled,
-  type BusinessDocument,
   type DocumentType,
   type NoteType,
 } from '@pos/domain';
@@ -21,6 +20,7 @@ import { IconButton, MenuSheet } from '../../../ui';
 import { useLicenseGuard } from '../../license';
 import { DOCUMENT_ICONS } from '../document-display';
 import { useStartDocument } from '../use-start-document';
+import { ActiveNoteSheet } from './active-note-sheet';
 import { CancelDocumentSheet } from './cancel-document-sheet';
 import { FiledMonthSheet } from './filed-month-sheet';
 
@@ -29,16 +29,18 @@ const NOTE_TYPES_BY_BILL_TYPE: Partial<Record<DocumentType, NoteType[]>> = {
   purchase: ['purchaseReturn'],
 };
 
-export function DocumentMenu({ document }: { document: BusinessDocument }) {
+export function DocumentMenu({ detail: { document, linkedDocuments } }: { detail: DocumentDetail }) {
   const { t } = useTranslation('documents');
   const staff = useCurrentStaff();
   const startDocument = useStartDocument();
   const guardLicense = useLicenseGuard();
   const menu = useDisclosure();
   const cancelSheet = useDisclosure();
-  const filedMonthSheet = useDisclosure();
+  const refusalSheet = useDisclosure();
   const { id, type, number } = document;
   const isFiled = isMonthFiled(useShop(), document.date) && affectsBalance(document);
+  const activeNote = linkedDocuments.find((summary) => summary.citedDocumentId === id && !summary.isCancelled);
+  const isChangeRefused = isFiled || activeNote !== undefined;
   const canCancel = hasPermission(staff, 'cancelRecords');
 
   const correction = useCommand(startCorrection, { onSuccess: (draft) => router.push(`/draft/${draft.id}`) });
@@ -57,13 +59,13 @@ export function DocumentMenu({ document }: { document: BusinessDocument }) {
       label: t('detail.correct'),
       description: t('detail.correctHint'),
       isLocked: !canCancel,
-      onPress: isFiled ? filedMonthSheet.open : correctBill,
+      onPress: isChangeRefused ? refusalSheet.open : correctBill,
     },
     {
       icon: Ban,
       label: t('cancel.action', { number }),
       isLocked: !canCancel,
-      onPress: isFiled ? filedMonthSheet.open : cancelSheet.open,
+      onPress: isChangeRefused ? refusalSheet.open : cancelSheet.open,
     },
   ];
 
@@ -72,7 +74,10 @@ export function DocumentMenu({ document }: { document: BusinessDocument }) {
       <IconButton icon={EllipsisVertical} label={t('detail.moreActions')} onPress={menu.open} />
       {menu.isOpen && <MenuSheet title={number} items={items} onClose={menu.close} />}
       {cancelSheet.isOpen && <CancelDocumentSheet document={document} onClose={cancelSheet.close} />}
-      {filedMonthSheet.isOpen && <FiledMonthSheet document={document} onClose={filedMonthSheet.close} />}
+      {refusalSheet.isOpen && isFiled && <FiledMonthSheet document={document} onClose={refusalSheet.close} />}
+      {refusalSheet.isOpen && !isFiled && activeNote && (
+        <ActiveNoteSheet note={activeNote} onClose={refusalSheet.close} />
+      )}
     </>
   );
 }

@@ -29,7 +29,7 @@ function DocumentView({ detail }: { detail: DocumentDetail }) {
       title={document.number}
       subtitle={`${formatListDate(document.date)} · ${typeText}`}
       actions={actions}
-      menu={isActive && <DocumentMenu document={document} />}
+      menu={isActive && <DocumentMenu detail={detail} />}
     />
   );
   const footer = isActive && (

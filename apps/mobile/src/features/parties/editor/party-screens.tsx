@@ -46,7 +46,7 @@ export function EditPartyScreen({ partyId }: { partyId: string }) {
   const query = useDatabaseQuery(['parties', 'detail', partyId], (executor) => getParty(executor, partyId));
   return (
     <PermissionGate permission="manageParties" screenTitle={title}>
-      <QueryScreen title={title} query={query}>
+      <QueryScreen title={title} navigation="close" query={query}>
         {(party) => <PartyEditor title={title} party={party} />}
       </QueryScreen>
     </PermissionGate>

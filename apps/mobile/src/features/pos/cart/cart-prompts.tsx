@@ -1,7 +1,8 @@
 import type { DraftLine } from '@pos/domain';
 import { LineEditorSheet, LooseItemSheet } from '../../line-items';
 import { useCart, useCartStore } from './cart-provider';
-import { InsufficientStockSheet, PriceAboveMrpSheet } from './problem-sheets';
+import { InsufficientStockSheet } from './insufficient-stock-sheet';
+import { PriceAboveMrpSheet } from './price-above-mrp-sheet';
 import { useCartActions } from './use-cart-actions';
 
 function PendingItemPrompt() {

@@ -142,3 +142,14 @@ test('five wrong PINs at an approval lock the entry', async () => {
   await pressKeys('0000');
   await expectText(/^Too many wrong PINs/);
 });
+
+test('choosing another method clears the refusal of the last one', async () => {
+  await openPaymentSheet({ staffName: 'Arjun Yadav', pin: STAFF_PIN });
+  await pressControl('Credit', 'radio');
+  await pressControl(/Imran Qureshi/);
+  await pressControl('Allow with owner PIN');
+  await pressControl('Close');
+  await expectText(/^You are not allowed/);
+  await pressControl('Cash', 'radio');
+  expect(screen.queryByText(/^You are not allowed/)).toBeNull();
+});

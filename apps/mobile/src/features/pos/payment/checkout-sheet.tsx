@@ -53,6 +53,7 @@ export function CheckoutSheet({
 
   function selectMethod(newMethod: PaymentMethod) {
     form.setMethod(newMethod);
+    checkout.clearError();
     if (newMethod === 'upi') checkout.showQrCode(planPayment(payablePaise, { upi: payablePaise }));
     if (newMethod === 'credit' && !customer) customerPicker.open();
   }

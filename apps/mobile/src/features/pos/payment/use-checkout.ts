@@ -53,11 +53,17 @@ export function useCheckout(
     },
   });
 
+  function clearError() {
+    if (sale.error) sale.clearError();
+    if (approval.error) approval.clearError();
+  }
+
   return {
     /** Takes the note of the UPI QR code, or null. */
     completeSale: sale.run,
     isPending: sale.isPending || approval.isPending,
     error: sale.error ?? approval.error,
+    clearError,
     isQrCodeShown: upiApproverIds !== null,
     showQrCode: approval.run,
     hideQrCode: () => setUpiApproverIds(null),

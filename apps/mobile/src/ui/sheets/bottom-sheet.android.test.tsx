@@ -1,12 +1,11 @@
 import { addParty } from '@pos/database/testing';
 import { act, screen } from '@testing-library/react-native';
-import { DeviceEventEmitter, Platform } from 'react-native';
+import { DeviceEventEmitter } from 'react-native';
 import { expectText, openShop, pressControl, pressKeys } from '../../../test';
 
-const describeOnAndroid = Platform.OS === 'android' ? describe : describe.skip;
 const pressBackButton = () => act(() => DeviceEventEmitter.emit('hardwareBackPress'));
 
-describeOnAndroid('the back button', () => {
+describe('the back button', () => {
   beforeEach(async () => {
     await openShop((shop) => addParty(shop, { id: 'meena' }), { url: '/party/meena' });
     await pressControl('You gave');

@@ -1,24 +1,19 @@
-import { adjustStock, setNegativeStockAllowed, updateMrp } from '@pos/database';
+import { adjustStock, setNegativeStockAllowed } from '@pos/database';
 import { DomainError, getUnitLabel, type DetailsOfCode } from '@pos/domain';
 import PackageX from 'lucide-react-native/icons/package-x';
-import Tag from 'lucide-react-native/icons/tag';
 import { useTranslation } from 'react-i18next';
 import { useCommand, usePermission } from '../../../data';
 import { useErrorMessage } from '../../../i18n/use-error-message';
 import { useLanguage } from '../../../i18n/use-language';
 import { AmountField, BottomSheet, Button, IconTile, Keypad, Row, useKeypadFields } from '../../../ui';
 
-interface ProblemSheetProps<Details> {
-  details: Details;
+interface InsufficientStockSheetProps {
+  details: DetailsOfCode<'insufficientStock'>;
   onFixed: () => void;
   onClose: () => void;
 }
 
-export function InsufficientStockSheet({
-  details,
-  onFixed,
-  onClose,
-}: ProblemSheetProps<DetailsOfCode<'insufficientStock'>>) {
+export function InsufficientStockSheet({ details, onFixed, onClose }: InsufficientStockSheetProps) {
   const { t } = useTranslation('pos');
   const getErrorMessage = useErrorMessage();
   const isOwner = usePermission('administerShop');
@@ -61,35 +56,6 @@ export function InsufficientStockSheet({
           label={`${t('blocked.quantityToAdd')} (${getUnitLabel(details.unit, useLanguage(), 0)})`}
           {...keypad.getFieldProps('quantity')}
         />
-      </Row>
-      <Keypad onKeyPress={keypad.pressKey} />
-    </BottomSheet>
-  );
-}
-
-export function PriceAboveMrpSheet({ details, onFixed, onClose }: ProblemSheetProps<DetailsOfCode<'priceAboveMrp'>>) {
-  const { t } = useTranslation(['pos', 'products']);
-  const getErrorMessage = useErrorMessage();
-  const keypad = useKeypadFields({ mrp: { kind: 'price', initialValue: details.pricePaise } }, 'mrp');
-  const save = useCommand(updateMrp, { onSuccess: onFixed });
-  const mrpPaise = keypad.getValue('mrp');
-  return (
-    <BottomSheet
-      title={t('blocked.mrpTitle')}
-      subtitle={getErrorMessage(new DomainError(details))}
-      leading={<IconTile icon={Tag} tone="warning" size={56} />}
-      onClose={onClose}
-      footer={
-        <Button
-          label={t('products:updateMrp')}
-          isDisabled={mrpPaise < details.pricePaise}
-          isLoading={save.isPending}
-          onPress={() => save.run({ productId: details.productId, mrpPaise })}
-        />
-      }
-    >
-      <Row>
-        <AmountField label={t('blocked.newMrp')} {...keypad.getFieldProps('mrp')} />
       </Row>
       <Keypad onKeyPress={keypad.pressKey} />
     </BottomSheet>
