@@ -17,11 +17,15 @@ import { unlockApp } from './user-actions';
 const reanimatedMock = jest.requireMock('react-native-reanimated');
 reanimatedMock.makeMutable = reanimatedMock.useSharedValue;
 
+jest.useFakeTimers();
+
 const ROUTES_DIRECTORY = 'apps/mobile/src/app';
 const temporaryDirectories: string[] = [];
 
 async function closeApp() {
   await cleanup();
+  // RxDB's close() waits on a timer.
+  jest.setTimerTickMode({ mode: 'interval' });
   await waitUntilDatabaseClosed();
 }
 
@@ -82,6 +86,8 @@ export function createTestPhone(overrides: Partial<Services> = {}) {
         initialUrl,
         wrapper: ({ children }) => <ServicesContext value={services}>{children}</ServicesContext>,
       });
+      // A timer that fires by itself would update state outside act().
+      jest.setTimerTickMode({ mode: 'manual' });
     },
   };
 }
