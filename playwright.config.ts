@@ -14,7 +14,7 @@ function findChromium(): string {
   return path;
 }
 
-export default defineConfig({
+export default defineConfig<{ fontScale: number }>({
   timeout: 240_000,
   expect: { timeout: 20_000 },
   workers: 2,
@@ -30,6 +30,12 @@ export default defineConfig({
   projects: [
     { name: 'flows', testDir: 'e2e/flows' },
     { name: 'screenshots', testDir: 'e2e/screens' },
+    {
+      name: 'screenshots-large-text',
+      testDir: 'e2e/screens',
+      testIgnore: ['query-states*', 'printouts*'],
+      use: { fontScale: 1.3 },
+    },
   ],
   webServer: {
     command: 'npm run dev -- --localhost',

@@ -1,6 +1,16 @@
 import { FAKE_SIGN_IN_CODE } from '../dev/fakes/cloud/fake-account-service';
 import type { PreviewPage } from './preview-page';
 
+/** Completes the first run of a regular shop in state 23, whose owner's PIN is 1234. */
+export async function setUpShop(app: PreviewPage, shopName: string, upiId = '') {
+  await app.pressControl('Set up my shop');
+  await app.fillFields({ 'Shop name': shopName, 'GSTIN (optional)': '23ABCPT1234K1ZT', 'UPI ID (optional)': upiId });
+  await app.pressControl('Next: choose a PIN');
+  await app.fillFields({ 'Your name': 'Ramesh', 'PIN (4 to 6 digits)': '1234', 'Repeat the PIN': '1234' });
+  await app.pressControl('Next: recovery code');
+  await app.pressControl('I have written it down');
+}
+
 export const toggleCondition = (app: PreviewPage, name: string) =>
   app.withDevPanel(() => app.pressControl(name, 'checkbox'));
 

@@ -1,4 +1,5 @@
 import { test as baseTest, expect, type Page } from '@playwright/test';
+import { emulateFontScale } from './font-scale';
 
 const WIDE_VIEWPORT = { width: 1200, height: 900 };
 const FIRST_LOAD_TIMEOUT_MS = 180_000;
@@ -13,9 +14,11 @@ type Role = Parameters<Page['getByRole']>[0];
 /** Drives the browser preview. Where several elements match, the last is the one on top. */
 export class PreviewPage {
   readonly page: Page;
+  private readonly screenshotDirectory: string;
 
-  constructor(page: Page) {
+  constructor(page: Page, screenshotDirectory = 'e2e/screenshots') {
     this.page = page;
+    this.screenshotDirectory = screenshotDirectory;
   }
 
   getText(text: string | RegExp) {
@@ -65,13 +68,24 @@ export class PreviewPage {
     await this.unlockApp();
   }
 
-  /** Writes e2e/screenshots/`name`.png once the screen stops changing, and returns its bytes. */
-  async captureScreen(name: string) {
+  /** Restarts the app on `path`, and unlocks it. */
+  async openPath(path: string) {
+    await this.page.goto(path);
+    await this.unlockApp();
+  }
+
+  /** Writes `name`.png once the screen stops changing, and returns its bytes. */
+  captureScreen(name: string) {
+    return this.waitUntilStable(`${this.screenshotDirectory}/${name}.png`);
+  }
+
+  /** Returns the first screenshot that equals the one before it. */
+  async waitUntilStable(outputPath?: string) {
     let bytes: Buffer;
     for (let captureCount = 0; captureCount < MAX_CAPTURE_COUNT; captureCount++) {
       const previousBytes = bytes;
       await this.page.waitForTimeout(CAPTURE_INTERVAL_MS);
-      bytes = await this.page.screenshot({ path: `e2e/screenshots/${name}.png` });
+      bytes = await this.page.screenshot({ path: outputPath });
       if (previousBytes?.equals(bytes)) break;
     }
     return bytes;
@@ -79,8 +93,9 @@ export class PreviewPage {
 }
 
 /** `app` is a fresh install on its first screen. An uncaught exception or a console error fails the test. */
-export const test = baseTest.extend<{ app: PreviewPage }>({
-  async app({ page }, runTest) {
+export const test = baseTest.extend<{ app: PreviewPage; fontScale: number }>({
+  fontScale: [1, { option: true }],
+  async app({ page, fontScale }, runTest) {
     const errorMessages: string[] = [];
     page.on('pageerror', (error) => errorMessages.push(String(error)));
     page.on('console', (message) => message.type() === 'error' && errorMessages.push(message.text()));
@@ -93,7 +108,9 @@ export const test = baseTest.extend<{ app: PreviewPage }>({
     const session = await page.context().newCDPSession(page);
     await session.send('Emulation.setSafeAreaInsetsOverride', { insets: { top: 28, bottom: 16 } });
 
-    const app = new PreviewPage(page);
+    if (fontScale !== 1) await emulateFontScale(page, fontScale);
+
+    const app = new PreviewPage(page, fontScale === 1 ? undefined : 'e2e/screenshots/large-text');
     await page.goto('/', { timeout: FIRST_LOAD_TIMEOUT_MS });
     await expect
       .poll(async () => errorMessages.length > 0 || app.getText('Set up my shop').isVisible(), {

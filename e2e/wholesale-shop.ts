@@ -1,13 +1,9 @@
+import { setUpShop } from './preview-actions';
 import type { PreviewPage } from './preview-page';
 
 /** Sets up a shop in state 23 with one product: ₹50 a piece or ₹1,100 a carton of 24, plus 18% GST. */
 export async function setUpWholesaleShop(app: PreviewPage, productName: string) {
-  await app.pressControl('Set up my shop');
-  await app.fillFields({ 'Shop name': 'Tulsi Traders', 'GSTIN (optional)': '23ABCPT1234K1ZT' });
-  await app.pressControl('Next: choose a PIN');
-  await app.fillFields({ 'Your name': 'Ramesh', 'PIN (4 to 6 digits)': '1234', 'Repeat the PIN': '1234' });
-  await app.pressControl('Next: recovery code');
-  await app.pressControl('I have written it down');
+  await setUpShop(app, 'Tulsi Traders');
   await app.pressControl('Add first product');
   await app.pressControl('18%', 'radio');
   await app.pressControl('Also sold in a larger unit', 'switch');

@@ -1,17 +1,9 @@
 import { decodeBarcodes } from '../../dev/test/decode-barcodes';
+import { setUpShop } from '../preview-actions';
 import { expect, test } from '../preview-page';
 
 test.beforeEach(async ({ app }) => {
-  await app.pressControl('Set up my shop');
-  await app.fillFields({
-    'Shop name': 'Corner Store',
-    'GSTIN (optional)': '23ABCPT1234K1ZT',
-    'UPI ID (optional)': 'corner@examplebank',
-  });
-  await app.pressControl('Next: choose a PIN');
-  await app.fillFields({ 'Your name': 'Ramesh', 'PIN (4 to 6 digits)': '1234', 'Repeat the PIN': '1234' });
-  await app.pressControl('Next: recovery code');
-  await app.pressControl('I have written it down');
+  await setUpShop(app, 'Corner Store', 'corner@examplebank');
 
   await app.pressControl('Add first product');
   await app.fillFields({ Name: 'Steel Glass', 'Sale price': '100', 'Opening stock': '10' });

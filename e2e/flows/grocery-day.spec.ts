@@ -1,4 +1,5 @@
 import { chooseFile, showCode } from '../catalogue-actions';
+import { setUpShop } from '../preview-actions';
 import { expect, test } from '../preview-page';
 
 const PRICE_LIST_LINES = [
@@ -9,18 +10,7 @@ const PRICE_LIST_LINES = [
 ];
 
 test('a grocery’s first day', async ({ app }) => {
-  await test.step('set up the shop', async () => {
-    await app.pressControl('Set up my shop');
-    await app.fillFields({
-      'Shop name': 'Tiwari Kirana',
-      'GSTIN (optional)': '23ABCPT1234K1ZT',
-      'UPI ID (optional)': 'tiwari@examplebank',
-    });
-    await app.pressControl('Next: choose a PIN');
-    await app.fillFields({ 'Your name': 'Ramesh', 'PIN (4 to 6 digits)': '1234', 'Repeat the PIN': '1234' });
-    await app.pressControl('Next: recovery code');
-    await app.pressControl('I have written it down');
-  });
+  await test.step('set up the shop', () => setUpShop(app, 'Tiwari Kirana', 'tiwari@examplebank'));
 
   await test.step('import a price list', async () => {
     await app.pressControl('Import products');

@@ -84,8 +84,7 @@ test('a wholesaler’s day, from a fresh install to the accountant’s zip', asy
   });
 
   await test.step('spend ₹500 with ₹90 GST', async () => {
-    await page.goto('/expense/new');
-    await app.unlockApp();
+    await app.openPath('/expense/new');
     await app.fillFields({ Amount: '590', 'GST in it (optional)': '90' });
     await app.pressControl('Save expense');
   });

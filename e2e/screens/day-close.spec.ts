@@ -2,8 +2,7 @@ import { test } from '../preview-page';
 
 test('day close', async ({ app, page }) => {
   await app.loadSampleShop();
-  await page.goto('/expense/new');
-  await app.unlockApp();
+  await app.openPath('/expense/new');
   await app.fillFields({ Amount: '350' });
   await app.pressControl('Repairs');
   await app.pressControl('Save expense');
@@ -19,8 +18,7 @@ test('day close', async ({ app, page }) => {
   await app.captureScreen('day-close/3-counted');
   await app.pressControl('Close the day');
   await app.captureScreen('day-close/4-saved');
-  await page.goto('/day-close');
-  await app.unlockApp();
+  await app.openPath('/day-close');
   await app.captureScreen('day-close/5-next');
   await app.pressControl('Earlier closes');
   await app.captureScreen('day-close/6-history');

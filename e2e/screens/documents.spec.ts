@@ -17,9 +17,10 @@ async function addItem(app: PreviewPage, name: RegExp, quantity: string) {
   await app.pressControl(/^Add ·/);
 }
 
-async function openUrl(app: PreviewPage, url: string) {
-  await app.page.goto(url);
-  await app.unlockApp();
+async function backdateDraft(app: PreviewPage) {
+  await app.pressControl('Date');
+  await app.pressControl('Previous month');
+  await app.pressControl('15 Dec 2026');
 }
 
 test('the list', async ({ app }) => {
@@ -126,6 +127,12 @@ test('returns and cancelling', async ({ app }) => {
   await app.getText('Made by').scrollIntoViewIfNeeded();
   await app.captureScreen('returns/5-return');
   await app.pressControl('Back');
+  await app.pressControl(/INV-0056/);
+  await app.pressControl('More actions');
+  await app.pressControl('Cancel INV-0056');
+  await app.captureScreen('returns/9-bill-has-return');
+  await app.pressControl('Close');
+  await app.pressControl('Back');
   await app.pressControl(/INV-0055/);
   await app.pressControl('More actions');
   await app.captureScreen('returns/6-menu');
@@ -139,24 +146,27 @@ test('returns and cancelling', async ({ app }) => {
 
 test('numbering and filed months', async ({ app }) => {
   await startDocument(app, 'Invoice');
-  await app.pressControl('Date');
-  await app.pressControl('Previous month');
-  await app.pressControl(/^15 \w+ \d{4}$/);
+  await backdateDraft(app);
   await addItem(app, /^Besan/, '2');
   await app.pressControl(/^Finalise/);
+  await app.pressControl('UPI', 'radio');
   await app.captureScreen('document-settings/1-walk-in-payment');
   await app.pressControl('Save invoice');
   await app.getText('Paid').waitFor();
   const invoiceUrl = app.page.url();
 
-  await openUrl(app, '/settings/filed-months');
+  await app.openPath('/settings/filed-months');
   await app.page.getByRole('switch').first().click();
   await app.captureScreen('document-settings/2-filed-months');
-  await openUrl(app, invoiceUrl);
+  await app.openPath(invoiceUrl);
   await app.pressControl('More actions');
   await app.pressControl(/^Correct bill/);
   await app.captureScreen('document-settings/3-month-is-filed');
-  await openUrl(app, '/settings/numbering');
+  await app.openPath('/document/new');
+  await addItem(app, /^Besan/, '2');
+  await backdateDraft(app);
+  await app.captureScreen('document-settings/6-date-is-filed');
+  await app.openPath('/settings/numbering');
   await app.captureScreen('document-settings/4-numbering');
   await app.pressControl(/^Invoice/);
   await app.fillFields({ 'Next number': '5' });

@@ -2,8 +2,7 @@ import { test } from '../preview-page';
 
 test('expenses', async ({ app, page }) => {
   await app.loadSampleShop();
-  await page.goto('/expenses');
-  await app.unlockApp();
+  await app.openPath('/expenses');
   await app.captureScreen('expenses/1-empty');
   await app.pressControl('Add expense');
   await app.fillFields({ Amount: '2,360', 'GST in it (optional)': '360', 'Note (optional)': 'Freezer gas refill' });
@@ -19,8 +18,7 @@ test('a long category and crores on a small dark screen in Hindi', async ({ app,
   await page.emulateMedia({ colorScheme: 'dark' });
   await page.setViewportSize({ width: 320, height: 640 });
   await app.loadSampleShop();
-  await page.goto('/expense/new');
-  await app.unlockApp();
+  await app.openPath('/expense/new');
   await app.fillFields({
     Amount: '1,23,45,678.50',
     'GST in it (optional)': '18,83,239',

@@ -53,8 +53,7 @@ test('suppliers, the editor and archiving', async ({ app }) => {
   await app.fillFields({ 'Name or phone': 'Kavita' });
   await app.pressControl(/^Kavita/);
   await app.captureScreen('parties/4-empty-ledger');
-  await app.page.goto('/collect');
-  await app.unlockApp();
+  await app.openPath('/collect');
   await app.captureScreen('parties/5-collect');
 });
 

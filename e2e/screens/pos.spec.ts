@@ -103,3 +103,23 @@ test('paying', async ({ app }) => {
   await app.pressControl(/^Save with/);
   await app.captureScreen('credit/5-receipt');
 });
+
+test('what a cashier needs an approval for', async ({ app }) => {
+  await app.loadSampleShop();
+  await app.pressControl('Arjun Yadav', 'radio');
+  await app.unlockApp('5678');
+  await app.pressControl(/^Chakki Atta/);
+  await app.pressControl('View bill');
+  await app.pressControl(/^Quantity of/);
+  await app.captureScreen('cashier/1-line');
+  await app.pressControl('Close');
+  await app.pressControl(/^Pay/);
+  await app.pressControl('Credit', 'radio');
+  await app.pressControl(/^Imran Qureshi/);
+  await app.captureScreen('cashier/2-over-limit');
+  await app.pressControl('Close');
+  await app.pressControl('Back');
+  await app.openTab('Documents');
+  await app.pressControl('New');
+  await app.captureScreen('cashier/3-new-document');
+});

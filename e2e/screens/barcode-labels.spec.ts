@@ -1,0 +1,34 @@
+import { test } from '../preview-page';
+
+test('barcode labels', async ({ app, page }) => {
+  await app.openSampleShop();
+  await app.openTab('More');
+  await app.pressControl('Barcode labels');
+  await app.captureScreen('labels/1-empty');
+  await app.pressControl('Add products');
+  await app.pressControl(/^Agarbatti/);
+  await app.pressControl(/^Besan/);
+  await app.captureScreen('labels/2-products');
+  await app.fillFields({ 'Name or barcode': 'Zzz' });
+  await app.captureScreen('labels/3-no-results');
+  await app.pressControl('Done');
+  await app.captureScreen('labels/4-missing-barcodes');
+  await app.pressControl('Create 2 barcodes');
+  await app.pressControl(/^Quantity of Besan/);
+  await app.fillFields({ 'Number of labels': '9999' });
+  await app.captureScreen('labels/5-count');
+  await app.fillFields({ 'Number of labels': '24' });
+  await app.pressControl('Done');
+  await app.captureScreen('labels/6-ready');
+  await app.pressControl(/^Start at label/);
+  await app.captureScreen('labels/7-start-position');
+  await app.pressControl('8', 'radio');
+  await app.pressControl('Alignment');
+  await app.pressControl('Move down');
+  await app.captureScreen('labels/8-alignment');
+  await app.pressControl('Close');
+  await app.pressControl('Printer roll', 'radio');
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await page.setViewportSize({ width: 320, height: 640 });
+  await app.captureScreen('labels/9-small-dark');
+});
