@@ -1,9 +1,13 @@
 import type { ChangeTopic, Executor, Page } from '@pos/database';
 import { keepPreviousData, useInfiniteQuery, useQuery, type InfiniteData } from '@tanstack/react-query';
+import { createContext, use } from 'react';
 import { useDeviceContext } from './connection';
 
 /** The topic whose changes refetch the query, its name, then every value that its result depends on. */
 type DatabaseQueryKey = readonly [ChangeTopic, string, ...unknown[]];
+
+/** While it is false, queries keep their results, and refetch the changed ones when it becomes true. */
+export const AreQueriesEnabledContext = createContext(true);
 
 /** `keepsPreviousData` shows the last result while the result of a new key loads. */
 export function useDatabaseQuery<Data>(
@@ -14,6 +18,7 @@ export function useDatabaseQuery<Data>(
   const { executor } = useDeviceContext().database;
   return useQuery({
     queryKey,
+    enabled: use(AreQueriesEnabledContext),
     queryFn: () => loadData(executor),
     placeholderData: keepsPreviousData ? keepPreviousData : undefined,
   });
@@ -31,6 +36,7 @@ export function usePagedQuery<Item, Cursor>(
   const { executor } = useDeviceContext().database;
   return useInfiniteQuery<Page<Item, Cursor>, Error, Item[], DatabaseQueryKey, Cursor | null>({
     queryKey,
+    enabled: use(AreQueriesEnabledContext),
     queryFn: ({ pageParam }) => loadPage(executor, pageParam as Cursor | null),
     initialPageParam: null,
     getNextPageParam: (page) => page.nextCursor,

@@ -1,6 +1,6 @@
 import { getStockValuePaise } from '@pos/database';
 import { formatRupees, roundToRupee } from '@pos/domain';
-import { router, useIsFocused } from 'expo-router';
+import { router } from 'expo-router';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import PackagePlus from 'lucide-react-native/icons/package-plus';
@@ -21,13 +21,11 @@ function StockValue() {
 
 function StockSummary() {
   const { t } = useTranslation('stock');
-  // The sum reads every product, so it must not be refetched after each sale while another tab is open.
-  const isFocused = useIsFocused();
   const canViewCosts = usePermission('viewCosts');
   const canManageStock = usePermission('manageStock');
   return (
     <Row gap="sm" paddingX="lg" justify="space-between" style={{ paddingBottom: SPACING.md, flexWrap: 'wrap' }}>
-      <Column>{isFocused && canViewCosts && <StockValue />}</Column>
+      <Column>{canViewCosts && <StockValue />}</Column>
       <Button
         variant="header"
         isCompact
