@@ -1,3 +1,4 @@
+import { getBusinessDate, type BusinessDate } from '@pos/domain';
 import { runCommand, type CommandContext } from '../commands/index.ts';
 import { findRecord } from '../records/read-records.ts';
 import { createPage, PAGE_SIZE, type Executor, type Page } from '../sql/index.ts';
@@ -6,18 +7,17 @@ import type { WebApiRecordType } from './tables.ts';
 export interface RejectedRecord {
   sequence: number;
   recordType: WebApiRecordType;
-  /** The record's number, name or date. */
-  description: string;
+  /** The record's number or name. */
+  label: string | null;
+  date: BusinessDate | null;
   reason: string;
 }
 
-async function describeRecord(executor: Executor, recordType: WebApiRecordType, id: string): Promise<string> {
-  const record: { id: string; number?: string; name?: string; date?: string } | null = await findRecord(
-    executor,
-    recordType,
-    id,
-  );
-  return record?.number ?? record?.name ?? record?.date ?? id;
+async function describeRecord(executor: Executor, recordType: WebApiRecordType, id: string) {
+  const record: { id: string; number?: string; name?: string; date?: BusinessDate; createdAt?: number } | null =
+    await findRecord(executor, recordType, id);
+  const creationDate = record?.createdAt === undefined ? null : getBusinessDate(record.createdAt);
+  return { label: record?.number ?? record?.name ?? null, date: record?.date ?? creationDate };
 }
 
 export async function listRejectedRecords(
@@ -36,7 +36,7 @@ export async function listRejectedRecords(
     rows.map(async ({ sequence, recordType, id, error }) => ({
       sequence,
       recordType,
-      description: await describeRecord(executor, recordType, id),
+      ...(await describeRecord(executor, recordType, id)),
       reason: error ?? '',
     })),
   );

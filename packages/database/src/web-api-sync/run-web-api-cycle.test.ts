@@ -148,7 +148,7 @@ async function sellAndRejectLine() {
 test('a rejected row keeps its reason', async () => {
   await sellAndRejectLine();
   assert.partialDeepStrictEqual((await listRejectedRecords(shop.executor)).items, [
-    { description: 'INV-0001', reason: 'DocLine: Unknown HSN' },
+    { label: 'INV-0001', reason: 'DocLine: Unknown HSN' },
   ]);
 });
 

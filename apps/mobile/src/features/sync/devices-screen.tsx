@@ -20,7 +20,6 @@ import {
   Screen,
   ScrollContent,
   SkeletonCards,
-  StatusBadge,
 } from '../../ui';
 import { PermissionGate } from '../lock';
 
@@ -45,13 +44,11 @@ function DeviceRow({
   return (
     <>
       <ListRow
-        leading={<IconTile icon={Smartphone} />}
-        title={name}
+        leading={<IconTile icon={Smartphone} tone={isThisPhone ? 'filled' : 'primary'} />}
+        title={isThisPhone ? t('phones.thisPhone') : name}
         subtitle={t('phones.details', { number, date: getBusinessDate(joinedAt) })}
         trailing={
-          isThisPhone ? (
-            <StatusBadge tone="primary" label={t('phones.thisPhone')} />
-          ) : (
+          !isThisPhone && (
             <IconButton icon={Trash} size={20} label={t('phones.remove', { name })} onPress={confirmation.open} />
           )
         }

@@ -44,6 +44,14 @@ test("rejected rows are listed with the server's reason", async () => {
   await expectText('Shop: The period is closed');
 });
 
+test('a rejected row without a name is listed by its date', async () => {
+  const phone = await openShop((shop) => addProduct(shop, { openingStockMilli: 1000 }));
+  phone.services.webApiService.state.setState({ behavior: 'reject' });
+  await turnOnWebApiSync();
+  await pressControl(/^Refused by the server/);
+  await expectText('Stock entry · 9 Jan 2027');
+});
+
 test('rejected rows are not counted as waiting', async () => {
   const phone = await openShop();
   phone.services.webApiService.state.setState({ behavior: 'reject' });

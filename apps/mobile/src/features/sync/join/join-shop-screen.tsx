@@ -41,7 +41,11 @@ export function JoinShopScreen() {
   if (join.isPending || join.isSuccess) {
     return (
       <Screen header={header}>
-        <EmptyState icon={CloudDownload} title={t('join.downloading')} message={t('join.progress', { recordCount })}>
+        <EmptyState
+          icon={CloudDownload}
+          title={t('join.downloading')}
+          message={t('join.progress', { count: recordCount })}
+        >
           <ActivityIndicator size="large" color={colors.primary} />
         </EmptyState>
       </Screen>
