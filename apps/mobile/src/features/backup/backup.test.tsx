@@ -53,6 +53,13 @@ test('connecting Drive on the first day uploads a backup', async () => {
   await expectText(/^Google Drive · /);
 });
 
+test('connecting Drive in airplane mode leaves an explanation on the screen', async () => {
+  await setAirplaneMode(await openBackupScreen(), true);
+  await pressControl('Connect Google Drive');
+  await advanceTimers(8000);
+  await expectText(/It needs internet/);
+});
+
 test('a sale completes while a backup is uploading', async () => {
   const phone = await openBackupScreen((shop) => addProduct(shop));
   phone.services.driveService.state.setState({ isSlow: true });
@@ -123,5 +130,5 @@ describe('Today', () => {
 
 test('a cashier is denied the backup screen', async () => {
   await openBackupScreen((shop) => addStaff(shop, 'cashier'), { staffName: /Arjun/, pin: STAFF_PIN });
-  await expectText('Back to POS');
+  await expectText('You cannot open Backup and restore');
 });

@@ -6,7 +6,7 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import { useTranslation } from 'react-i18next';
 import { useCommand, useSetting } from '../../data';
 import { useDisclosure } from '../../lib/use-disclosure';
-import { Button, Card, Column, MenuSheet, Row, SegmentedControl, SPACING, Text } from '../../ui';
+import { Button, Card, Column, ErrorBanner, MenuSheet, Row, SegmentedControl, SPACING, Text } from '../../ui';
 import { useDriveConnection } from './use-drive-connection';
 
 export function ScheduleCard() {
@@ -35,6 +35,7 @@ export function ScheduleCard() {
           value={schedule}
           onChange={saveSchedule.run}
         />
+        <ErrorBanner error={connect.error} />
         {!email && (
           <Button
             variant="tonal"

@@ -8,7 +8,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '../../data';
-import { Banner, Button, Card, Column, IconTile, Row, Text } from '../../ui';
+import { Banner, Button, Card, Column, ErrorBanner, IconTile, Row, Text } from '../../ui';
 import { useBackupText } from '../backup-files';
 import { findLocalFailureReason, useBackupAction, useShopBackupLog } from './use-backup-state';
 import { useDriveConnection } from './use-drive-connection';
@@ -30,6 +30,7 @@ function NextStep({ backup, hasExternalCopy }: { backup: BackupLogEntry; hasExte
           title={t('status.driveFailed')}
           message={t(`errors:${backup.failureReason}`)}
         />
+        <ErrorBanner error={connect.error} />
         {backup.failureReason === 'driveSignInRequired' && (
           <Button
             variant="tonal"

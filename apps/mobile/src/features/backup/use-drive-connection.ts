@@ -7,6 +7,7 @@ export function useDriveConnection() {
   const emailQuery = useDriveEmail();
   const refetchEmail = () => void emailQuery.refetch();
   const connect = useCommand(connectDrive, {
+    isErrorInline: true,
     onSuccess(isConnected) {
       refetchEmail();
       // The runner logs a failure, and the status card shows it.
