@@ -1,6 +1,6 @@
 export const en = {
   time: { today: 'Today, {{time}}', yesterday: 'Yesterday, {{time}}' },
-  size: '{{megabytes}} MB',
+  size: '{{megabytes}}\u00A0MB',
   transferred: '{{doneMegabytes}} of {{totalMegabytes}} MB',
   googleDrive: 'Google Drive',
   safetyCopy: 'Safety copy',
@@ -10,7 +10,7 @@ export const en = {
 
 export const hi: typeof en = {
   time: { today: 'आज, {{time}}', yesterday: 'कल, {{time}}' },
-  size: '{{megabytes}} MB',
+  size: '{{megabytes}}\u00A0MB',
   transferred: '{{totalMegabytes}} में से {{doneMegabytes}} MB',
   googleDrive: 'Google Drive',
   safetyCopy: 'सुरक्षा कॉपी',

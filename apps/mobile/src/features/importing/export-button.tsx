@@ -1,6 +1,7 @@
 import type { CommandContext } from '@pos/database';
 import { getExportPath } from '@pos/domain';
-import { createWorkbook, CSV_BYTE_ORDER_MARK, formatCsvRows } from '@pos/formats';
+import { createCsvFile, createWorkbook } from '@pos/formats';
+import FileDown from 'lucide-react-native/icons/file-down';
 import { useTranslation } from 'react-i18next';
 import { useCommand, useToday } from '../../data';
 import { useServices } from '../../services';
@@ -18,13 +19,13 @@ export function ExportButton({ kind, extension }: ExportButtonProps) {
   const path = getExportPath(`${kind.name} ${useToday()}`, extension);
   const exportFile = useCommand(async (context: CommandContext) => {
     const rows = await kind.exportRows(context);
-    if (extension === 'csv') await fileStore.writeText(path, CSV_BYTE_ORDER_MARK + formatCsvRows(rows));
+    if (extension === 'csv') await fileStore.writeText(path, await createCsvFile(rows));
     else await fileStore.writeBytes(path, await createWorkbook([{ name: kind.name, rows }]));
     await fileExchange.shareFile(path, extension);
   });
   return (
     <Button
-      flex={1}
+      icon={FileDown}
       isCompact
       variant="tonal"
       label={t(`start.export.${extension}`)}

@@ -4,7 +4,7 @@ import FileUp from 'lucide-react-native/icons/file-up';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '../../data';
 import { useServices } from '../../services';
-import { ActionBar, AppBar, Button, Card, IconTile, Row, Screen, ScrollContent, Text } from '../../ui';
+import { ActionBar, AppBar, Button, Card, IconTile, Screen, ScrollContent, Text } from '../../ui';
 import { ExportButton } from './export-button';
 import type { ImportKind, ImportTypes } from './import-kind';
 
@@ -64,10 +64,8 @@ export function StartStep<Types extends ImportTypes>({
             {t('start.exportHeading')}
           </Text>
           <Text color="onSurfaceVariant">{t('start.exportHint')}</Text>
-          <Row gap="sm" align="stretch">
-            <ExportButton kind={kind} extension="xlsx" />
-            <ExportButton kind={kind} extension="csv" />
-          </Row>
+          <ExportButton kind={kind} extension="xlsx" />
+          <ExportButton kind={kind} extension="csv" />
         </Card>
       </ScrollContent>
     </Screen>

@@ -21,7 +21,7 @@ const UNLICENSED_FEATURES = ['viewing', 'collections', 'exports'] as const;
 
 export function LicenseScreen() {
   const { t } = useTranslation('license');
-  const { statusText, remainingText, validityText } = useLicenseSummary();
+  const { isTrial, statusText, remainingText, validityText } = useLicenseSummary();
   const { fields, redeemButton, signInSheet } = useVoucherForm();
 
   const header = (
@@ -33,7 +33,7 @@ export function LicenseScreen() {
           <Text variant="headline" color="onHeader">
             {remainingText}
           </Text>
-          <Text color="onHeaderVariant">{`${statusText} · ${validityText}`}</Text>
+          <Text color="onHeaderVariant">{isTrial ? `${statusText} · ${validityText}` : validityText}</Text>
         </Column>
       </Row>
     </>

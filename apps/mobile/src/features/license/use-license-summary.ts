@@ -14,7 +14,7 @@ export function useLicenseSummary() {
   const { status, validUntil, remainingDayCount } = useLicense();
   const isExpired = status === 'expired';
   return {
-    isExpired,
+    isTrial: status === 'trial',
     tone: getTone(remainingDayCount),
     statusText: t(`statuses.${status}`),
     remainingText: isExpired ? t('ended') : t('daysLeft', { count: remainingDayCount }),

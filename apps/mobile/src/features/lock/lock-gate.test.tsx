@@ -25,7 +25,7 @@ test('five minutes in the background hide the open screen', async () => {
 test('the timeout follows its setting', async () => {
   const phone = await openShop(undefined, { url: '/settings/lock' });
   await pressControl(/^Lock when away/);
-  await pressControl('After 1 minute');
+  await pressControl('After 1 min');
   await leaveApp(phone, 60);
   await expectText(LOCK_QUESTION);
 });

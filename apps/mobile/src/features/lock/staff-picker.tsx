@@ -2,7 +2,7 @@ import type { StaffMember } from '@pos/database';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
-import { Avatar, createStyles, RADII, SPACING, Text, Touchable } from '../../ui';
+import { Avatar, createStyles, RADII, SPACING, Text, Touchable, useIsShortScreen } from '../../ui';
 import { getFirstName } from './staff-names';
 
 const MAX_CARD_WIDTH = 104;
@@ -16,6 +16,7 @@ interface StaffPickerProps {
 export function StaffPicker({ staffList, selectedId, onSelect }: StaffPickerProps) {
   const { t } = useTranslation('lock');
   const styles = useStyles();
+  const avatarSize = useIsShortScreen() ? 36 : 56;
   // Part of a fourth card shows that the row scrolls.
   const visibleCardCount = staffList.length > 3 ? 3.5 : 3;
   const rowWidth = useSafeAreaFrame().width - 2 * SPACING.lg;
@@ -39,7 +40,7 @@ export function StaffPicker({ staffList, selectedId, onSelect }: StaffPickerProp
             onPress={() => onSelect(id)}
             style={[styles.card, { width }, isSelected && styles.selectedCard]}
           >
-            <Avatar name={name} size={56} tone={isSelected ? 'filled' : 'neutral'} />
+            <Avatar name={name} size={avatarSize} tone={isSelected ? 'filled' : 'neutral'} />
             <Text
               variant="bodyStrong"
               color={isSelected ? 'onPrimaryContainer' : 'onSurface'}
@@ -62,10 +63,10 @@ const useStyles = createStyles((colors) => ({
   scrollView: { flexGrow: 0, flexShrink: 0 },
   row: { flexGrow: 1, justifyContent: 'center', gap: SPACING.sm },
   card: {
-    minHeight: 124,
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: SPACING.xs,
+    paddingVertical: 10,
     borderRadius: RADII.control,
     borderWidth: 1,
     borderColor: colors.outlineVariant,

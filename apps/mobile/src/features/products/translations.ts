@@ -203,7 +203,7 @@ export const hi: typeof en = {
     reorderLevel: 'कम स्टॉक की सीमा',
     detailsSection: 'और जानकारी',
     packSize: 'पैक का साइज़',
-    packUnit: 'साइज़ की यूनिट',
+    packUnit: 'यूनिट',
     barcode: 'बारकोड',
     sku: 'SKU',
     hsn: 'HSN',

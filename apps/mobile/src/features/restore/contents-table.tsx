@@ -13,29 +13,29 @@ export function ContentsTable({ backup, comparison }: { backup: StagedBackup; co
   const { formatBackupTime } = useBackupText();
   return (
     <Card>
-      <Row background="background" align="flex-end" paddingX="lg" paddingY="sm">
-        <Column flex={1}>
-          <Text variant="label" numberOfLines={2}>
-            {backup.shopName}
-          </Text>
-          <Text variant="caption" color="onSurfaceVariant">
+      <Column background="background" paddingX="lg" paddingY="sm">
+        <Text variant="label" numberOfLines={2}>
+          {backup.shopName}
+        </Text>
+        <Row align="flex-end">
+          <Text variant="caption" color="onSurfaceVariant" style={styles.name}>
             {formatBackupTime(backup.createdAt)}
           </Text>
-        </Column>
-        {comparison &&
-          [t('confirm.now'), t('confirm.after')].map((heading) => (
-            <Text
-              key={heading}
-              variant="caption"
-              weight="600"
-              color="onSurfaceVariant"
-              align="right"
-              style={styles.figure}
-            >
-              {heading}
-            </Text>
-          ))}
-      </Row>
+          {comparison &&
+            [t('confirm.now'), t('confirm.after')].map((heading) => (
+              <Text
+                key={heading}
+                variant="caption"
+                weight="600"
+                color="onSurfaceVariant"
+                align="right"
+                style={styles.figure}
+              >
+                {heading}
+              </Text>
+            ))}
+        </Row>
+      </Column>
       {LISTED_RECORD_TYPES.map((type) => {
         const name = t(`records.${type}`);
         const restoredCountText = formatCount(backup.counts[type]);

@@ -131,7 +131,7 @@ test('a staff member who may change settings is denied the restore screen', asyn
     staffName: /Arjun/,
     pin: STAFF_PIN,
   });
-  await expectText('Back to POS');
+  await expectText('You cannot open Restore');
 });
 
 test('a database that does not open is restored from its failure screen, and kept', async () => {

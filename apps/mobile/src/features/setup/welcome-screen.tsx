@@ -31,7 +31,7 @@ export function WelcomeScreen() {
         </Column>
         <Column style={[CONTENT_STYLE, { flexGrow: 0, gap: SPACING.xl, paddingTop: SPACING.xl }]}>
           <Column gap="sm">
-            <Text role="heading" variant="headline">
+            <Text role="heading" variant="headline" maxFontSizeMultiplier={1}>
               {t('headline')}
             </Text>
             <Text variant="bodyStrong" weight="400" color="onSurfaceVariant">

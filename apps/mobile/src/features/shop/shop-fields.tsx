@@ -1,6 +1,7 @@
-import { getGstinStateCode, GST_REGISTRATIONS, gstinTextSchema, type GstRegistration } from '@pos/domain';
+import { getGstinStateCode, gstinTextSchema, type GstRegistration } from '@pos/domain';
 import { useTranslation } from 'react-i18next';
-import { Column, FormSelectField, FormTextField, SegmentedControl, Text, useFormField, type ZodForm } from '../../ui';
+import { FormSelectField, FormTextField, Text, useFormField, type ZodForm } from '../../ui';
+import { RegistrationControl } from './registration-control';
 import type { shopFormSchema } from './shop-form';
 import { useStateOptions } from './use-state-options';
 
@@ -24,18 +25,7 @@ export function ShopFields({ form }: { form: ZodForm<typeof shopFormSchema> }) {
       <FormTextField control={control} name="name" label={t('name')} kind="name" />
       <FormTextField control={control} name="address" label={t('address')} kind="name" />
       <FormSelectField control={control} name="stateCode" label={t('state')} options={useStateOptions()} />
-      <Column gap="sm" paddingY="xs">
-        <Text variant="label">{t('registration')}</Text>
-        <SegmentedControl
-          label={t('registration')}
-          options={GST_REGISTRATIONS.map((value) => ({ value, label: t(`registrations.${value}`) }))}
-          value={registration.value}
-          onChange={handleRegistrationChange}
-        />
-        <Text variant="bodySmall" color="onSurfaceVariant">
-          {t(`registrationHints.${registration.value}`)}
-        </Text>
-      </Column>
+      <RegistrationControl value={registration.value} onChange={handleRegistrationChange} />
       <Text role="heading" variant="label">
         {t('optionalSection')}
       </Text>

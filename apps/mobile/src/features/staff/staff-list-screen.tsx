@@ -17,13 +17,19 @@ import {
   Screen,
   ScrollContent,
   SectionTitle,
-  StatusBadge,
 } from '../../ui';
 import { GatedRow, PermissionGate } from '../lock';
 
 function StaffSection({ title, staffList }: { title: string; staffList: Staff[] }) {
   const { t } = useTranslation(['staff', 'lock']);
   if (staffList.length === 0) return null;
+
+  function describeRole({ role, customPermissions }: Pick<Staff, 'role' | 'customPermissions'>): string {
+    const summary =
+      role === 'custom' ? t('permissionCount', { count: customPermissions.length }) : t(`roleSummaries.${role}`);
+    return `${t(`lock:roles.${role}`)} · ${summary}`;
+  }
+
   return (
     <Column gap="sm">
       <SectionTitle title={title} />
@@ -33,10 +39,7 @@ function StaffSection({ title, staffList }: { title: string; staffList: Staff[] 
             key={id}
             leading={<Avatar name={name} tone={isActive ? 'primary' : 'neutral'} />}
             title={name}
-            subtitle={
-              role === 'custom' ? t('permissionCount', { count: customPermissions.length }) : t(`roleSummaries.${role}`)
-            }
-            trailing={<StatusBadge label={t(`lock:roles.${role}`)} tone={role === 'owner' ? 'primary' : 'neutral'} />}
+            subtitle={describeRole({ role, customPermissions })}
             hasChevron
             onPress={() => router.navigate(`/settings/staff/${id}`)}
           />

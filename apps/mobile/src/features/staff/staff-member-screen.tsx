@@ -16,6 +16,7 @@ import {
   RowCard,
   Screen,
   ScrollContent,
+  SkeletonCards,
   SwitchRow,
   useSnackbar,
 } from '../../ui';
@@ -82,7 +83,12 @@ export function StaffMemberScreen({ staffId }: { staffId: string }) {
   const query = useDatabaseQuery(['staff', 'detail', staffId], (executor) => getRecord(executor, 'staff', staffId));
   return (
     <PermissionGate permission="administerShop" screenTitle={t('title')}>
-      <QueryScreen title={t('title')} query={query}>
+      <QueryScreen
+        title={t('title')}
+        background="background"
+        skeleton={<SkeletonCards heights={[130, 48, 200]} />}
+        query={query}
+      >
         {(staff) => <StaffEditor staff={staff} />}
       </QueryScreen>
     </PermissionGate>

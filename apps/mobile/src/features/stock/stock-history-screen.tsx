@@ -43,7 +43,7 @@ function StockHistory({ product }: { product: StockedProduct }) {
   const header = (
     <>
       <AppBar title={formatItemName(product, language)} subtitle={t('history.title')} />
-      <Row gap="md" paddingX="lg" style={{ paddingBottom: SPACING.md }}>
+      <Row gap="md" paddingX="lg" style={{ paddingTop: SPACING.xs, paddingBottom: SPACING.md }}>
         <Column flex={1}>
           <HeaderFigure variant="titleLarge" label={t('products:inStock')} valueText={stockText} />
         </Column>

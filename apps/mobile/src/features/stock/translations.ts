@@ -1,7 +1,7 @@
 export const en = {
   entry: {
     title: 'Stock entry',
-    hint: 'Tap or scan a product to change its stock',
+    hint: 'Tap or scan a product',
     current: '{{stockText}} in stock',
     mode: 'Change',
     modes: { add: 'Add', remove: 'Remove', count: 'Set count' },
@@ -54,7 +54,7 @@ export const en = {
 export const hi: typeof en = {
   entry: {
     title: 'स्टॉक एंट्री',
-    hint: 'स्टॉक बदलने के लिए सामान चुनें या स्कैन करें',
+    hint: 'सामान चुनें या स्कैन करें',
     current: 'स्टॉक में {{stockText}}',
     mode: 'बदलाव',
     modes: { add: 'जोड़ें', remove: 'घटाएँ', count: 'गिनती लिखें' },

@@ -39,7 +39,7 @@ test('a cashier changes their own PIN', async () => {
 test('a cashier needs approval to change the timeout', async () => {
   await openAsCashier();
   await pressControl(/^Lock when away/);
-  await pressControl('After 30 minutes');
+  await pressControl('After 30 min');
   await expectText('Approval needed');
 });
 

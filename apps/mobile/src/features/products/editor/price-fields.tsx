@@ -22,7 +22,7 @@ function ProfitText({ amountPaise }: { amountPaise: number }) {
   );
 }
 
-export function PriceFields({ form }: { form: ProductForm }) {
+export function PriceFields({ form, autoFocus }: { form: ProductForm; autoFocus: boolean }) {
   const { control } = form;
   const { t } = useTranslation('products');
   const { registration } = useShop();
@@ -55,6 +55,7 @@ export function PriceFields({ form }: { form: ProductForm }) {
           name="salePricePaise"
           label={t('editor.salePrice')}
           kind="rupees"
+          autoFocus={autoFocus}
           trailing={isLoose && <UnitSuffix form={form} isPrice />}
         />
         {!isService && (

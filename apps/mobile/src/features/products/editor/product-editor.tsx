@@ -107,7 +107,7 @@ export function ProductEditor({ product, status, recoveredValues, onSaved }: Pro
         autoFocus={product.name === ''}
       />
       <BarcodeField form={form} />
-      <PriceFields form={form} />
+      <PriceFields form={form} autoFocus={status === 'new' && product.name !== ''} />
       {!isService && <StockFields form={form} product={product} />}
       <UnitFields form={form} tracksStock={product.stockMilli !== null} />
       <DetailFields form={form} />

@@ -1,8 +1,20 @@
 import { formatStock } from '@pos/domain';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import type { ViewStyle } from 'react-native';
 import { useLanguage } from '../../../i18n/use-language';
-import { Column, createStyles, FormHeading, FormTextField, RADII, Row, SPACING, Text, Touchable } from '../../../ui';
+import {
+  Column,
+  createStyles,
+  FormHeading,
+  FormTextField,
+  RADII,
+  Row,
+  SPACING,
+  Text,
+  Touchable,
+  useIsNarrowScreen,
+} from '../../../ui';
 import type { EditedProduct, ProductForm } from './product-form';
 import { UnitSuffix } from './unit-suffix';
 
@@ -33,19 +45,22 @@ function StockLink({ product, stockMilli }: { product: EditedProduct; stockMilli
 export function StockFields({ form, product }: { form: ProductForm; product: EditedProduct }) {
   const { t } = useTranslation('products');
   const { stockMilli } = product;
+  const fieldStyle: ViewStyle = useIsNarrowScreen() ? { width: '100%' } : { flex: 1 };
   const quantityProps = { control: form.control, kind: 'decimal', trailing: <UnitSuffix form={form} /> } as const;
   return (
     <>
       <FormHeading title={t('editor.stockSection')} />
-      <Row gap="sm" align="flex-start">
-        <Column flex={1}>
+      <Row gap="sm" align="flex-start" style={{ flexWrap: 'wrap' }}>
+        <Column style={fieldStyle}>
           {stockMilli === null ? (
             <FormTextField name="openingStockMilli" label={t('editor.openingStock')} {...quantityProps} />
           ) : (
             <StockLink product={product} stockMilli={stockMilli} />
           )}
         </Column>
-        <FormTextField flex={1} name="reorderLevelMilli" label={t('editor.reorderLevel')} {...quantityProps} />
+        <Column style={fieldStyle}>
+          <FormTextField name="reorderLevelMilli" label={t('editor.reorderLevel')} {...quantityProps} />
+        </Column>
       </Row>
       {stockMilli === null && (
         <Text variant="bodySmall" color="onSurfaceVariant">

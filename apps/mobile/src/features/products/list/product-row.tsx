@@ -18,10 +18,12 @@ function StockLevel({ product }: { product: StockedProduct }) {
   const language = useLanguage();
   const status = getStockStatus(product);
   if (product.stockMilli === null) return product.isService && <StatusBadge label={t('service')} tone="neutral" />;
-  const [firstNumber, ...otherWords] = formatStock(product.stockMilli, product, language).split(' ');
+  // "3 cartons + 5 pcs" on one line would leave no width for the name.
+  const stockText = formatStock(product.stockMilli, product, language).replace(' + ', '\n+ ');
+  const [firstNumber, ...otherWords] = stockText.split(' ');
   return (
     <>
-      <Text variant="bodyLarge" isNumeric>
+      <Text variant="bodyLarge" align="right" isNumeric>
         {firstNumber}
         <Text variant="bodySmall" color="onSurfaceVariant">{` ${otherWords.join(' ')}`}</Text>
       </Text>

@@ -8,7 +8,17 @@ import Sheet from 'lucide-react-native/icons/sheet';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useShop } from '../../../data';
-import { ActionBar, Button, Column, EmptyState, PagedList, QueryFallback, Text, useIsShortScreen } from '../../../ui';
+import {
+  ActionBar,
+  Button,
+  Column,
+  EmptyState,
+  PagedList,
+  QueryFallback,
+  Text,
+  useIsNarrowScreen,
+  useIsShortScreen,
+} from '../../../ui';
 import { ExpenseSheet, useFormatExpenseCategory } from '../../expenses';
 import { openReportLink } from '../report-links';
 import { useReportOverview, useReportRows } from '../report-queries';
@@ -21,7 +31,7 @@ function ExportBar({ request }: { request: ReportRequest }) {
   const { csv, pdf } = useReportFiles()(request);
   const sharePdf = useShareFile();
   const shareCsv = useShareFile();
-  const hasIcons = !useIsShortScreen();
+  const hasIcons = !useIsNarrowScreen();
   return (
     <ActionBar>
       <Button

@@ -28,7 +28,7 @@ const WIDTH_SHARES: Record<ReportColumnKind, number> = {
   amount: 7,
   quantity: 5,
   count: 4,
-  percent: 3.5,
+  percent: 4.5,
 };
 
 /** The stock table has four quantities, and only two of them have long titles. */
@@ -69,7 +69,7 @@ function CellText({ column, text, ...props }: TextProps & { column: ReportColumn
   if (text === '') return null;
   if (REPORT_COLUMN_KINDS[column] === 'text')
     return (
-      <Text numberOfLines={3} {...props}>
+      <Text numberOfLines={3} maxFontSizeMultiplier={1.1} {...props}>
         {attachTrailingUnit(text)}
       </Text>
     );
