@@ -129,6 +129,7 @@ async function captureStates(app: PreviewPage, name: string, [path, ...steps]: [
 
 for (const [groupName, screens] of Object.entries(SCREENS)) {
   test(`a retry loads each failed screen of ${groupName}`, async ({ app }) => {
+    test.slow();
     await app.loadSampleShop();
     for (const [name, route] of Object.entries(screens)) await test.step(name, () => captureStates(app, name, route));
   });

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
-import { ActionBar, Button, QueryFallback, Screen } from '../../ui';
+import { ActionBar, Button, QueryErrorBanner, Screen } from '../../ui';
 import { ReceiptActions } from './receipt-actions';
 import { ReceiptBody, ReceiptSkeleton } from './receipt-body';
 import { SaleSavedHeader } from './sale-saved-header';
@@ -14,6 +14,7 @@ export function SaleSavedScreen({ invoiceId }: { invoiceId: string }) {
   const printable = query.data;
   const footer = !query.isPending && (
     <ActionBar isStacked>
+      <QueryErrorBanner query={query} message={t('loadFailed')} />
       {printable && <ReceiptActions key={invoiceId} printable={printable} isNewSale />}
       <Button icon={Plus} label={t('newSale')} onPress={() => router.dismissTo('/')} />
     </ActionBar>
@@ -25,11 +26,8 @@ export function SaleSavedScreen({ invoiceId }: { invoiceId: string }) {
       background="outlineVariant"
       footer={footer}
     >
-      {printable ? (
-        <ReceiptBody printable={printable} />
-      ) : (
-        <QueryFallback query={query} skeleton={<ReceiptSkeleton />} />
-      )}
+      {query.isPending && <ReceiptSkeleton />}
+      {printable && <ReceiptBody printable={printable} />}
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
 export const en = {
   title: 'Receipt',
   saleSaved: 'Sale saved',
+  loadFailed: 'The receipt did not load.',
   paid: {
     cash: '{{amountPaise, rupees}} paid in cash',
     upi: '{{amountPaise, rupees}} paid by UPI',
@@ -49,6 +50,7 @@ export const en = {
 export const hi: typeof en = {
   title: 'रसीद',
   saleSaved: 'बिल सेव हुआ',
+  loadFailed: 'रसीद लोड नहीं हुई।',
   paid: {
     cash: '{{amountPaise, rupees}} नकद मिले',
     upi: '{{amountPaise, rupees}} UPI से मिले',

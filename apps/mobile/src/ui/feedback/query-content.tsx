@@ -37,7 +37,7 @@ export function QueryFallback({ query, skeleton }: QueryFallbackProps) {
 }
 
 /** Reports the failure of a query that only a part of the screen needs. Renders nothing otherwise. */
-export function QueryErrorBanner({ query }: Pick<QueryFallbackProps, 'query'>) {
+export function QueryErrorBanner({ query, message }: Pick<QueryFallbackProps, 'query'> & { message?: string }) {
   const { t } = useTranslation();
   const refetchFailedQueries = useRefetchFailedQueries();
   if (!query.error) return null;
@@ -45,7 +45,7 @@ export function QueryErrorBanner({ query }: Pick<QueryFallbackProps, 'query'>) {
     <Banner
       tone="error"
       icon={CircleAlert}
-      message={t('loadFailed')}
+      message={message ?? t('loadFailed')}
       trailing={<Button variant="text" label={t('tryAgain')} onPress={refetchFailedQueries} />}
     />
   );

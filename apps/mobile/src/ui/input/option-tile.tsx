@@ -35,7 +35,13 @@ export function OptionTile({ label, onPress, icon, isSelected, isDisabled, layou
       onPress={onPress}
       style={[styles.tile, styles[layout], isShortScreen && styles.short, isSelected && styles.selected, { flexBasis }]}
     >
-      {icon && <Icon icon={icon} size={layout === 'stacked' ? 22 : 18} color={isAction ? 'primary' : color} />}
+      {icon && (
+        <Icon
+          icon={icon}
+          size={layout === 'stacked' && !isShortScreen ? 22 : 18}
+          color={isAction ? 'primary' : color}
+        />
+      )}
       <Text variant={layout === 'stacked' ? 'bodySmall' : 'label'} weight="600" color={color} align="center">
         {label}
       </Text>

@@ -22,15 +22,15 @@ export function FittedText({ children, variant = 'body', hasCaret, style, ...pro
   const digitCount = children.replace(/[,. ]/g, '').length;
   const relativeWidth = digitCount * DIGIT_WIDTH + (children.length - digitCount) * SEPARATOR_WIDTH;
   const fittingFontSize = Math.floor((width - CARET_WIDTH) / (relativeWidth * fontScale));
-  const { fontSize } = TYPOGRAPHY[variant];
-  const isTooWide = width > 0 && fittingFontSize < fontSize;
+  const isTooWide = width > 0 && fittingFontSize < TYPOGRAPHY[variant].fontSize;
+  const fontSize = isTooWide ? fittingFontSize : TYPOGRAPHY[variant].fontSize;
 
   return (
     <View
       style={[{ alignSelf: 'stretch' }, hasCaret && { flexDirection: 'row', alignItems: 'center' }]}
       onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
     >
-      <Text isNumeric variant={variant} style={[style, isTooWide && { fontSize: fittingFontSize }]} {...props}>
+      <Text isNumeric variant={variant} style={[style, isTooWide && { fontSize }]} {...props}>
         {children}
       </Text>
       {hasCaret && <Column background="primary" style={{ width: CARET_WIDTH, height: fontSize, marginLeft: 2 }} />}

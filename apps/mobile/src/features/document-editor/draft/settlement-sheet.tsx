@@ -13,6 +13,7 @@ import {
   QueryErrorBanner,
   Row,
   SegmentedControl,
+  Skeleton,
   useKeypadFields,
 } from '../../../ui';
 import { getDefaultRefundMode, NewInvoiceQrOverlay, PaymentModeTiles, RefundChoice } from '../../payments';
@@ -83,6 +84,7 @@ export function SettlementSheet({ type, editor, finalization, onClose }: Settlem
         onClose={onClose}
       >
         <QueryErrorBanner query={planQuery} />
+        {planQuery.isPending && <Skeleton height={150} />}
         {plan && (
           <SettlementSummary
             editor={editor}

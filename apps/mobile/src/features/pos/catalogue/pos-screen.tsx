@@ -83,7 +83,7 @@ export function PosScreen() {
       background="background"
       footer={<CartBar isCatalogueEmpty={isCatalogueEmpty} />}
     >
-      <QueryContent query={countsQuery} skeleton={<GridSkeleton hasChipRow />}>
+      <QueryContent query={countsQuery} skeleton={<GridSkeleton />}>
         {() =>
           isCatalogueEmpty ? (
             <EmptyPos onCustomItem={openCustomItem} />

@@ -153,3 +153,15 @@ test('choosing another method clears the refusal of the last one', async () => {
   await pressControl('Cash', 'radio');
   expect(screen.queryByText(/^You are not allowed/)).toBeNull();
 });
+
+test('the button names only the credit that an advance does not cover', async () => {
+  await openShop(async (shop) => {
+    await addProduct(shop);
+    await addParty(shop, { openingBalancePaise: -60_00 });
+  });
+  await pressControl('Assam Tea, ₹100');
+  await pressControl('Pay ₹100');
+  await pressControl('Credit', 'radio');
+  await pressControl(/Meena Joshi/);
+  await expectText('Save with ₹40 on credit');
+});

@@ -64,7 +64,7 @@ export function CheckoutSheet({
   }
 
   function getPrimaryAction(): ButtonProps {
-    const { creditPaise } = plan;
+    const creditPaise = form.newDuesPaise;
     const onPress = () => checkout.completeSale(null);
     if (creditPaise > 0 && !customer)
       return { icon: User, label: t('payment.chooseCustomer'), onPress: customerPicker.open };

@@ -46,6 +46,8 @@ export function useCheckoutForm() {
     totalPaise,
     payablePaise,
     plan,
+    /** The credit that an advance does not cover. */
+    newDuesPaise: Math.min(plan.creditPaise, Math.max(0, (customer?.balancePaise ?? 0) + balanceChangePaise)),
     upiPaise: tenderedByMethod[method].upi ?? 0,
     limitExcessPaise: customer ? getCreditLimitExcess(customer, balanceChangePaise) : 0,
     method,
