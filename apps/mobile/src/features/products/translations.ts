@@ -47,7 +47,7 @@ export const en = {
   noResults: {
     title: 'No “{{searchText}}” here',
     titleWithoutSearch: 'No products here',
-    message: 'Check the spelling, look in all products, or add it now.',
+    message: 'Check the spelling, or add it now.',
     messageWithoutSearch: 'No product matches this filter.',
     clearFilters: 'Look in all products',
     create: 'Create product',
@@ -177,7 +177,7 @@ export const hi: typeof en = {
   noResults: {
     title: '“{{searchText}}” नहीं मिला',
     titleWithoutSearch: 'यहाँ कोई सामान नहीं',
-    message: 'नाम जाँच लें, सारे सामान में देखें, या अभी जोड़ें।',
+    message: 'नाम जाँच लें, या अभी जोड़ें।',
     messageWithoutSearch: 'इस फ़िल्टर में कोई सामान नहीं है।',
     clearFilters: 'सारे सामान में देखें',
     create: 'नया सामान बनाएँ',

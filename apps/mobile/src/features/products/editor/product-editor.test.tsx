@@ -58,6 +58,13 @@ describe('a new product', () => {
     expect(screen.getByRole('switch', { name: 'Price includes GST' })).toBeChecked();
   });
 
+  test('"Update MRP" removes the message about the old MRP', async () => {
+    await fillFields({ Name: 'Soap', 'Sale price': '100', MRP: '90' });
+    await pressControl('Save product');
+    await pressControl('Update MRP');
+    expect(screen.queryByText(/above its MRP/)).toBeNull();
+  });
+
   test('a category created in the editor appears on the POS', async () => {
     await fillFields({ Name: 'Jaggery', 'Sale price': '60' });
     await pressControl('Category');

@@ -65,6 +65,11 @@ export function ProductEditor({ product, status, recoveredValues, onSaved }: Pro
     void form.handleSubmit((fields) => save.run({ ...fields, id: product.id }))();
   }
 
+  function editMrp() {
+    save.clearError();
+    form.setFocus('mrpPaise');
+  }
+
   const addPendingPhotos = useEffectEvent(() => recoveredValues && photos.addPhotos('pending'));
   useEffect(() => addPendingPhotos(), []);
 
@@ -78,7 +83,7 @@ export function ProductEditor({ product, status, recoveredValues, onSaved }: Pro
   const isAboveMrp = getErrorDetails(save.error, 'priceAboveMrp') !== null;
   const footer = (
     <ActionBar error={save.error}>
-      {isAboveMrp && <Button variant="tonal" label={t('updateMrp')} onPress={() => form.setFocus('mrpPaise')} />}
+      {isAboveMrp && <Button variant="tonal" label={t('updateMrp')} onPress={editMrp} />}
       {!isAboveMrp && status === 'active' && (
         <Button
           variant="tonal"
