@@ -63,7 +63,11 @@ export function LabelItemRow({ item, onChangeCount }: LabelItemProps) {
       <Row gap="xs" paddingX="md" paddingY="sm">
         <Column flex={1} gap="xxs">
           <ItemName item={product} />
-          <Text variant="bodySmall" color={isTooLong || !product.barcode ? 'warning' : 'onSurfaceVariant'}>
+          <Text
+            variant="bodySmall"
+            maxFontSizeMultiplier={1}
+            color={isTooLong || !product.barcode ? 'warning' : 'onSurfaceVariant'}
+          >
             {isTooLong ? t('barcodeTooLong') : (product.barcode ?? t('noBarcode'))}
           </Text>
         </Column>

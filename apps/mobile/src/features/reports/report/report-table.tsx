@@ -21,6 +21,9 @@ interface TableProps {
   locale: ReportLocale;
 }
 
+/** Larger words would break inside a phone's columns. */
+const MAX_CELL_FONT_SCALE = 1.1;
+
 const WIDTH_SHARES: Record<ReportColumnKind, number> = {
   text: 10,
   code: 7,
@@ -69,11 +72,17 @@ function CellText({ column, text, ...props }: TextProps & { column: ReportColumn
   if (text === '') return null;
   if (REPORT_COLUMN_KINDS[column] === 'text')
     return (
-      <Text numberOfLines={3} maxFontSizeMultiplier={1.1} {...props}>
+      <Text numberOfLines={3} maxFontSizeMultiplier={MAX_CELL_FONT_SCALE} {...props}>
         {attachTrailingUnit(text)}
       </Text>
     );
-  return text.includes(' ') ? <Text {...props}>{text}</Text> : <FittedText {...props}>{text}</FittedText>;
+  return text.includes(' ') ? (
+    <Text maxFontSizeMultiplier={MAX_CELL_FONT_SCALE} {...props}>
+      {text}
+    </Text>
+  ) : (
+    <FittedText {...props}>{text}</FittedText>
+  );
 }
 
 function describeCells({ columns, locale }: TableProps, cells: ReportCells): string {
