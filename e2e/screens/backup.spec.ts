@@ -1,5 +1,6 @@
 import { failNextStatement, toggleCondition } from '../preview-actions';
 import { expect, test, type PreviewPage } from '../preview-page';
+import { setUpWholesaleShop } from '../wholesale-shop';
 
 async function openBackupScreen(app: PreviewPage) {
   await app.openTab('More');
@@ -110,6 +111,23 @@ test('restoring on a new phone', async ({ app }) => {
   await app.pressControl(/^Sales today/);
   await app.getText(/Keep a backup|backed up|Backing up/).scrollIntoViewIfNeeded();
   await app.captureScreen('restore-new-phone/08-today');
+});
+
+test('restoring over another shop', async ({ app }) => {
+  await app.openSampleShop();
+  await openBackupScreen(app);
+  await app.pressControl('Connect Google Drive');
+  await expect(app.getText(/^Google Drive · /)).toBeVisible();
+  await app.withDevPanel(() => app.pressControl('Reinstall'));
+  await setUpWholesaleShop(app, 'Bath Soap');
+  await openBackupScreen(app);
+  await app.pressControl('Off', 'radio');
+  await app.pressControl(/^Restore from a backup/);
+  await app.getText('Choose a backup file').waitFor();
+  await app.pressControl('Connect Google Drive');
+  await app.pressControl(/Tulsi Kirana Store/);
+  await expect(app.getText(/^This backup is of another shop/)).toBeVisible();
+  await app.captureScreen('restore/09-other-shop');
 });
 
 test('in Hindi and dark on a small phone', async ({ app, page }) => {

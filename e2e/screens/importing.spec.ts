@@ -44,6 +44,11 @@ test('importing products', async ({ app }) => {
   await app.pressControl('Import 4 products');
   await expect(app.getText('4 products imported')).toBeVisible();
   await app.captureScreen('importing/6-result');
+  await app.pressControl('Done');
+  await openProductImport(app);
+  await chooseFile(app, PRODUCT_LINES);
+  await app.getText('Nothing would change').waitFor();
+  await app.captureScreen('importing/9-no-changes');
 });
 
 test('large files', async ({ app }) => {
@@ -52,7 +57,7 @@ test('large files', async ({ app }) => {
   await expect(app.getText(/more than 50,000 rows/)).toBeVisible();
   await app.captureScreen('importing-states/1-refused');
   await chooseFile(app, createLines(40_000));
-  await app.pressControl(/^Import 4/);
+  await app.pressControl('Import 40,000 products');
   await app.captureScreen('importing-states/2-progress');
   await app.pressControl('Cancel');
   await expect(app.getText(/was cancelled/)).toBeVisible();
@@ -60,9 +65,8 @@ test('large files', async ({ app }) => {
   await app.captureScreen('importing-states/3-cancelled');
 });
 
-test('importing parties', async ({ app, page }) => {
-  await page.goto('/import/parties');
-  await app.unlockApp();
+test('importing parties', async ({ app }) => {
+  await app.openPath('/import/parties');
   await chooseFile(app, PARTY_LINES);
   await app.pressControl('Preview', 'radio');
   await app.captureScreen('importing/7-parties');

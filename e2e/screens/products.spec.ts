@@ -1,11 +1,10 @@
 import { expect, test, type PreviewPage } from '../preview-page';
 
-/** A picture of the screen stands in for a photo. */
+/** The app's icon stands in for a photo. */
 async function addPhoto(app: PreviewPage, photoNumber: number) {
-  const buffer = await app.page.screenshot();
   const fileChooser = app.page.waitForEvent('filechooser');
   await app.pressControl('Gallery');
-  await (await fileChooser).setFiles({ name: 'photo.png', mimeType: 'image/png', buffer });
+  await (await fileChooser).setFiles('apps/mobile/assets/icon.png');
   await expect(app.getLabelled(`Photo ${photoNumber}`)).toBeVisible();
 }
 
@@ -46,6 +45,31 @@ test('product list and editor', async ({ app }) => {
   await app.openTab('POS');
   await expect(app.getLabelled('Besan 500 g, ₹58').locator('img')).toBeVisible();
   await app.captureScreen('products/10-tile-photo');
+});
+
+test('a new product', async ({ app }) => {
+  await app.fillFields({ 'Name or barcode': 'Sabudana' });
+  await app.captureScreen('new-product/1-no-results');
+  await app.pressControl('Create product');
+  await app.captureScreen('new-product/2-form');
+  await app.fillFields({ Name: '', 'Sale price': '10.005' });
+  await app.pressControl('Save product');
+  await app.captureScreen('new-product/3-invalid');
+  await app.fillFields({ Name: 'Sabudana', 'Sale price': '90', MRP: '80' });
+  await app.pressControl('Other', 'radio');
+  await app.captureScreen('new-product/4-other-rates');
+  await app.pressControl('12%');
+  await app.pressControl('Sold loose', 'switch');
+  await app.pressControl('Sold by');
+  await app.captureScreen('new-product/5-units');
+  await app.pressControl('Close');
+  await app.pressControl('Category');
+  await app.captureScreen('new-product/6-category');
+  await app.pressControl('Staples');
+  await app.fillFields({ 'Opening stock': '38.5', 'Purchase price, before GST': '95' });
+  await app.captureScreen('new-product/7-loose');
+  await app.pressControl('Save product');
+  await app.captureScreen('new-product/8-above-mrp');
 });
 
 test('categories and the archive', async ({ app }) => {
@@ -106,6 +130,10 @@ test('setting GST rates', async ({ app }) => {
   await app.openTab('POS');
   await app.pressControl(/^Sales today/);
   await app.pressControl(/GST rate/);
+  await app.getText('Select all').waitFor();
+  await app.fillFields({ 'Name or barcode': 'Besan' });
+  await app.captureScreen('catalogue/11-gst-rates-no-results');
+  await app.pressControl('Clear search');
   await app.pressControl('Select all');
   await app.pressControl('5%', 'radio');
   await app.captureScreen('catalogue/9-gst-rates');

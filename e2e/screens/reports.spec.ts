@@ -25,24 +25,16 @@ async function addPurchase(app) {
   await app.getText('Balance due').waitFor();
 }
 
-async function openPath(app, path, pin?) {
-  await app.page.goto(path);
-  await app.unlockApp(pin);
-}
-
 /** Sells an item with a long name, a price near a crore, and neither an HSN nor a cost. */
 async function sellCostlyItem(app) {
-  await openPath(app, '/product/new');
+  await app.openPath('/product/new');
   await app.fillFields({
     Name: 'Antique Kundan Bridal Necklace Set with Matching Earrings',
     'Sale price': '9876543.21',
   });
   await app.pressControl('18%', 'radio');
   await app.pressControl('Save product');
-  await app.page
-    .getByPlaceholder(/barcode/i)
-    .last()
-    .fill('Antique');
+  await app.page.getByRole('searchbox').last().fill('Antique');
   await app.pressControl(/^Antique/);
   await app.pressControl(/^Pay/);
   await app.pressControl(/^Complete sale/);
@@ -68,7 +60,11 @@ test('sales and tax reports', async ({ app }) => {
   await app.pressControl('This financial year');
   await app.captureScreen('reports/6-tax-collected');
   await app.pressControl('Back');
-  await captureReport(app, 'Dues', 'reports/7-dues');
+  await app.pressControl(/^Dues/);
+  await app.captureScreen('reports/7-dues');
+  await app.pressControl('To pay', 'radio');
+  await app.captureScreen('reports/10-dues-to-pay');
+  await app.pressControl('Back');
   await captureReport(app, 'Stock', 'reports/8-stock');
   await captureReport(app, 'Expenses', 'reports/9-empty');
 });
@@ -76,7 +72,7 @@ test('sales and tax reports', async ({ app }) => {
 test('costs and returns', async ({ app }) => {
   await app.openSampleShop();
   await addPurchase(app);
-  await openPath(app, '/expense/new');
+  await app.openPath('/expense/new');
   await app.fillFields({ Amount: '2,360', 'GST in it (optional)': '360', 'Note (optional)': 'Freezer gas refill' });
   await app.pressControl('Repairs');
   await app.pressControl('Save expense');
@@ -107,7 +103,7 @@ test('other registrations', async ({ app }) => {
     ['Composition', '5-composition'],
     ['Not registered', '6-unregistered'],
   ]) {
-    await openPath(app, '/settings/shop');
+    await app.openPath('/settings/shop');
     await app.pressControl(registration, 'radio');
     await app.pressControl('Save');
     await openReports(app);
@@ -119,11 +115,11 @@ test('crore amounts on a small phone, then dark and in Hindi', async ({ app, pag
   await app.loadSampleShop();
   await sellCostlyItem(app);
   await page.setViewportSize({ width: 320, height: 640 });
-  await openPath(app, '/reports/profitByProduct');
+  await app.openPath('/reports/profitByProduct');
   await app.getText('Export CSV').waitFor();
   await app.captureScreen('report-variants/1-unknown-cost');
   await page.emulateMedia({ colorScheme: 'dark' });
-  await openPath(app, '/more');
+  await app.openPath('/more');
   await app.pressControl(/^Reports/);
   await captureReport(app, 'HSN', 'report-variants/2-hsn');
   await captureReport(app, 'Stock', 'report-variants/3-stock');

@@ -1,4 +1,5 @@
 import { test } from '../preview-page';
+import { setUpWholesaleShop } from '../wholesale-shop';
 
 test('first run and empty tabs', async ({ app }) => {
   await app.captureScreen('setup/1-welcome');
@@ -29,4 +30,32 @@ test('first run and empty tabs', async ({ app }) => {
   }
   await app.pressControl(/^Sales today/);
   await app.captureScreen('empty/today');
+});
+
+test('the empty lists of a shop with one product', async ({ app }) => {
+  await setUpWholesaleShop(app, 'Bath Soap');
+  await app.openTab('Products');
+  await app.pressControl(/^Low stock/);
+  await app.captureScreen('empty/low-stock');
+  await app.pressControl('Stock entry');
+  await app.getText('Tap or scan a product').waitFor();
+  await app.fillFields({ 'Name or barcode': 'Poha' });
+  await app.captureScreen('empty/stock-entry-no-results');
+  await app.pressControl('Back');
+  await app.pressControl('More options');
+  await app.pressControl('Categories');
+  await app.captureScreen('empty/categories');
+  await app.pressControl('Back');
+
+  await app.openTab('More');
+  await app.pressControl(/^Staff and roles/);
+  await app.captureScreen('empty/staff');
+  await app.pressControl('Back');
+  await app.pressControl('Activity log');
+  await app.captureScreen('empty/activity-log');
+  await app.pressControl('Back');
+  await app.pressControl('Reports');
+  await app.captureScreen('empty/reports');
+  await app.pressControl(/^Dues/);
+  await app.captureScreen('empty/dues');
 });
