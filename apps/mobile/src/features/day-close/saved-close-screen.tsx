@@ -13,6 +13,7 @@ import {
   Card,
   Column,
   Divider,
+  getMaxFontScale,
   IconTile,
   QueryScreen,
   Row,
@@ -67,7 +68,7 @@ function ResultCard({ close: { details, createdAt, staffId } }: { close: DayClos
       <Row gap="md">
         <IconTile icon={icon} tone={tone} size={48} />
         <Column flex={1}>
-          <Text role="heading" variant="titleLarge" color={tone}>
+          <Text role="heading" variant="titleLarge" color={tone} maxFontSizeMultiplier={getMaxFontScale(text)}>
             {text}
           </Text>
           <Text variant="bodySmall" color="onSurfaceVariant" numberOfLines={2}>

@@ -1,6 +1,6 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Icon, type IconComponent } from '../primitives/icon';
-import { Text } from '../primitives/text';
+import { getMaxFontScale, Text } from '../primitives/text';
 import { Touchable } from '../primitives/touchable';
 import { useColors } from '../theme/theme';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '../theme/tokens';
@@ -58,7 +58,12 @@ export function Button({
     >
       {isLoading && <ActivityIndicator color={colors[foreground]} />}
       {icon && !isLoading && <Icon icon={icon} color={foreground} />}
-      <Text variant={isCompact ? 'bodyStrong' : 'bodyLarge'} color={foreground} align="center">
+      <Text
+        variant={isCompact ? 'bodyStrong' : 'bodyLarge'}
+        color={foreground}
+        align="center"
+        maxFontSizeMultiplier={getMaxFontScale(label)}
+      >
         {label}
       </Text>
     </Touchable>

@@ -1,5 +1,5 @@
 import { formatRupees, formatRupeesWithPaise } from '@pos/domain';
-import { Text, type TextProps } from './text';
+import { getMaxFontScale, Text, type TextProps } from './text';
 
 interface MoneyTextProps extends Omit<TextProps, 'children'> {
   amountPaise: number;
@@ -8,9 +8,10 @@ interface MoneyTextProps extends Omit<TextProps, 'children'> {
 }
 
 export function MoneyText({ amountPaise, showsPaise, variant = 'bodyLarge', ...props }: MoneyTextProps) {
+  const text = showsPaise ? formatRupeesWithPaise(amountPaise) : formatRupees(amountPaise);
   return (
-    <Text isNumeric variant={variant} {...props}>
-      {showsPaise ? formatRupeesWithPaise(amountPaise) : formatRupees(amountPaise)}
+    <Text isNumeric variant={variant} maxFontSizeMultiplier={getMaxFontScale(text)} {...props}>
+      {text}
     </Text>
   );
 }

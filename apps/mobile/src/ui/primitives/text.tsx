@@ -18,6 +18,11 @@ export interface TextProps extends NativeTextProps {
   isNumeric?: boolean;
 }
 
+/** An amount of one crore or more cannot wrap, and enlarged it would not fit beside other content. */
+export function getMaxFontScale(text: string): number {
+  return /\d,\d\d,\d\d,\d{3}/.test(text) ? 1 : MAX_FONT_SCALE;
+}
+
 function getMetrics(variant: TextVariant, content: string): TextStyle {
   const { fontSize, lineHeight, letterSpacing } = TYPOGRAPHY[variant];
   if (!hasDevanagari(content)) return { fontSize, lineHeight, letterSpacing };

@@ -8,6 +8,7 @@ import {
   Card,
   Column,
   FittedText,
+  getMaxFontScale,
   Icon,
   MIN_TOUCH_SIZE,
   ProgressBar,
@@ -24,7 +25,7 @@ function CreditLimit({ balancePaise, limitPaise }: { balancePaise: number; limit
   const label = t('ledger.limit', { amountPaise: limitPaise });
   return (
     <Column gap="xs" style={{ width: '36%', paddingBottom: SPACING.sm }}>
-      <Text variant="caption" color="onSurfaceVariant" align="right">
+      <Text variant="caption" color="onSurfaceVariant" align="right" maxFontSizeMultiplier={getMaxFontScale(label)}>
         {label}
       </Text>
       <ProgressBar

@@ -2,7 +2,7 @@ import type { LedgerEntry } from '@pos/database';
 import { formatRupees } from '@pos/domain';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Column, Row, SectionTitle, SPACING, Text, Touchable } from '../../../ui';
+import { Column, MoneyText, Row, SectionTitle, SPACING, Text, Touchable } from '../../../ui';
 import { useFormatListDate } from '../../date-range';
 import { useEntryTitle } from '../../payments';
 
@@ -46,9 +46,12 @@ export function LedgerRow({ entry, onPress }: { entry: LedgerEntry; onPress: () 
               {entry.note ? `${title} · ${entry.note}` : title}
             </Text>
             {isGiven && (
-              <Text isNumeric variant="bodyStrong" align="right" style={styles.gaveColumn}>
-                {amountText}
-              </Text>
+              <MoneyText
+                amountPaise={Math.abs(entry.amountPaise)}
+                variant="bodyStrong"
+                align="right"
+                style={styles.gaveColumn}
+              />
             )}
           </Row>
           <Text variant="caption" weight="400" color="onSurfaceVariant">
@@ -57,9 +60,7 @@ export function LedgerRow({ entry, onPress }: { entry: LedgerEntry; onPress: () 
         </Column>
         <Column paddingY="md" background="successContainer" style={styles.gotColumn}>
           {!isGiven && (
-            <Text isNumeric variant="bodyStrong" align="right" color="success">
-              {amountText}
-            </Text>
+            <MoneyText amountPaise={Math.abs(entry.amountPaise)} variant="bodyStrong" align="right" color="success" />
           )}
         </Column>
       </Row>
