@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ActionBar, Button, QueryErrorBanner, Screen } from '../../ui';
 import { ReceiptActions } from './receipt-actions';
 import { ReceiptBody, ReceiptSkeleton } from './receipt-body';
+import { ReceiptScreen } from './receipt-screen';
 import { SaleSavedHeader } from './sale-saved-header';
 import { usePrintableDocument } from './use-printable-document';
 
@@ -12,6 +13,9 @@ export function SaleSavedScreen({ invoiceId }: { invoiceId: string }) {
   const { t } = useTranslation('receipt');
   const query = usePrintableDocument(invoiceId);
   const printable = query.data;
+  // A link can name any document, and `ReceiptScreen` checks the permission for a supplier's.
+  if (printable && printable.document.type !== 'invoice') return <ReceiptScreen documentId={invoiceId} />;
+
   const footer = !query.isPending && (
     <ActionBar isStacked>
       <QueryErrorBanner query={query} message={t('loadFailed')} />
