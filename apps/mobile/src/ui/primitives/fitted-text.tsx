@@ -1,3 +1,4 @@
+import { sumBy } from '@pos/domain';
 import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { TYPOGRAPHY } from '../theme/tokens';
@@ -6,7 +7,7 @@ import { MAX_FONT_SCALE, Text, type TextProps } from './text';
 
 // The advance widths of Inter Bold, as fractions of the font size.
 const DIGIT_WIDTH = 0.66;
-const SEPARATOR_WIDTH = 0.3;
+const SYMBOL_WIDTHS: Record<string, number> = { ',': 0.3, '.': 0.3, ' ': 0.3, '%': 1.05 };
 const CARET_WIDTH = 2;
 
 interface FittedTextProps extends TextProps {
@@ -19,8 +20,7 @@ interface FittedTextProps extends TextProps {
 export function FittedText({ children, variant = 'body', hasCaret, style, ...props }: FittedTextProps) {
   const [width, setWidth] = useState(0);
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
-  const digitCount = children.replace(/[,. ]/g, '').length;
-  const relativeWidth = digitCount * DIGIT_WIDTH + (children.length - digitCount) * SEPARATOR_WIDTH;
+  const relativeWidth = sumBy([...children], (character) => SYMBOL_WIDTHS[character] ?? DIGIT_WIDTH);
   const fittingFontSize = Math.floor((width - CARET_WIDTH) / (relativeWidth * fontScale));
   const isTooWide = width > 0 && fittingFontSize < TYPOGRAPHY[variant].fontSize;
   const fontSize = isTooWide ? fittingFontSize : TYPOGRAPHY[variant].fontSize;

@@ -12,7 +12,7 @@ import {
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useLanguage } from '../../../i18n/use-language';
-import { Column, MoneyText, QuantityStepper, Row, SPACING, Text, Touchable } from '../../../ui';
+import { Column, MoneyText, QuantityStepper, Row, SPACING, Text, Touchable, useHasLargeText } from '../../../ui';
 import { LineThumbnail, useUnitPriceText } from '../../line-items';
 import { ItemName } from '../../products';
 import { useCartActions } from './use-cart-actions';
@@ -28,6 +28,7 @@ export function CartLine({
 }) {
   const { t } = useTranslation('lineItems');
   const language = useLanguage();
+  const hasLargeText = useHasLargeText();
   const { changeLines } = useCartActions();
   const priceText = useUnitPriceText(line);
   const { grossPaise } = calculateLineTotals(line, true);
@@ -49,7 +50,7 @@ export function CartLine({
             <MoneyText amountPaise={grossPaise} showsPaise variant="bodyStrong" />
           </Row>
           <Row justify="flex-end" style={styles.wrappingRow}>
-            <Column style={styles.price}>
+            <Column style={[styles.price, hasLargeText && styles.largePrice]}>
               <Text variant="bodySmall" color="onSurfaceVariant">
                 {priceText}
               </Text>
@@ -92,4 +93,5 @@ const styles = StyleSheet.create({
   wrappingRow: { flexWrap: 'wrap', columnGap: SPACING.xs },
   name: { flexGrow: 1, flexBasis: 120 },
   price: { flexGrow: 1, flexBasis: 56 },
+  largePrice: { flexBasis: 96 },
 });
