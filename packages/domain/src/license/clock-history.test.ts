@@ -3,10 +3,10 @@ import { test } from 'node:test';
 import { updateClockHistory } from './clock-history.ts';
 
 /** Each reading is a date, optionally with its hour: "2027-01-09 21". */
-function getTrustedDateAfter(readings) {
+function getTrustedDateAfter(readings, paidUntil = null) {
   let history = null;
   for (const [date, hour = '12'] of readings.map((reading) => reading.split(' ')))
-    history = updateClockHistory(history, { date, hour: Number(hour) });
+    history = updateClockHistory(history, { date, hour: Number(hour) }, paidUntil);
   return history.latestTrustedDate;
 }
 
@@ -54,4 +54,16 @@ test('a jump of years that is corrected is not trusted', () => {
 
 test('a long absence is trusted from the following day', () => {
   assert.equal(getTrustedDateAfter(['2027-01-09', '2027-06-01', '2027-06-02']), '2027-06-02');
+});
+
+test('a wrong month that passes the end of a paid license costs no day once it is corrected', () => {
+  assert.equal(getTrustedDateAfter(['2027-01-09', '2027-02-09', '2027-01-09'], '2027-01-31'), '2027-01-09');
+});
+
+test('the day after a paid license ends is trusted at once', () => {
+  assert.equal(getTrustedDateAfter(['2027-01-31', '2027-02-01', '2027-01-31'], '2027-01-31'), '2027-02-01');
+});
+
+test('a night counts when the morning starts with a jump past the end of a paid license', () => {
+  assert.equal(getTrustedDateAfter(['2027-01-30 21', '2027-02-09 9', '2027-01-30 9'], '2027-01-31'), '2027-01-31');
 });

@@ -23,30 +23,36 @@ export function getClockReading(timestamp: number): ClockReading {
 /** Detects a day on a clock that was set back: once and left there, or again every morning. */
 function hasHiddenDayPassed({ lastReading, latestTrustedDate }: ClockHistory, { date, hour }: ClockReading): boolean {
   const elapsedDayCount = countDaysBetween(lastReading.date, date);
-  if (date > latestTrustedDate || Math.abs(elapsedDayCount) > MAX_TRUSTED_JUMP_DAY_COUNT) return false;
+  if (Math.abs(elapsedDayCount) > MAX_TRUSTED_JUMP_DAY_COUNT) return false;
   return lastReading.hour - hour >= MIN_NIGHT_HOUR_DROP || (elapsedDayCount === 1 && date < latestTrustedDate);
 }
 
 /**
- * A forward jump of more than 60 days may be a wrong clock, so it is trusted only once the clock has gone on
- * to another date from there. Correcting the clock before that costs no license days.
+ * A forward jump of more than 60 days, or of several days across `paidUntil`, may be a wrong clock. It is trusted only
+ * once the clock has gone on to another date from there, so correcting the clock before that ends the block.
  */
-function getTrustedDate(history: ClockHistory, reading: ClockReading): BusinessDate {
-  const { lastReading, latestTrustedDate } = history;
-  if (hasHiddenDayPassed(history, reading)) return addToDate(latestTrustedDate, { days: 1 });
-  const elapsedDayCount = countDaysBetween(lastReading.date, reading.date);
-  const isTrusted = elapsedDayCount !== 0 && elapsedDayCount <= MAX_TRUSTED_JUMP_DAY_COUNT;
-  return isTrusted && reading.date > latestTrustedDate ? reading.date : latestTrustedDate;
+function isTrustedChange(lastDate: BusinessDate, date: BusinessDate, paidUntil: BusinessDate | null): boolean {
+  const elapsedDayCount = countDaysBetween(lastDate, date);
+  const endsPaidLicense = paidUntil !== null && lastDate <= paidUntil && date > paidUntil;
+  return elapsedDayCount !== 0 && elapsedDayCount <= (endsPaidLicense ? 1 : MAX_TRUSTED_JUMP_DAY_COUNT);
 }
 
 /** Returns `history` itself when `reading` equals its last one. */
-export function updateClockHistory(history: ClockHistory | null, reading: ClockReading): ClockHistory {
+export function updateClockHistory(
+  history: ClockHistory | null,
+  reading: ClockReading,
+  paidUntil: BusinessDate | null,
+): ClockHistory {
   if (!history) return { lastReading: reading, latestTrustedDate: reading.date };
-  if (reading.date === history.lastReading.date && reading.hour === history.lastReading.hour) return history;
-  return { lastReading: reading, latestTrustedDate: getTrustedDate(history, reading) };
+  const { lastReading, latestTrustedDate } = history;
+  if (reading.date === lastReading.date && reading.hour === lastReading.hour) return history;
+  if (reading.date > latestTrustedDate && isTrustedChange(lastReading.date, reading.date, paidUntil))
+    return { lastReading: reading, latestTrustedDate: reading.date };
+  const days = hasHiddenDayPassed(history, reading) ? 1 : 0;
+  return { lastReading: reading, latestTrustedDate: addToDate(latestTrustedDate, { days }) };
 }
 
-/** Returns whether `today` is before the latest trusted date, or too far after it to be trusted. */
-export function isClockSuspect(history: ClockHistory | null, today: BusinessDate): boolean {
-  return history !== null && getTrustedDate(history, { ...history.lastReading, date: today }) !== today;
+/** Returns whether the clock last showed a date before the trusted one, or too far after it to be trusted. */
+export function isClockSuspect(history: ClockHistory | null): boolean {
+  return history !== null && history.lastReading.date !== history.latestTrustedDate;
 }

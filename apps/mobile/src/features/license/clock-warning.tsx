@@ -13,7 +13,7 @@ export function ClockWarning() {
   const today = useToday();
   const { clockHistory } = useSetting(LICENSE_SETTING);
   const [dismissedDate, setDismissedDate] = useState<string>();
-  if (!isClockSuspect(clockHistory, today) || dismissedDate === today) return null;
+  if (!isClockSuspect(clockHistory) || dismissedDate === today) return null;
   return (
     <Column paddingX="lg" style={{ paddingBottom: SPACING.sm }}>
       <Banner
