@@ -7,7 +7,7 @@ export interface NamedFile {
 }
 
 export function createPickedFile(fileStore: FileStore, { name, bytes }: NamedFile): PickedFile {
-  return { name, byteCount: bytes.length, copyTo: (path) => fileStore.writeBytes(path, bytes) };
+  return { name, byteCount: bytes.length, saveTo: (path) => fileStore.writeBytes(path, bytes) };
 }
 
 /** Records what is shared or saved. The picker returns the first of `filesToPick`, and is cancelled when there is none. */

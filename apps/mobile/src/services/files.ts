@@ -4,7 +4,7 @@ export interface PickedFile {
   name: string;
   byteCount: number;
   /** Can be called once. */
-  copyTo(path: FilePath): Promise<void>;
+  saveTo(path: FilePath): Promise<void>;
 }
 
 /** Moves files between the app and the rest of the phone. */

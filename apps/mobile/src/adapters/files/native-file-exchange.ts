@@ -29,7 +29,7 @@ export const nativeFileExchange: FileExchange = {
       name: asset.name,
       byteCount: file.size,
       // `file` is already the picker's copy, and would otherwise stay in the cache.
-      copyTo: (path) => file.move(prepareFile(path), { overwrite: true }),
+      saveTo: (path) => file.move(prepareFile(path), { overwrite: true }),
     };
   },
 };

@@ -29,7 +29,7 @@ export function StartStep<Types extends ImportTypes>({
       const file = await fileExchange.pickFile();
       if (!file) return;
       assertSpreadsheetSize(file.byteCount);
-      await file.copyTo(IMPORT_PATH);
+      await file.saveTo(IMPORT_PATH);
       const bytes = await fileStore.readBytes(IMPORT_PATH);
       await fileStore.deletePath(IMPORT_PATH);
       onFileRead({ name: file.name, tables: await readImportTables(bytes, kind.format) });

@@ -61,7 +61,7 @@ export function useRestoreFlow(currentShop: CurrentShop | null) {
       }
       return stageExternalBackup(services, {
         byteCount,
-        copyTo: (path) => services.driveService.downloadBackup(id, path, { signal, onProgress: showProgress }),
+        saveTo: (path) => services.driveService.downloadBackup(id, path, { signal, onProgress: showProgress }),
       });
     }
     void openArchive(downloadArchive, { receivedByteCount: 0, byteCount });

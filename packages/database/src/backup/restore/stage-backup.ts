@@ -40,7 +40,7 @@ export async function stageBackup(context: StorageContext, zipPath: FilePath): P
 /** A picked file, or a file in Drive. */
 interface ExternalFile {
   byteCount: number;
-  copyTo(path: FilePath): Promise<void>;
+  saveTo(path: FilePath): Promise<void>;
 }
 
 export async function stageExternalBackup(context: StorageContext, file: ExternalFile): Promise<StagedBackup> {
@@ -48,7 +48,7 @@ export async function stageExternalBackup(context: StorageContext, file: Externa
   const directory = await createTemporaryDirectory(context);
   const zipPath: FilePath = `${directory}/backup.zip`;
   try {
-    await file.copyTo(zipPath);
+    await file.saveTo(zipPath);
     return await stageBackup(context, zipPath);
   } catch (error) {
     throw classifyFileError(error);

@@ -56,7 +56,7 @@ export function openPhone(rootDirectory) {
     readData: () => phone.withShop(({ executor }) => readShopData(executor, fileStore)),
     createBackupBytes: async () => fileStore.readBytes(getBackupPath((await createArchive(phone, 'backup')).fileName)),
     stageBytes: (bytes) =>
-      stageExternalBackup(phone, { byteCount: bytes.length, copyTo: (path) => fileStore.writeBytes(path, bytes) }),
+      stageExternalBackup(phone, { byteCount: bytes.length, saveTo: (path) => fileStore.writeBytes(path, bytes) }),
     restoreBytes: async (bytes, input = {}) =>
       restoreBackup(phone, { backup: await phone.stageBytes(bytes), staffId: phone.ownerId, ...input }),
   };
