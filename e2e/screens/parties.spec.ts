@@ -57,6 +57,14 @@ test('suppliers, the editor and archiving', async ({ app }) => {
   await app.captureScreen('parties/5-collect');
 });
 
+test('sorting', async ({ app }) => {
+  await app.pressControl('Sort by');
+  await app.captureScreen('parties/6-sort');
+  await app.pressControl('Highest balance first');
+  await app.getText('Imran Qureshi').waitFor();
+  await app.captureScreen('parties/7-by-balance');
+});
+
 test('a long name and crores on a small dark screen in Hindi', async ({ app, page }) => {
   await app.pressControl('Add');
   await app.fillFields({

@@ -37,7 +37,7 @@ export interface AccountFilter extends PartyFilter {
   today: BusinessDate;
 }
 
-async function getOverdueByPartyId(executor: Executor, partyIds: string[], today: BusinessDate) {
+export async function getOverdueByPartyId(executor: Executor, partyIds: string[], today: BusinessDate) {
   const { rows } = await sql<{ partyId: string; amountPaise: number; dueDate: BusinessDate }>`
     SELECT partyId, sum(outstandingPaise) AS amountPaise, min(dueDate) AS dueDate FROM debits
     WHERE partyId IN ${createValueList(partyIds)} AND outstandingPaise > 0 AND dueDate < ${today}

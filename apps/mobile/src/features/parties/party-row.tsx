@@ -20,16 +20,18 @@ function PartyBalance({ party }: { party: PartyWithBalance }) {
 interface PartyRowProps {
   party: PartyWithBalance;
   overdue?: Account['overdue'];
+  /** Replaces the phone number. `overdue` replaces both. */
+  subtitle?: string;
   onPress: () => void;
 }
 
-export function PartyRow({ party, overdue = null, onPress }: PartyRowProps) {
+export function PartyRow({ party, overdue = null, subtitle, onPress }: PartyRowProps) {
   const overdueText = useOverdueText(overdue);
   return (
     <ListRow
       leading={<Avatar name={party.name} />}
       title={party.name}
-      subtitle={overdueText ?? (party.phone && formatPhone(party.phone))}
+      subtitle={overdueText ?? subtitle ?? (party.phone && formatPhone(party.phone))}
       subtitleColor={overdue ? 'error' : undefined}
       trailing={party.balancePaise !== 0 && <PartyBalance party={party} />}
       onPress={onPress}
