@@ -22,14 +22,18 @@ interface SnackbarMessage {
 
 const ShowMessageContext = createContext<Dispatch<SetStateAction<SnackbarMessage | null>> | null>(null);
 
-const SetFooterHeightContext = createContext<(height: number) => void>(() => {});
+/** The last footer applies. The lock screen and overlays cover a screen that stays focused. */
+const SetFootersContext = createContext<Dispatch<SetStateAction<{ height: number }[]>>>(() => {});
 
 /** Keeps the snackbar above the bottom `footerHeight` dp of the window. Null has no effect. */
 export function useSnackbarOffset(footerHeight: number | null): void {
-  const setFooterHeight = use(SetFooterHeightContext);
+  const setFooters = use(SetFootersContext);
   useEffect(() => {
-    if (footerHeight !== null) setFooterHeight(footerHeight);
-  }, [footerHeight, setFooterHeight]);
+    if (footerHeight === null) return;
+    const ownFooter = { height: footerHeight };
+    setFooters((footers) => [...footers, ownFooter]);
+    return () => setFooters((footers) => footers.filter((footer) => footer !== ownFooter));
+  }, [footerHeight, setFooters]);
 }
 
 /** Hides a success message when the caller mounts, so that it does not cover a sheet that has just opened. */
@@ -74,7 +78,7 @@ function Snackbar({ kind, text, footerHeight }: SnackbarMessage & { footerHeight
 
 export function SnackbarProvider({ children }: { children: ReactNode }) {
   const [message, setMessage] = useState<SnackbarMessage | null>(null);
-  const [footerHeight, setFooterHeight] = useState(0);
+  const [footers, setFooters] = useState<{ height: number }[]>([]);
 
   useEffect(() => {
     if (!message) return;
@@ -85,8 +89,8 @@ export function SnackbarProvider({ children }: { children: ReactNode }) {
 
   return (
     <ShowMessageContext value={setMessage}>
-      <SetFooterHeightContext value={setFooterHeight}>{children}</SetFooterHeightContext>
-      {message && <Snackbar footerHeight={footerHeight} {...message} />}
+      <SetFootersContext value={setFooters}>{children}</SetFootersContext>
+      {message && <Snackbar footerHeight={footers.at(-1)?.height ?? 0} {...message} />}
     </ShowMessageContext>
   );
 }
