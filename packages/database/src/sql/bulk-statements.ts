@@ -11,12 +11,20 @@ export function createValueList<Value extends string | number>(values: readonly 
   return sql<Value>`(SELECT value FROM json_each(${JSON.stringify(values)}))`;
 }
 
+/** An object is stored as its JSON text. */
+type RowValue = SqlValue | object;
+
+function convertToSqlValue(value: RowValue): SqlValue {
+  return typeof value === 'object' && value !== null ? JSON.stringify(value) : value;
+}
+
 /** The rows of a usual sale are bound directly, because SQLite would spend longer on their JSON than on writing them. */
-export function createRowSource(rows: SqlValue[][]): { text: string; parameters: SqlValue[] } {
+export function createRowSource(rows: RowValue[][]): { text: string; parameters: SqlValue[] } {
   const columnCount = rows[0]?.length ?? 0;
   if (rows.length <= MAX_BOUND_ROW_COUNT) {
     const placeholders = `(?${',?'.repeat(columnCount - 1)})`;
-    return { text: `VALUES ${rows.map(() => placeholders).join()}`, parameters: ([] as SqlValue[]).concat(...rows) };
+    const parameters = ([] as RowValue[]).concat(...rows).map(convertToSqlValue);
+    return { text: `VALUES ${rows.map(() => placeholders).join()}`, parameters };
   }
   const selections = Array.from({ length: columnCount }, (_, index) => `value ->> ${index}`);
   return { text: `SELECT ${selections.join()} FROM jsonb_each(?)`, parameters: [JSON.stringify(rows)] };

@@ -100,7 +100,7 @@ export class SqliteStorageInstance<Data> implements RxStorageInstance<Data, obje
 
     const values = documents.map((document) => {
       const { _rev, _meta, _deleted, _attachments, ...data } = document;
-      return [this.getId(document), JSON.stringify({ _rev, _meta, _deleted, _attachments }), JSON.stringify(data)];
+      return [this.getId(document), { _rev, _meta, _deleted, _attachments }, data];
     });
     const source = createRowSource(values);
     // A replaced row takes a new sequence, because SQLite assigns it before it deletes the old row.

@@ -21,7 +21,7 @@ const MUTABLE_SCHEMAS = {
 const IMMUTABLE_SCHEMAS = {
   document: z.compile(documentSchema),
   payment: paymentSchema,
-  stockAdjustment: stockAdjustmentSchema,
+  stockAdjustment: z.compile(stockAdjustmentSchema),
   expense: expenseSchema,
   cancellation: cancellationSchema,
   event: eventSchema,
