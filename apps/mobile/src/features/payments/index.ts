@@ -9,3 +9,4 @@ export * from './payment-sheet';
 export * from './refund-choice';
 export { UpiCollection } from './upi-collection';
 export * from './use-entry-title';
+export * from './use-bill-command';

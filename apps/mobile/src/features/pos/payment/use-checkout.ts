@@ -1,8 +1,7 @@
-import { checkSale, completeSale, type CommandContext, type CompleteSaleInput } from '@pos/database';
+import { checkSale, completeSale, type CompleteSaleInput } from '@pos/database';
 import type { BusinessDocument, Cart } from '@pos/domain';
-import { useState } from 'react';
-import { useCommand } from '../../../data';
 import { useServices } from '../../../services';
+import { useBillCommand } from '../../payments';
 import { useCartStore } from '../cart/cart-provider';
 import { useCartActions } from '../cart/use-cart-actions';
 import type { CheckoutForm } from './use-checkout-form';
@@ -15,9 +14,6 @@ export function useCheckout(
   const store = useCartStore();
   const { reportProblem } = useCartActions();
   const { haptics } = useServices();
-  // Set while the QR code is shown. The sale is approved first, so that a customer never pays for one that is refused.
-  const [upiApproverIds, setUpiApproverIds] = useState<readonly string[] | null>(null);
-  const errorOptions = { isErrorInline: true, onError: (error: Error) => void reportProblem(error) };
 
   function createInput(
     cart: Cart,
@@ -31,41 +27,20 @@ export function useCheckout(
     return { cart, expectedTotalPaise: totalPaise, payments: referencedPayments, cashTenderedPaise, dueDate };
   }
 
-  async function approveSale(context: CommandContext, upiPlan: typeof plan) {
-    await checkSale(context, createInput(store.getState().cart, upiPlan, null));
-    return context.approverIds ?? [];
-  }
-
-  function sellCart(context: CommandContext, upiReference: string | null) {
-    const approverIds = [...(context.approverIds ?? []), ...(upiApproverIds ?? [])];
-    return store.finishCart((cart) => completeSale({ ...context, approverIds }, createInput(cart, plan, upiReference)));
-  }
-
-  const approval = useCommand(approveSale, {
-    ...errorOptions,
-    onSuccess: (approverIds) => setUpiApproverIds(approverIds),
-  });
-  const sale = useCommand(sellCart, {
-    ...errorOptions,
+  const { run, ...command } = useBillCommand({
+    checkBill: (context, upiPlan: typeof plan) => checkSale(context, createInput(store.getState().cart, upiPlan, null)),
+    saveBill: (context, upiReference: string | null) =>
+      store.finishCart((cart) => completeSale(context, createInput(cart, plan, upiReference))),
     onSuccess(invoice) {
       haptics.playEffect('success');
       onCompleted(invoice);
     },
+    onError: (error) => void reportProblem(error),
   });
 
-  function clearError() {
-    if (sale.error) sale.clearError();
-    if (approval.error) approval.clearError();
-  }
-
   return {
+    ...command,
     /** Takes the note of the UPI QR code, or null. */
-    completeSale: sale.run,
-    isPending: sale.isPending || approval.isPending,
-    error: sale.error ?? approval.error,
-    clearError,
-    isQrCodeShown: upiApproverIds !== null,
-    showQrCode: approval.run,
-    hideQrCode: () => setUpiApproverIds(null),
+    completeSale: run,
   };
 }
