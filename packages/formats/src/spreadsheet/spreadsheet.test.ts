@@ -14,6 +14,18 @@ describe('CSV', () => {
     assert.equal(formatCsvRows([[-5]]), '-5\r\n');
   });
 
+  test('one European number leaves the other amounts of an Indian file alone', async () => {
+    assert.deepEqual(await readRows('"2.450,75","1,200",26.50,1.250'), [['2450.75', '1,200', '26.50', '1.250']]);
+  });
+
+  test('a point after a leading zero is never a thousands separator', async () => {
+    assert.deepEqual(await readRows('Salt;26,5;0.500'), [['Salt', '26.5', '0.500']]);
+  });
+
+  test('one decimal point leaves the thousands separators of a European file in effect', async () => {
+    assert.deepEqual(await readRows('1.5;26,5;30,5;2.999'), [['1.5', '26.5', '30.5', '2999']]);
+  });
+
   test('a file of several chunks reads back in order', async () => {
     const rows = Array.from({ length: 2500 }, (_, index) => [`Item ${index}`]);
     assert.deepEqual((await readRows(await createCsvFile(rows))).slice(0, -1), rows);
