@@ -63,6 +63,7 @@ export function createTestPhone(overrides: Partial<Services> = {}) {
 
   return {
     services,
+    closeApp,
     /** The database file until the first restore. */
     databasePath: fileStore.getSystemPath(INITIAL_DATABASE_PATH),
     /** Erases the app's files and its secure storage. */

@@ -16,7 +16,7 @@ const MAX_MODULE_WIDTH = 0.42;
 export interface LabelPageOptions {
   title: string;
   labelsPerSheet: LabelsPerSheet;
-  /** The number of labels that are already gone from the first sheet, counted along the rows. */
+  /** The number of used labels on the first sheet, counted along the rows. */
   startIndex: number;
   /** Moves everything right and down, in millimetres. */
   offset: { x: number; y: number };

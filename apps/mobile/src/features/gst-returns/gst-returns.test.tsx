@@ -27,12 +27,16 @@ test('the returns open on the month that has just ended', async () => {
   await expectLabel('GST to pay, estimated ₹5');
 });
 
-test('a shop without a GSTIN is asked for it, and is offered no JSON', async () => {
-  await openShop(sellTea, { url: '/reports/gst', profile: { gstin: null } });
-  await expectText('1 thing to check before filing');
-  await pressControl('Export return');
-  await expectText('GSTR-1 Excel');
-  expect(screen.queryByText('GSTR-1 JSON')).toBeNull();
+describe('a shop without a GSTIN', () => {
+  beforeEach(() => openShop(sellTea, { url: '/reports/gst', profile: { gstin: null } }));
+
+  test('is warned before filing', () => expectText('1 thing to check before filing'));
+
+  test('is offered no JSON', async () => {
+    await pressControl('Export return');
+    await expectText('GSTR-1 Excel');
+    expect(screen.queryByText('GSTR-1 JSON')).toBeNull();
+  });
 });
 
 test('a composition shop gets its quarterly turnover', async () => {

@@ -134,25 +134,30 @@ test('a staff member who may change settings is denied the restore screen', asyn
   await expectText('You cannot open Restore');
 });
 
-test('a database that does not open is restored from its failure screen, and kept', async () => {
+async function restoreOverCorruptDatabase() {
   writeFileSync(phone.databasePath, 'not a database');
   await phone.launchApp();
   await pressControl('Restore from a backup');
   await pressControl(/Backup · /);
   await confirmRestore('Restore this shop');
+}
+
+test('a database that does not open is restored from its failure screen', async () => {
+  await restoreOverCorruptDatabase();
   expect(await listInvoiceNumbers()).toEqual(['INV-0001']);
+});
+
+test('a restore keeps the file of a database that does not open', async () => {
+  await restoreOverCorruptDatabase();
+  await phone.closeApp();
   expect(readFileSync(phone.databasePath, 'utf8')).toBe('not a database');
 });
 
 test('a restore over a database that does not open ends the backend session', async () => {
   await launchAt('/');
   await turnOnCloudBackup();
-  await phone.inspectDatabase(() => {});
-  writeFileSync(phone.databasePath, 'not a database');
-  await phone.launchApp();
-  await pressControl('Restore from a backup');
-  await pressControl(/Backup · /);
-  await confirmRestore('Restore this shop');
+  await phone.closeApp();
+  await restoreOverCorruptDatabase();
   await expect(phone.services.licenseService.getLicenseStatus()).rejects.toMatchObject({ code: 'unauthorized' });
 });
 

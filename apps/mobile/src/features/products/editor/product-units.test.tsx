@@ -29,8 +29,14 @@ test('a larger unit needs its conversion factor', async () => {
   await expectText('Enter a whole number, 2 or more.');
 });
 
-test('a service is saved without its hidden fields, and has no stock', async () => {
+test('an invalid field that a service hides does not block its save', async () => {
   await fillFields({ 'pcs in 1 carton': 'many' });
+  await pressControl('This is a service', 'switch');
+  await pressControl('Save product');
+  await expectText('Service');
+});
+
+test('a service has no stock', async () => {
   await pressControl('This is a service', 'switch');
   await pressControl('Save product');
   await expectText('Service');
