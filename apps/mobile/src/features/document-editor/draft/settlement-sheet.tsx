@@ -4,7 +4,6 @@ import Check from 'lucide-react-native/icons/check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDatabaseQuery, useShop, useToday } from '../../../data';
-import { useDisclosure } from '../../../lib/use-disclosure';
 import {
   AmountField,
   BottomSheet,
@@ -37,7 +36,6 @@ export function SettlementSheet({ type, editor, finalization, onClose }: Settlem
   } = editor;
   const { upiId } = useShop();
   const invoice = { date: getDraftDates(draft, useToday()).date, lineCount: draft.lines.length };
-  const qrOverlay = useDisclosure();
   const planQuery = useDatabaseQuery(
     ['documents', 'settlementPlan', draft.id, draft.partyId, totals.totalPaise],
     (executor) => planSettlement(executor, draft, totals.totalPaise),
@@ -52,9 +50,11 @@ export function SettlementSheet({ type, editor, finalization, onClose }: Settlem
   const refundablePaise = sumAmounts(plan?.refundShares ?? []);
   const offersQr = type === 'invoice' && mode === 'upi' && paidPaise > 0 && paidPaise <= duePaise && upiId !== null;
 
-  function finalizeBill(reference: string | null) {
-    finalization.run({ payment: paidPaise > 0 ? { mode, amountPaise: paidPaise, reference } : null, refundMode });
+  function createSettlement(reference: string | null) {
+    return { payment: paidPaise > 0 ? { mode, amountPaise: paidPaise, reference } : null, refundMode };
   }
+  const finalizeBill = (reference: string | null) => finalization.run(createSettlement(reference));
+  const showQrCode = () => finalization.showQrCode(createSettlement(null));
 
   const timingOptions = [
     { value: false, label: t('settlement.payLater') },
@@ -63,7 +63,7 @@ export function SettlementSheet({ type, editor, finalization, onClose }: Settlem
 
   const footer = (
     <Row gap="sm" align="stretch">
-      {offersQr && <Button variant="tonal" label={t('payments:showQr')} onPress={qrOverlay.open} />}
+      {offersQr && <Button variant="tonal" label={t('payments:showQr')} onPress={showQrCode} />}
       <Button
         flex={1}
         icon={Check}
@@ -122,14 +122,14 @@ export function SettlementSheet({ type, editor, finalization, onClose }: Settlem
           />
         )}
       </BottomSheet>
-      {offersQr && qrOverlay.isOpen && (
+      {offersQr && finalization.isQrCodeShown && (
         <NewInvoiceQrOverlay
           upiId={upiId}
           amountPaise={paidPaise}
           invoice={invoice}
           command={finalization}
           onReceived={finalizeBill}
-          onClose={qrOverlay.close}
+          onClose={finalization.hideQrCode}
         />
       )}
     </>

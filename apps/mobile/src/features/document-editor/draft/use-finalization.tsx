@@ -1,17 +1,19 @@
-import { finalizeDraft, type FinalizeDraftInput } from '@pos/database';
+import { checkDraft, finalizeDraft, type FinalizeDraftInput } from '@pos/database';
 import { getErrorDetails } from '@pos/domain';
-import { useCommand } from '../../../data';
+import { useBillCommand } from '../../payments';
 import { InsufficientStockSheet, PriceAboveMrpSheet } from '../../pos';
 import { useOpenSavedDocument } from '../use-open-saved-document';
 import type { DraftEditor } from './use-draft';
 
+type Settlement = Pick<FinalizeDraftInput, 'payment' | 'refundMode'>;
+
 export function useFinalization({ draft, resolved }: DraftEditor) {
-  const openSavedDocument = useOpenSavedDocument();
-  return useCommand(
-    (context, settlement: Pick<FinalizeDraftInput, 'payment' | 'refundMode'>) =>
-      finalizeDraft(context, { ...settlement, draft, expectedTotalPaise: resolved.totals.totalPaise }),
-    { isErrorInline: true, onSuccess: openSavedDocument },
-  );
+  const bill = { draft, expectedTotalPaise: resolved.totals.totalPaise };
+  return useBillCommand({
+    checkBill: (context, settlement: Settlement) => checkDraft(context, { ...bill, ...settlement }),
+    saveBill: (context, settlement: Settlement) => finalizeDraft(context, { ...bill, ...settlement }),
+    onSuccess: useOpenSavedDocument(),
+  });
 }
 
 export type Finalization = ReturnType<typeof useFinalization>;
