@@ -64,6 +64,7 @@ type CommandCase = [permission: string | null, createInput?: (owner) => unknown,
 export const COMMAND_CASES: Record<string, CommandCase> = {
   checkSale: ['sell', buildSale],
   completeSale: ['sell', buildSale],
+  checkDraft: ['sell', async (shop) => buildFinalization(shop, 'invoice', await addParty(shop))],
   finalizeDraft: ['sell', async (shop) => buildFinalization(shop, 'invoice', await addParty(shop))],
   'finalizeDraft of a purchase': [
     'managePurchases',

@@ -70,40 +70,56 @@ async function assertSourceOpen({ executor }: Command, { sourceDocumentId }: Doc
   if (summary.isConverted) throw new DomainError({ code: 'documentConverted', number: summary.number });
 }
 
+/** Applies the checks of a draft, and returns its document's fields without writing anything. */
+async function prepareDocument(command: Command, { draft, expectedTotalPaise, payment }: z.output<typeof inputSchema>) {
+  const { executor } = command;
+  const resolved = await resolveDraft(executor, draft);
+  const priced = await priceDraft(command, draft, resolved);
+  const { totalPaise } = priced.totals;
+  if (totalPaise !== expectedTotalPaise) throw new DomainError({ code: 'totalChanged', totalPaise });
+
+  const plan = await planSettlement(executor, draft, totalPaise);
+  const { settlementId, original } = plan;
+  if (original) await assertCancellable(executor, command.shop, original.summary);
+  await assertStockCovers(command, [...priced.lines, ...reverseStockChanges(original?.document.lines ?? [])]);
+
+  const { party } = resolved;
+  const paidPaise = payment?.amountPaise ?? 0;
+  const creditPaise = plan.duePaise - paidPaise;
+  if (creditPaise < 0) throw new DomainError({ code: 'paymentExceedsDues', maxPaise: plan.duePaise });
+  if (creditPaise > 0 && !party) throw new DomainError({ code: 'customerRequired' });
+  if (party && getCreditLimitExcess(party, plan.balanceChangePaise - paidPaise) > 0)
+    command.assertPermission('exceedCreditLimit');
+
+  const fields = { ...getHeaderFields(draft, command.today, creditPaise > 0), ...priced, settlementId };
+  return { fields, plan, party, creditPaise };
+}
+
+/** Throws what `finalizeDraft` would refuse, so that it is known before the customer pays. */
+export function checkDraft(context: CommandContext, input: FinalizeDraftInput): Promise<void> {
+  return runCommand(context, getDraftPermission(input.draft.type), async (command) => {
+    command.assertLicense();
+    await prepareDocument(command, parseInput(inputSchema, input));
+  });
+}
+
 /** Saves a draft as a numbered document and deletes it. A second call with the same draft returns that document. */
 export function finalizeDraft(context: CommandContext, input: FinalizeDraftInput): Promise<BusinessDocument> {
   return runCommand(context, getDraftPermission(input.draft.type), async (command) => {
-    const { executor } = command;
-    const { draft, expectedTotalPaise, payment, refundMode } = parseInput(inputSchema, input);
-    const savedDocument = await findRecord(executor, 'document', draft.id);
+    const parsedInput = parseInput(inputSchema, input);
+    const { draft, payment, refundMode } = parsedInput;
+    const savedDocument = await findRecord(command.executor, 'document', draft.id);
     if (savedDocument) return savedDocument;
     await removeDraft(command, draft);
+    if (draft.replacesDocumentId === null) await assertSourceOpen(command, draft);
 
-    const resolved = await resolveDraft(executor, draft);
-    const priced = await priceDraft(command, draft, resolved);
-    const { totalPaise } = priced.totals;
-    if (totalPaise !== expectedTotalPaise) throw new DomainError({ code: 'totalChanged', totalPaise });
-
-    const plan = await planSettlement(executor, draft, totalPaise);
+    const { fields, plan, party, creditPaise } = await prepareDocument(command, parsedInput);
     const { settlementId, original } = plan;
-    if (original) await assertCancellable(executor, command.shop, original.summary);
-    else await assertSourceOpen(command, draft);
-    await assertStockCovers(command, [...priced.lines, ...reverseStockChanges(original?.document.lines ?? [])]);
-
-    const { party } = resolved;
-    const paidPaise = payment?.amountPaise ?? 0;
-    const creditPaise = plan.duePaise - paidPaise;
-    if (creditPaise < 0) throw new DomainError({ code: 'paymentExceedsDues', maxPaise: plan.duePaise });
-    if (creditPaise > 0 && !party) throw new DomainError({ code: 'customerRequired' });
-    if (party && getCreditLimitExcess(party, plan.balanceChangePaise - paidPaise) > 0)
-      command.assertPermission('exceedCreditLimit');
-
-    const fields = { ...getHeaderFields(draft, command.today, creditPaise > 0), ...priced, settlementId };
     const payments: PaymentEntry[] = payment
       ? [{ ...payment, id: command.generateId(), kind: 'payment', settlementId }]
       : [];
     if (original) {
-      const copy = { ...fields, carriedPaymentPaise: totalPaise - creditPaise };
+      const copy = { ...fields, carriedPaymentPaise: fields.totals.totalPaise - creditPaise };
       return replaceBill(command, { ...plan, original: original.document, copy, payments, refundMode });
     }
     const previousBalancePaise = party && isBillType(draft.type) ? party.balancePaise : null;
