@@ -5,7 +5,7 @@ import type { DocumentCursor } from '../documents/list-documents.ts';
 import { createPage, PAGE_SIZE, type Page } from '../sql/index.ts';
 import { selectProductField } from './sources/hsn.ts';
 import { applySalesSign, SALES_LINE_CONDITION } from './summaries/line-summaries.ts';
-import { updateSummaries } from './summaries/update-summaries.ts';
+import { readSummaries } from './summaries/update-summaries.ts';
 
 export interface MatchingSale {
   id: string;
@@ -51,16 +51,15 @@ export async function listMatchingSales(
   filter: SalesLineFilter,
   cursor: DocumentCursor | null = null,
 ): Promise<Page<MatchingSale, DocumentCursor>> {
-  await updateSummaries(database);
-  const { executor } = database;
   const remainingRange = { ...range, endDate: cursor?.date ?? range.endDate };
   const matchingLines = sql`FROM documentLines AS line WHERE line.documentId = documents.id AND ${createLineCondition(filter)}`;
-  const { rows } = await sql<MatchingSale>`
+  const query = sql<MatchingSale>`
     SELECT id, number, date, createdAt, partyName,
       (SELECT sum(${sql.raw(applySalesSign('line.totalPaise'))}) ${matchingLines}) AS amountPaise
     FROM documents
     WHERE ${createDateCondition(remainingRange, filter)} AND EXISTS (SELECT 1 ${matchingLines})
       AND ${cursor ? sql`(+date, createdAt, id) < (${cursor.date}, ${cursor.createdAt}, ${cursor.id})` : sql`true`}
-    ORDER BY date DESC, createdAt DESC, id DESC LIMIT ${PAGE_SIZE}`.execute(executor);
+    ORDER BY date DESC, createdAt DESC, id DESC LIMIT ${PAGE_SIZE}`;
+  const { rows } = await readSummaries(database, (executor) => query.execute(executor));
   return createPage(rows, ({ date, createdAt, id }) => ({ date, createdAt, id }));
 }

@@ -12,7 +12,7 @@ import {
   repeatOnOtherPhone,
   sellItems,
 } from '../../test/index.ts';
-import { loadReportPage, recordExpense, saveProduct, updateSummaries } from '../index.ts';
+import { getShop, loadReportPage, recordExpense, saveProduct, updateSummaries } from '../index.ts';
 import {
   buildRequest,
   BUYER_GSTIN,
@@ -225,6 +225,18 @@ test('past stock is valued at the purchase cost of its time', async () => {
   });
   await addDocument(shop, 'purchase', { items: [{ product, unitPricePaise: 90_00 }], party: supplier });
   assert.deepEqual(await readColumns(shop, 'stock', ['closingMilli', 'stockValuePaise'], DECEMBER), [[1000, 60_00]]);
+});
+
+test('past stock is not changed by a sale that is saved while the report loads', async () => {
+  const supplier = await addParty(shop, { type: 'supplier' });
+  await addDocument(shop, 'purchase', { items, party: supplier, date: '2026-12-10' });
+  const invoice = await sellItems(shop, { items });
+  await updateSummaries(shop.database);
+
+  const loading = readColumns(shop, 'stock', ['closingMilli'], DECEMBER);
+  await getShop(shop.executor);
+  await repeatOnOtherPhone(shop, invoice);
+  assert.deepEqual(await loading, [[1000]]);
 });
 
 for (const [dayCount, column] of [

@@ -11,7 +11,7 @@ import type { ReportCursor, ReportPage, ReportSource } from './sources/report-so
 import { salesSource } from './sources/sales.ts';
 import { stockSource } from './sources/stock.ts';
 import { taxCollectedSource } from './sources/tax-collected.ts';
-import { updateSummaries } from './summaries/update-summaries.ts';
+import { readSummaries } from './summaries/update-summaries.ts';
 
 const EXPORT_BATCH_SIZE = 500;
 
@@ -32,29 +32,24 @@ const SOURCES: Record<ReportName, ReportSource> = {
 };
 
 /** Returns the totals and the chart of a report. */
-export async function loadReportOverview(database: Database, request: ReportRequest): Promise<ReportOverview> {
-  await updateSummaries(database);
-  return SOURCES[request.name].loadOverview(database.executor, request);
+export function loadReportOverview(database: Database, request: ReportRequest): Promise<ReportOverview> {
+  return readSummaries(database, (executor) => SOURCES[request.name].loadOverview(executor, request));
 }
 
-export async function loadReportPage(
+export function loadReportPage(
   database: Database,
   request: ReportRequest,
   cursor: ReportCursor | null = null,
+  limit = PAGE_SIZE,
 ): Promise<ReportPage> {
-  await updateSummaries(database);
-  return SOURCES[request.name].loadPage(database.executor, request, { cursor, limit: PAGE_SIZE });
+  return readSummaries(database, (executor) => SOURCES[request.name].loadPage(executor, request, { cursor, limit }));
 }
 
 /** Yields every row of a report, in batches that bound the memory of an export. */
 export async function* readReportBatches(database: Database, request: ReportRequest): AsyncGenerator<ReportRow[]> {
-  await updateSummaries(database);
   let cursor: ReportCursor | null = null;
   do {
-    const page: ReportPage = await SOURCES[request.name].loadPage(database.executor, request, {
-      cursor,
-      limit: EXPORT_BATCH_SIZE,
-    });
+    const page: ReportPage = await loadReportPage(database, request, cursor, EXPORT_BATCH_SIZE);
     yield page.items;
     cursor = page.nextCursor;
   } while (cursor);

@@ -1,7 +1,7 @@
 import { sumBy, type BusinessDate, type DocumentType, type StockAdjustment } from '@pos/domain';
 import { sql } from 'kysely';
 import type { Database } from '../database.ts';
-import { updateSummaries } from '../reports/summaries/update-summaries.ts';
+import { readSummaries } from '../reports/summaries/update-summaries.ts';
 import { createPage, PAGE_SIZE, type Executor, type Page } from '../sql/index.ts';
 
 interface MovementKey {
@@ -37,14 +37,7 @@ async function getFirstCursor(executor: Executor, productId: string): Promise<St
   return { date: '9999-99-99', createdAt: 0, sourceId: '', lineIndex: 0, stockMilli: row?.stockMilli ?? 0 };
 }
 
-/** Returns a product's adjustments and document lines, newest first. A cancelled document has none. */
-export async function listStockMovements(
-  database: Database,
-  productId: string,
-  cursor: StockMovementCursor | null = null,
-): Promise<Page<StockMovement, StockMovementCursor>> {
-  await updateSummaries(database);
-  const { executor } = database;
+async function readMovementPage(executor: Executor, productId: string, cursor: StockMovementCursor | null) {
   const { date, createdAt, sourceId, lineIndex, stockMilli } = cursor ?? (await getFirstCursor(executor, productId));
   const { rows } = await sql<Omit<StockMovement, 'stockMilli'>>`
     SELECT movement.date, movement.createdAt, sourceId, lineIndex, stockDeltaMilli,
@@ -68,4 +61,13 @@ export async function listStockMovements(
     stockMilli: stockMilli - sumBy(rows.slice(0, index), (newerRow) => newerRow.stockDeltaMilli),
   }));
   return createPage(movements, (last) => ({ ...last, stockMilli: last.stockMilli - last.stockDeltaMilli }));
+}
+
+/** Returns a product's adjustments and document lines, newest first. A cancelled document has none. */
+export function listStockMovements(
+  database: Database,
+  productId: string,
+  cursor: StockMovementCursor | null = null,
+): Promise<Page<StockMovement, StockMovementCursor>> {
+  return readSummaries(database, (executor) => readMovementPage(executor, productId, cursor));
 }

@@ -6,7 +6,7 @@ import { createValueList, type Executor } from '../../sql/index.ts';
 import { selectProductField } from '../sources/hsn.ts';
 import { SALES_BY_HSN } from '../summaries/line-summaries.ts';
 import { selectSummaryRows } from '../summaries/line-summary.ts';
-import { updateSummaries } from '../summaries/update-summaries.ts';
+import { readSummaries } from '../summaries/update-summaries.ts';
 
 export const MAX_PROBLEM_COUNT_PER_CHECK = 20;
 
@@ -61,12 +61,13 @@ async function listNumberingProblems(executor: Executor, { startDate, endDate }:
 }
 
 /** Lists what an accountant would send back about the sales of `range`. */
-export async function listFilingProblems(database: Database, range: DateRange): Promise<FilingProblem[]> {
-  await updateSummaries(database);
-  const { executor } = database;
-  const { registration, gstin } = await getShop(executor);
-  const problems: FilingProblem[] = registration !== 'unregistered' && gstin === null ? [{ type: 'missingGstin' }] : [];
-  if (registration === 'regular')
-    problems.push(...(await listMissingHsnCodes(executor, range)), ...(await listWithdrawnRates(executor, range)));
-  return [...problems, ...(await listNumberingProblems(executor, range))];
+export function listFilingProblems(database: Database, range: DateRange): Promise<FilingProblem[]> {
+  return readSummaries(database, async (executor) => {
+    const { registration, gstin } = await getShop(executor);
+    const problems: FilingProblem[] =
+      registration !== 'unregistered' && gstin === null ? [{ type: 'missingGstin' }] : [];
+    if (registration === 'regular')
+      problems.push(...(await listMissingHsnCodes(executor, range)), ...(await listWithdrawnRates(executor, range)));
+    return [...problems, ...(await listNumberingProblems(executor, range))];
+  });
 }

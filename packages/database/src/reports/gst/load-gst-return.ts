@@ -16,7 +16,7 @@ import { selectRegister } from '../sources/registers.ts';
 import { selectSums } from '../sources/report-source.ts';
 import { SALES_BY_HSN, SALES_BY_RATE, TAX_AMOUNT_COLUMNS } from '../summaries/line-summaries.ts';
 import { selectLineColumns } from '../summaries/line-summary.ts';
-import { updateSummaries } from '../summaries/update-summaries.ts';
+import { readSummaries } from '../summaries/update-summaries.ts';
 
 type SupplyRow = Omit<Supply, 'document' | 'isIntraState'> & { documentId: string | null; isIntraState: SqlBoolean };
 
@@ -67,10 +67,8 @@ async function listNumberRuns(executor: Executor, range: DateRange): Promise<Num
 }
 
 /** Reads what GSTR-1 and GSTR-3B need. `range` is a month or a quarter. */
-export async function loadGstReturnData(database: Database, range: DateRange): Promise<GstReturnData> {
-  await updateSummaries(database);
-  // One transaction keeps the tables of a return equal to each other while records are pulled.
-  return database.runTransaction(async ({ executor }) => {
+export function loadGstReturnData(database: Database, range: DateRange): Promise<GstReturnData> {
+  return readSummaries(database, async (executor) => {
     const selectHsnRows = (comparison: '=' | '!=') =>
       sql`(SELECT ${selectLineColumns(SALES_BY_HSN)} ${selectSalesLines(range)} AND supplyClass ${sql.raw(comparison)} 'b2b')`;
     return {

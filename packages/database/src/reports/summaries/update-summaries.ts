@@ -70,3 +70,18 @@ export async function updateSummaries(database: Database, onProgress?: (fraction
     if (pendingCount > 0) onProgress?.(1 - pendingCount / initialCount);
   }
 }
+
+/**
+ * Runs `query` in a transaction in which the summaries include every document, so that they agree with the
+ * projections even while sales are saved or pulled.
+ */
+export async function readSummaries<Result>(
+  database: Database,
+  query: (executor: Executor) => Promise<Result>,
+): Promise<Result> {
+  await updateSummaries(database);
+  return database.runTransaction(async ({ executor }) => {
+    await addSummaryBatch(executor, Infinity);
+    return query(executor);
+  });
+}
