@@ -1,13 +1,15 @@
 import { sql } from 'kysely';
-import type { Executor, SqlDriver } from '../src/index.ts';
+import { updateSummaries, type Database, type Executor, type SqlDriver } from '../src/index.ts';
 import { SUMMARY_TABLES } from '../src/reports/summaries/tables.ts';
 import { PROJECTION_TABLES } from '../src/schema/tables.ts';
 
-async function dumpTables(executor: Executor, tableNames: string[]) {
+async function dumpTables(executor: Executor, tableNames: string[], omittedColumn?: string) {
   const dump: Record<string, string[]> = {};
   for (const name of tableNames) {
     const { rows } = await sql`SELECT * FROM ${sql.id(name)}`.execute(executor);
-    dump[name] = rows.map((row) => JSON.stringify(row)).sort();
+    dump[name] = rows
+      .map((row) => JSON.stringify(row, (column, value) => (column === omittedColumn ? undefined : value)))
+      .sort();
   }
   return dump;
 }
@@ -18,6 +20,13 @@ export function dumpProjections(executor: Executor) {
     executor,
     PROJECTION_TABLES.filter((table) => !SUMMARY_TABLES.includes(table)).map((table) => table.name),
   );
+}
+
+/** Updates the report summaries and returns their sorted rows, without the column that depends on the batches. */
+export async function dumpSummaries(database: Database) {
+  await updateSummaries(database);
+  const tableNames = SUMMARY_TABLES.map((table) => table.name);
+  return dumpTables(database.executor, tableNames, 'sampleProductId');
 }
 
 /** Returns the sorted rows of every table. */

@@ -2,15 +2,10 @@ import { sql } from 'kysely';
 import type { Connection, Executor } from '../sql/index.ts';
 import { createDeviceTables, createProjectionTables } from './create-tables.ts';
 
-async function createInitialSchema(executor: Executor): Promise<void> {
-  await createDeviceTables(executor);
-  await createProjectionTables(executor);
-}
+/** The first takes `PRAGMA user_version` from 1 to 2. A new database gets the current tables and skips them all. */
+const MIGRATIONS: ((executor: Executor) => Promise<void>)[] = [];
 
-/** The migration at index N takes `PRAGMA user_version` from N to N + 1. */
-const MIGRATIONS = [createInitialSchema];
-
-const SCHEMA_VERSION = MIGRATIONS.length;
+const SCHEMA_VERSION = 1 + MIGRATIONS.length;
 
 export class NewerDatabaseError extends Error {
   override readonly name = 'NewerDatabaseError';
@@ -30,8 +25,10 @@ export async function getSupportedSchemaVersion(executor: Executor): Promise<num
 
 export async function migrateDatabase(connection: Connection, currentVersion: number): Promise<void> {
   if (currentVersion === SCHEMA_VERSION) return;
+  const steps =
+    currentVersion === 0 ? [createDeviceTables, createProjectionTables] : MIGRATIONS.slice(currentVersion - 1);
   await connection.runTransaction(async (transaction) => {
-    for (const migrate of MIGRATIONS.slice(currentVersion)) await migrate(transaction);
+    for (const runStep of steps) await runStep(transaction);
     await sql`PRAGMA user_version = ${sql.lit(SCHEMA_VERSION)}`.execute(transaction);
   });
 }
