@@ -1,6 +1,6 @@
 /** A simulated phone that can also import, and report on its own consistency after a kill. */
 import { flushCompileCache } from 'node:module';
-import { importProducts } from '@pos/database';
+import { importProducts, updateSummaries } from '@pos/database';
 import { addNote } from '@pos/database/testing';
 import { openPhone } from '../../apps/server/test/phone-actions.ts';
 import { inspectConsistency } from './inspect-consistency.ts';
@@ -11,6 +11,7 @@ export async function createActions(options) {
   const { phone, actions } = await openPhone(options);
   return {
     ...actions,
+    updateSummaries: () => updateSummaries(phone.database),
     returnInvoice: (invoice) => addNote(phone, invoice, { refundMode: 'cash' }),
     /** Creates or updates `rowCount` products, and sets the price of each to `rowCount` paise. */
     async importPriceList(rowCount) {

@@ -12,6 +12,7 @@ import { assertDatabaseIntact, killDuring, KILLS_PER_SCENARIO, random } from './
 // A new shop follows after this many kills, because each check reads the whole database.
 const MAX_KILLS_PER_SHOP = 20;
 const IMPORT_ROW_COUNT = 600;
+const SUMMARY_UPDATE_PROBABILITY = 0.25;
 
 const directory = mkdtempSync(join(tmpdir(), 'process-kills-'));
 process.env.NODE_COMPILE_CACHE = join(directory, 'compile-cache');
@@ -45,7 +46,10 @@ function createWriteScenario(writeRecords) {
     let { phone, startPhone } = await installApp(context, 'createShop');
     const acknowledgedIds = new Set();
     for (let index = 0; index < killCount; index++) {
-      await killDuring(phone, 150, async () => (await writeRecords(phone)).forEach((id) => acknowledgedIds.add(id)));
+      await killDuring(phone, 150, async () => {
+        (await writeRecords(phone)).forEach((id) => acknowledgedIds.add(id));
+        if (random.getFraction() < SUMMARY_UPDATE_PROBABILITY) await phone.call('updateSummaries');
+      });
       phone = startPhone();
       await assertDatabaseIntact(phone, acknowledgedIds);
     }
