@@ -39,11 +39,11 @@ export function useBillCommand<CheckInput, SaveInput>(options: BillCommandOption
   }
 
   return {
-    run(input: SaveInput) {
+    run: (input: SaveInput) => {
       clearError();
       save.run(input);
     },
-    showQrCode(input: CheckInput) {
+    showQrCode: (input: CheckInput) => {
       clearError();
       approval.run(input);
     },

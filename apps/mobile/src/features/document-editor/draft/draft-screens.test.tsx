@@ -1,4 +1,4 @@
-import { addDocument, addParty, addProduct, addStaff, STAFF_PIN } from '@pos/database/testing';
+import { addDocument, addParty, addProduct, addStaff, OWNER_PIN, STAFF_PIN } from '@pos/database/testing';
 import { screen } from '@testing-library/react-native';
 import { expectLabel, expectText, fillFields, openShop, pressControl, pressKeys, unlockApp } from '../../../../test';
 
@@ -117,13 +117,49 @@ test('a cashier cannot open a purchase', async () => {
   await expectText('You cannot open New purchase');
 });
 
-test('a walk-in can pay an invoice by a QR code that carries its number', async () => {
-  await openShop(addProduct, { url: '/document/new?type=invoice' });
-  await addTea();
-  await pressControl('Finalise ₹100');
-  await pressControl('UPI', 'radio');
-  await pressControl('UPI QR');
-  await expectText('INV-0001 · 1 item');
-  await pressControl('Mark ₹100 received');
-  await expectLabel('Total ₹100, Paid');
+describe('the UPI QR code of a new invoice', () => {
+  async function requestWalkInQrCode(productFields?) {
+    await openShop((shop) => addProduct(shop, productFields), { url: '/document/new?type=invoice' });
+    await addTea();
+    await pressControl('Finalise ₹100');
+    await pressControl('UPI', 'radio');
+    await pressControl('UPI QR');
+  }
+
+  test('carries the invoice’s number', async () => {
+    await requestWalkInQrCode();
+    await expectText('INV-0001 · 1 item');
+  });
+
+  test('pays the invoice once it is confirmed', async () => {
+    await requestWalkInQrCode();
+    await pressControl('Mark ₹100 received');
+    await expectLabel('Total ₹100, Paid');
+  });
+
+  test('is not shown for an invoice that would be refused', async () => {
+    await requestWalkInQrCode({ openingStockMilli: 0 });
+    await expectText('Add stock');
+    expect(screen.queryByLabelText('UPI QR code', { includeHiddenElements: true })).toBeNull();
+  });
+
+  test('takes its approval before the customer pays', async () => {
+    await openShop(
+      async (shop) => {
+        await addProduct(shop);
+        await addParty(shop, { id: 'meena', creditLimitPaise: 50_00 });
+        await addStaff(shop, 'cashier');
+      },
+      { url: '/document/new?type=invoice&partyId=meena', staffName: 'Arjun Yadav', pin: STAFF_PIN },
+    );
+    await addTea();
+    await pressControl('Finalise ₹100');
+    await pressControl('Paid now', 'radio');
+    await pressControl('UPI', 'radio');
+    await pressKeys('10');
+    await pressControl('UPI QR');
+    await pressKeys(OWNER_PIN);
+    await pressControl('Mark ₹10 received');
+    await expectLabel(/^Balance due ₹90/);
+  });
 });
