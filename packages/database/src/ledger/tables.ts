@@ -90,7 +90,10 @@ export const LEDGER_TABLES: TableDefinition[] = [
     name: 'partyBalances',
     keys: { partyId: 'TEXT' },
     sums: ['balancePaise', 'outstandingPaise'],
+    indexedSums: ['balancePaise'],
     sources: [
+      // Gives a party without entries a row, so that the index lists every party.
+      { table: 'parties', values: { partyId: 'row.id', balancePaise: '0', outstandingPaise: '0' } },
       {
         table: 'ledgerEntries',
         condition: 'row.partyId IS NOT NULL',

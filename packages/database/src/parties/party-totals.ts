@@ -18,7 +18,7 @@ export function getPartyTotals(
   const receivable = sql`iif(type = 'customer', balancePaise, -balancePaise)`;
   return executor
     .selectFrom('parties')
-    .leftJoin('partyBalances', 'partyId', 'id')
+    .innerJoin('partyBalances', 'partyId', 'id')
     .select([
       sql<number>`coalesce(sum(max(0, ${receivable})), 0)`.as('receivablePaise'),
       sql<number>`coalesce(sum(max(0, -${receivable})), 0)`.as('payablePaise'),

@@ -24,10 +24,10 @@ test('the order by balance runs from the highest due, through settled accounts, 
   assert.deepEqual(await listNames(), ['Deepa', 'Chetan', 'Bina', 'Asha']);
 });
 
-test('a page that ends among equal balances continues with the next name', async () => {
+test('a page that ends among equal balances continues with the next older party', async () => {
   await addParty(shop, { name: 'Asha', openingBalancePaise: -1_00 });
-  for (let index = 0; index < PAGE_SIZE; index++) await addParty(shop, { name: 'Bina' });
   await addParty(shop, { name: 'Chetan' });
+  for (let index = 0; index < PAGE_SIZE; index++) await addParty(shop, { name: 'Bina' });
   const { nextCursor } = await listSortedAccounts(shop.executor, FILTER);
   assert.deepEqual(await listNames({}, nextCursor), ['Chetan', 'Asha']);
 });

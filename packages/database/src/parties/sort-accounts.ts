@@ -19,15 +19,11 @@ async function listIdsByBalance(
   executor: Executor,
   { condition, cursor }: { condition: RawBuilder<boolean>; cursor: SortedAccountCursor | null },
 ): Promise<string[]> {
-  // The balance is negated so that all three keys ascend, and one row value compares with the cursor.
-  const keys = sql`-coalesce(balancePaise, 0), sortKey, id`;
-  const isAfterCursor = cursor
-    ? sql`(${keys}) > (${-cursor.balancePaise}, ${cursor.sortKey}, ${cursor.id})`
-    : sql`true`;
+  const isAfterCursor = cursor ? sql`(balancePaise, partyId) < (${cursor.balancePaise}, ${cursor.id})` : sql`true`;
   const { rows } = await sql<{ id: string }>`
-    SELECT id FROM parties LEFT JOIN partyBalances ON partyId = id
+    SELECT id FROM partyBalances CROSS JOIN parties ON id = partyId
     WHERE ${condition} AND ${isAfterCursor}
-    ORDER BY ${keys} LIMIT ${PAGE_SIZE}`.execute(executor);
+    ORDER BY balancePaise DESC, partyId DESC LIMIT ${PAGE_SIZE}`.execute(executor);
   return rows.map((row) => row.id);
 }
 

@@ -15,6 +15,7 @@ interface Rollup<Key extends string, Sum extends string> {
   /** Key values must not be null. */
   keys: Record<Key, 'TEXT' | 'INTEGER'>;
   sums: Sum[];
+  indexedSums?: NoInfer<Sum>[];
   sources: RollupSource<NoInfer<Key | Sum>>[];
 }
 
@@ -23,7 +24,7 @@ interface Rollup<Key extends string, Sum extends string> {
  * `rowCount` counts the source rows; a group is deleted with its last one.
  */
 export function defineRollup<Key extends string, Sum extends string>(rollup: Rollup<Key, Sum>): TableDefinition {
-  const { name, sums } = rollup;
+  const { name, sums, indexedSums = [] } = rollup;
   const keys = Object.keys(rollup.keys) as Key[];
   const columns = [...keys, ...sums];
 
@@ -56,6 +57,7 @@ export function defineRollup<Key extends string, Sum extends string>(rollup: Rol
     name,
     statements: [
       `CREATE TABLE ${name} (${columnDefinitions.join()}, PRIMARY KEY (${keys.join()})) STRICT, WITHOUT ROWID`,
+      ...indexedSums.map((sum) => `CREATE INDEX ${name}_${sum} ON ${name} (${sum})`),
       ...rollup.sources.flatMap(createTriggers),
     ],
   };
