@@ -36,7 +36,7 @@ export function getLicenseDates(
 export function recordClockReading(database: Database, reading: ClockReading): Promise<void> {
   return database.runTransaction(async (transaction) => {
     const cache = await readSetting(transaction.executor, LICENSE_SETTING);
-    const clockHistory = updateClockHistory(cache.clockHistory, reading, cache.paidUntil);
+    const clockHistory = updateClockHistory(cache.clockHistory, reading, { isPaid: cache.paidUntil !== null });
     if (clockHistory !== cache.clockHistory)
       await writeSetting(transaction, LICENSE_SETTING, { ...cache, clockHistory });
   });

@@ -1,12 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { updateClockHistory } from './clock-history.ts';
+import { isClockSuspect, updateClockHistory } from './clock-history.ts';
 
 /** Each reading is a date, optionally with its hour: "2027-01-09 21". */
-function getTrustedDateAfter(readings, paidUntil = null) {
+function getTrustedDateAfter(readings, license = { isPaid: false }) {
   let history = null;
   for (const [date, hour = '12'] of readings.map((reading) => reading.split(' ')))
-    history = updateClockHistory(history, { date, hour: Number(hour) }, paidUntil);
+    history = updateClockHistory(history, { date, hour: Number(hour) }, license);
   return history.latestTrustedDate;
 }
 
@@ -56,14 +56,25 @@ test('a long absence is trusted from the following day', () => {
   assert.equal(getTrustedDateAfter(['2027-01-09', '2027-06-01', '2027-06-02']), '2027-06-02');
 });
 
-test('a wrong month that passes the end of a paid license costs no day once it is corrected', () => {
-  assert.equal(getTrustedDateAfter(['2027-01-09', '2027-02-09', '2027-01-09'], '2027-01-31'), '2027-01-09');
+test('a wrong month costs a paid shop no day once it is corrected', () => {
+  assert.equal(getTrustedDateAfter(['2027-01-09', '2027-02-09', '2027-01-09'], { isPaid: true }), '2027-01-09');
 });
 
-test('the day after a paid license ends is trusted at once', () => {
-  assert.equal(getTrustedDateAfter(['2027-01-31', '2027-02-01', '2027-01-31'], '2027-01-31'), '2027-02-01');
+test('the next day is trusted at once in a paid shop', () => {
+  assert.equal(getTrustedDateAfter(['2027-01-31', '2027-02-01', '2027-01-31'], { isPaid: true }), '2027-02-01');
 });
 
-test('a night counts when the morning starts with a jump past the end of a paid license', () => {
-  assert.equal(getTrustedDateAfter(['2027-01-30 21', '2027-02-09 9', '2027-01-30 9'], '2027-01-31'), '2027-01-31');
+test('a night counts when the morning starts with a jump that is not trusted', () => {
+  assert.equal(getTrustedDateAfter(['2027-01-30 21', '2027-02-09 9', '2027-01-30 9'], { isPaid: true }), '2027-01-31');
 });
+
+for (const [date, isExpected] of [
+  ['2027-01-07', true],
+  ['2027-01-08', false],
+  ['2027-01-12', false],
+  ['2027-06-01', true],
+]) {
+  test(`${date} is ${isExpected ? 'suspect' : 'not suspect'} when 2027-01-09 is trusted`, () => {
+    assert.equal(isClockSuspect({ lastReading: { date, hour: 12 }, latestTrustedDate: '2027-01-09' }), isExpected);
+  });
+}

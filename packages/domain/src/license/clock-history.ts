@@ -28,31 +28,31 @@ function hasHiddenDayPassed({ lastReading, latestTrustedDate }: ClockHistory, { 
 }
 
 /**
- * A forward jump of more than 60 days, or of several days across `paidUntil`, may be a wrong clock. It is trusted only
- * once the clock has gone on to another date from there, so correcting the clock before that ends the block.
+ * A forward jump of more than 60 days, or of several days in a paid shop, may be a wrong clock. It is trusted only once
+ * the clock has gone on to another date from there, so correcting the clock before that costs no license days.
  */
-function isTrustedChange(lastDate: BusinessDate, date: BusinessDate, paidUntil: BusinessDate | null): boolean {
+function isTrustedChange(lastDate: BusinessDate, date: BusinessDate, isPaid: boolean): boolean {
   const elapsedDayCount = countDaysBetween(lastDate, date);
-  const endsPaidLicense = paidUntil !== null && lastDate <= paidUntil && date > paidUntil;
-  return elapsedDayCount !== 0 && elapsedDayCount <= (endsPaidLicense ? 1 : MAX_TRUSTED_JUMP_DAY_COUNT);
+  return elapsedDayCount !== 0 && elapsedDayCount <= (isPaid ? 1 : MAX_TRUSTED_JUMP_DAY_COUNT);
 }
 
 /** Returns `history` itself when `reading` equals its last one. */
 export function updateClockHistory(
   history: ClockHistory | null,
   reading: ClockReading,
-  paidUntil: BusinessDate | null,
+  { isPaid }: { isPaid: boolean },
 ): ClockHistory {
   if (!history) return { lastReading: reading, latestTrustedDate: reading.date };
   const { lastReading, latestTrustedDate } = history;
   if (reading.date === lastReading.date && reading.hour === lastReading.hour) return history;
-  if (reading.date > latestTrustedDate && isTrustedChange(lastReading.date, reading.date, paidUntil))
+  if (reading.date > latestTrustedDate && isTrustedChange(lastReading.date, reading.date, isPaid))
     return { lastReading: reading, latestTrustedDate: reading.date };
   const days = hasHiddenDayPassed(history, reading) ? 1 : 0;
   return { lastReading: reading, latestTrustedDate: addToDate(latestTrustedDate, { days }) };
 }
 
-/** Returns whether the clock last showed a date before the trusted one, or too far after it to be trusted. */
+/** One day before the trusted date is not suspect, because an honest correction can leave that difference for good. */
 export function isClockSuspect(history: ClockHistory | null): boolean {
-  return history !== null && history.lastReading.date !== history.latestTrustedDate;
+  const dayCount = history ? countDaysBetween(history.latestTrustedDate, history.lastReading.date) : 0;
+  return dayCount < -1 || dayCount > MAX_TRUSTED_JUMP_DAY_COUNT;
 }
