@@ -1,4 +1,5 @@
 import {
+  getBusinessDate,
   RECORD_FORMAT_VERSION,
   REPLICATION_BATCH_SIZE,
   SERIES_LETTERS,
@@ -10,7 +11,7 @@ import { FAKE_SESSION_KEY, type FakeConnection } from './fake-connection';
 
 interface FakeShop {
   /** Every pushed record, in order. */
-  log: { sequence: number; recordType: string; record: { id: string; name?: string } }[];
+  log: { sequence: number; recordType: string; record: { id: string; name?: string; createdAt?: number } }[];
   devices: ShopDevice[];
   registrationCount: number;
 }
@@ -35,10 +36,10 @@ export function createFakeReplicationService(
   return {
     async listShops() {
       await assertSignedIn();
-      return [...shops].map(([id, { log }]) => ({
-        id,
-        name: log.findLast((entry) => entry.recordType === 'shop')?.record.name ?? id,
-      }));
+      return [...shops].map(([id, { log }]) => {
+        const { name = id, createdAt = 0 } = log.findLast((entry) => entry.recordType === 'shop')?.record ?? {};
+        return { id, name, creationDate: getBusinessDate(createdAt) };
+      });
     },
     async registerDevice(shopId, registration) {
       const shop = await getShop(shopId);

@@ -1,4 +1,4 @@
-import { deviceRegistrationSchema, type Shop } from '@pos/domain';
+import { deviceRegistrationSchema, getBusinessDate, type Shop } from '@pos/domain';
 import type { RoutePlugin } from '../route-context.ts';
 import { addDeviceRoutes } from './device-routes.ts';
 import { addImageRoutes } from './image-routes.ts';
@@ -17,7 +17,8 @@ export const addJoinRoutes: RoutePlugin = async (app, { database }) => {
       .where('records.type', '=', 'shop')
       .orderBy('shops.id')
       .execute();
-    return { shops: rows.map((row) => JSON.parse(row.data) as Shop).map(({ id, name }) => ({ id, name })) };
+    const shops = rows.map((row) => JSON.parse(row.data) as Shop);
+    return { shops: shops.map(({ id, name, createdAt }) => ({ id, name, creationDate: getBusinessDate(createdAt) })) };
   });
 
   app.post(

@@ -40,7 +40,9 @@ export const redeemVoucherRequestSchema = z.object({
 export const redeemVoucherReplySchema = z.object({ valid_until: businessDateSchema });
 export const licenseReplySchema = z.object({ valid_until: businessDateSchema.nullable(), today: businessDateSchema });
 
-export const shopListReplySchema = z.object({ shops: z.array(z.object({ id: idSchema, name: z.string() })) });
+export const shopListReplySchema = z.object({
+  shops: z.array(z.object({ id: idSchema, name: z.string(), creationDate: businessDateSchema })),
+});
 
 /** The phone keeps `seriesLetter` only when the shop is new to the server. `usedSeriesLetters` are never issued. */
 export const deviceRegistrationSchema = z.object({

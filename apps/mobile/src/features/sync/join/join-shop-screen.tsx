@@ -103,11 +103,12 @@ export function JoinShopScreen() {
         <ErrorBanner error={join.error} />
         <SectionTitle title={t('join.chooseShop')} />
         <RowCard>
-          {shops.map(({ id, name }) => (
+          {shops.map(({ id, name, creationDate }) => (
             <ListRow
               key={id}
               leading={<IconTile icon={Store} />}
               title={name}
+              subtitle={t('join.setUpOn', { date: creationDate })}
               hasChevron
               onPress={() => join.run(id)}
             />

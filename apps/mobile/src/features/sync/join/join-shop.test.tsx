@@ -80,9 +80,12 @@ test('a phone that found no shop can sign in with another email', async () => {
 
 test('an account with two shops joins the chosen one', async () => {
   const backend = await uploadShop();
-  const shops = [{ id: 'other', name: 'Tulsi Traders' }, ...(await backend.replicationService.listShops())];
+  const shops = [
+    { id: 'other', name: 'Tulsi Traders', creationDate: '2026-04-01' },
+    ...(await backend.replicationService.listShops()),
+  ];
   jest.spyOn(backend.replicationService, 'listShops').mockResolvedValueOnce(shops);
   await joinOnNewPhone(backend);
-  await pressControl('Tulsi Kirana Store');
+  await pressControl(/^Tulsi Kirana Store.*Set up on 9 Jan 2027/);
   await expectText('Who is at the counter?');
 });
