@@ -19,7 +19,7 @@ interface FittedTextProps extends TextProps {
 /** One line of figures that shrinks to its container's width, because an amount must never be cut off. */
 export function FittedText({ children, variant = 'body', hasCaret, style, ...props }: FittedTextProps) {
   const [width, setWidth] = useState(0);
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const fontScale = Math.min(useWindowDimensions().fontScale, props.maxFontSizeMultiplier ?? MAX_FONT_SCALE);
   const relativeWidth = sumBy([...children], (character) => SYMBOL_WIDTHS[character] ?? DIGIT_WIDTH);
   const fittingFontSize = Math.floor((width - CARET_WIDTH) / (relativeWidth * fontScale));
   const isTooWide = width > 0 && fittingFontSize < TYPOGRAPHY[variant].fontSize;

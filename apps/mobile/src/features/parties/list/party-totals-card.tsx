@@ -14,6 +14,7 @@ import {
   SPACING,
   Text,
   TYPOGRAPHY,
+  useHasLargeText,
   type ColorName,
   type IconComponent,
 } from '../../../ui';
@@ -26,6 +27,7 @@ interface TotalProps {
 }
 
 function Total({ label, amountPaise, icon, color }: TotalProps) {
+  const hasLargeText = useHasLargeText();
   const amountText = amountPaise === undefined ? '' : formatRupees(amountPaise);
   return (
     <Column accessible aria-label={`${label} ${amountText}`} flex={1} gap="xxs" paddingX="lg" paddingY="md">
@@ -33,7 +35,7 @@ function Total({ label, amountPaise, icon, color }: TotalProps) {
         <Text variant="label" color={color}>
           {label}
         </Text>
-        <Icon icon={icon} size={18} color={color} />
+        {!hasLargeText && <Icon icon={icon} size={18} color={color} />}
       </Row>
       {amountText ? (
         <FittedText variant="titleLarge" color={color}>

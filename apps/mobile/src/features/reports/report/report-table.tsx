@@ -52,7 +52,7 @@ function Cells({
   renderCell,
 }: Pick<TableProps, 'columns'> & { renderCell: (column: ScreenColumn, index: number) => ReactNode }) {
   return (
-    <Row flex={1} paddingX="lg" style={{ gap: 6 }}>
+    <Row flex={1} align="flex-start" paddingX="lg" style={{ gap: 6 }}>
       {columns.map((column, index) => (
         <Column key={column[0]} flex={STOCK_WIDTH_SHARES[column[0]] ?? WIDTH_SHARES[REPORT_COLUMN_KINDS[column[0]]]}>
           {renderCell(column, index)}
@@ -66,6 +66,9 @@ function Cells({
 function attachTrailingUnit(text: string): string {
   return text.replace(/(\d) (?=\S+$)/, '$1\u00A0');
 }
+
+/** The HSN column is narrower than a long word, so its sample name is one line that continues under the rate. */
+const SAMPLE_NAME_PROPS: TextProps = { numberOfLines: 1, style: { minWidth: '185%' } };
 
 /** Words wrap. Figures and codes shrink instead, because they must be read whole. */
 function CellText({ column, text, ...props }: TextProps & { column: ReportColumn; text: string }) {
@@ -81,7 +84,9 @@ function CellText({ column, text, ...props }: TextProps & { column: ReportColumn
       {text}
     </Text>
   ) : (
-    <FittedText {...props}>{text}</FittedText>
+    <FittedText maxFontSizeMultiplier={MAX_CELL_FONT_SCALE} {...props}>
+      {text}
+    </FittedText>
   );
 }
 
@@ -138,6 +143,7 @@ export function TableRow({ cells, onPress, ...table }: TableProps & { cells: Rep
                 text={formatFigure(cells, detail, locale)}
                 variant="caption"
                 color="onSurfaceVariant"
+                {...(detail === 'sampleItemName' && SAMPLE_NAME_PROPS)}
               />
             )}
           </>
