@@ -12,6 +12,7 @@ import {
   ProgressBar,
   RowList,
   Screen,
+  SectionHeader,
   SegmentedControl,
   Text,
 } from '../../ui';
@@ -99,7 +100,12 @@ export function ReviewStep<Types extends ImportTypes>({ kind, file, onImported, 
         <RowList
           data={plan.changes}
           renderItem={({ item }) => <kind.ChangeRow change={item} />}
-          ListHeaderComponent={<kind.Options rows={rows} plan={plan} options={options} onChange={setOptions} />}
+          ListHeaderComponent={
+            <Column gap="sm">
+              <kind.Options rows={rows} plan={plan} options={options} onChange={setOptions} />
+              {plan.changes.length > 0 && <SectionHeader title={t('review.changes')} />}
+            </Column>
+          }
           ListEmptyComponent={
             <EmptyState icon={CircleCheck} title={t('review.noChangesTitle')} message={t('review.noChangesMessage')} />
           }
