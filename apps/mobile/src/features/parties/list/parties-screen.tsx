@@ -38,8 +38,9 @@ export function PartiesScreen() {
     label: t(isArchived ? 'archive.hide' : 'archive.show'),
     onPress: () => setIsArchived(!isArchived),
   };
+  const sortAction = { icon: ArrowUpDown, label: t('sort.title'), onPress: sortSheet.open };
   const listActions = [
-    { icon: ArrowUpDown, label: t('sort.title'), onPress: sortSheet.open },
+    ...(isTabEmpty || isDenied ? [] : [sortAction]),
     { icon: MessageCircle, label: t('remindAll'), onPress: () => router.navigate('/reminders') },
     { icon: Download, label: t('importing:parties.title'), onPress: () => router.navigate('/import/parties') },
     ...(totals?.archivedCount ? [archiveAction] : []),

@@ -82,10 +82,12 @@ export function ProductsScreen({ isLowStock }: { isLowStock: boolean }) {
   return (
     <Screen {...screenProps} footer={footer}>
       <ProductFilters filter={filter} lowStockCount={lowStockCount} onChange={changeFilter} />
-      <SectionHeader
-        title={isFiltered(filter) || searchText ? t('matchingProducts') : t('productCount', { count: productCount })}
-        trailingText={t('inStock')}
-      />
+      {listQuery.data?.length !== 0 && (
+        <SectionHeader
+          title={isFiltered(filter) || searchText ? t('matchingProducts') : t('productCount', { count: productCount })}
+          trailingText={t('inStock')}
+        />
+      )}
       <PagedList
         query={listQuery}
         keyExtractor={(product) => product.id}
