@@ -33,7 +33,7 @@ export const hi: typeof en = {
   openingHint: 'शुरू में गल्ले में था',
   previousCountHint: 'पिछली गिनती: {{countedCashPaise, rupees}}',
   countedHint: 'अभी गल्ले में है',
-  note: 'नोट (चाहें तो)',
+  note: 'नोट (वैकल्पिक)',
   cashDrawer: 'गल्ला',
   byMode: 'भुगतान के तरीके से',
   noMoney: 'इस दौरान कोई पैसा न आया, न गया।',

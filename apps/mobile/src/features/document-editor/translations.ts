@@ -59,7 +59,7 @@ export const en = {
   },
   lowStock: {
     emptyTitle: 'Nothing is running low',
-    emptyMessage: 'A product is ordered here once its stock falls to its reorder level.',
+    emptyMessage: 'A product is ordered here once its stock falls to its low-stock alert.',
   },
   note: {
     chooseBill: 'Choose the bill',

@@ -1,7 +1,8 @@
-import { calculateUnitPriceAmounts, getSaleGstRate, zeroRateTypeSchema } from '@pos/domain';
+import { calculateUnitPriceAmounts, getSaleGstRate, getUnitLabel, zeroRateTypeSchema } from '@pos/domain';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { usePermission, useShop } from '../../../data';
+import { useLanguage } from '../../../i18n/use-language';
 import { FormSelectField, FormTextField, Row, SectionTitle, Text, useFormField } from '../../../ui';
 import { GstRateControl } from '../gst-rate-control';
 import { TaxInclusiveSwitch } from '../tax-inclusive-switch';
@@ -12,12 +13,15 @@ function parsePrice(text: string): number | null {
   return optionalPriceTextSchema.safeParse(text).data ?? null;
 }
 
-function ProfitText({ amountPaise }: { amountPaise: number }) {
+function ProfitText({ form, amountPaise }: { form: ProductForm; amountPaise: number }) {
   const { t } = useTranslation('products');
+  const [unit, isLoose] = useWatch({ control: form.control, name: ['unit', 'isLoose'] });
+  const unitLabel = getUnitLabel(unit, useLanguage());
   const isLoss = amountPaise < 0;
+  const key = isLoss ? 'editor.loss' : 'editor.profit';
   return (
     <Text variant="bodySmall" weight="600" color={isLoss ? 'error' : 'success'}>
-      {t(isLoss ? 'editor.loss' : 'editor.profit', { amountPaise: Math.abs(amountPaise) })}
+      {t(isLoose ? `${key}PerUnit` : key, { amountPaise: Math.abs(amountPaise), unitLabel })}
     </Text>
   );
 }
@@ -93,7 +97,10 @@ export function PriceFields({ form, autoFocus }: { form: ProductForm; autoFocus:
           trailing={
             salePricePaise !== null &&
             purchasePricePaise !== null && (
-              <ProfitText amountPaise={calculateUnitPriceAmounts(price).taxablePaise - purchasePricePaise} />
+              <ProfitText
+                form={form}
+                amountPaise={calculateUnitPriceAmounts(price).taxablePaise - purchasePricePaise}
+              />
             )
           }
         />
