@@ -60,8 +60,9 @@ export function StaffPicker({ staffList, selectedId, onSelect }: StaffPickerProp
 }
 
 const useStyles = createStyles((colors) => ({
-  scrollView: { flexGrow: 0, flexShrink: 0 },
-  row: { flexGrow: 1, justifyContent: 'center', gap: SPACING.sm },
+  // The cards scroll through the parent's padding, up to the edge of the screen.
+  scrollView: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACING.lg },
+  row: { flexGrow: 1, justifyContent: 'center', gap: SPACING.sm, paddingHorizontal: SPACING.lg },
   card: {
     alignItems: 'center',
     justifyContent: 'center',
