@@ -55,8 +55,10 @@ test('the archived list', async ({ app }) => {
   await app.getText('Keep in list').waitFor();
   await app.pressControl('Archive');
   await app.pressControl('Show archived');
+  await app.getText('Meena Joshi').waitFor({ state: 'hidden' });
   await app.captureScreen('account-states/5-archived');
   await app.openTab('Suppliers');
+  await app.getText('Nothing is archived here').waitFor();
   await app.captureScreen('account-states/6-archived-empty');
 });
 

@@ -20,6 +20,7 @@ test('backing up', async ({ app }) => {
   await app.pressControl('Back up now');
   await expect(app.getText('Last backup')).toBeVisible();
   await app.captureScreen('backup/03-phone-only');
+  await app.getText('Backup finished').waitFor({ state: 'hidden' });
 
   await toggleCondition(app, 'Drive is full');
   await app.pressControl('Connect Google Drive');

@@ -82,7 +82,7 @@ test('an interrupted join of one of two shops', async ({ app }) => {
   await signInByEmail(app);
   await app.captureScreen('join/1-shops');
   await failNextStatement(app, 'INSERT INTO parties', 'database or disk is full');
-  await app.pressControl('Tulsi Kirana Store');
+  await app.pressControl(/^Tulsi Kirana Store/);
   await app.captureScreen('join/2-downloading');
   await app.getText('Your shop is not all here yet').waitFor();
   await app.captureScreen('join/3-interrupted');
@@ -117,6 +117,8 @@ test('sync failures', async ({ app }) => {
     await app.pressControl(/^Test/);
     await app.captureScreen(`sync-failures/${fileName}-test`);
     await app.pressControl('Save');
+    await app.getText('Web API sync is on').waitFor();
+    await app.getText('Web API sync is on').waitFor({ state: 'hidden' });
     await app.captureScreen(`sync-failures/${fileName}`);
   }
   await toggleCondition(app, 'Airplane mode');

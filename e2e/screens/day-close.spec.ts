@@ -9,6 +9,7 @@ test('day close', async ({ app, page }) => {
   await app.openTab('More');
   await app.pressControl('Day close');
   await app.getText('Expected cash').waitFor();
+  await app.getText(/saved$/).waitFor({ state: 'hidden' });
   await app.captureScreen('day-close/1-open');
   await app.pressControl('Earlier closes');
   await app.captureScreen('day-close/2-history-empty');

@@ -151,7 +151,10 @@ test('numbering and filed months', async ({ app }) => {
   await app.pressControl(/^Finalise/);
   await app.pressControl('UPI', 'radio');
   await app.captureScreen('document-settings/1-walk-in-payment');
-  await app.pressControl('Save invoice');
+  await app.pressControl('UPI QR');
+  await app.getText('Pay by UPI').waitFor();
+  await app.captureScreen('document-settings/7-upi');
+  await app.pressControl('Mark ₹116 received');
   await app.getText('Paid').waitFor();
   const invoiceUrl = app.page.url();
 

@@ -54,10 +54,17 @@ test('suppliers, the editor and archiving', async ({ app }) => {
   await app.pressControl(/^Kavita/);
   await app.captureScreen('parties/4-empty-ledger');
   await app.openPath('/collect');
+  await app.getText('Imran Qureshi').waitFor();
   await app.captureScreen('parties/5-collect');
 });
 
-test('sorting', async ({ app }) => {
+test('the last payment, and sorting', async ({ app }) => {
+  await app.pressControl(/^Sahyadri/);
+  await app.pressControl(/^Collect/);
+  await app.pressKeys('100');
+  await app.pressControl('Save ₹100 received');
+  await app.pressControl('Back');
+  await app.getText('Last paid today').waitFor();
   await app.pressControl('Sort by');
   await app.captureScreen('parties/6-sort');
   await app.pressControl('Highest balance first');

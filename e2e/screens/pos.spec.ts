@@ -19,6 +19,7 @@ test('lock and Today', async ({ app }) => {
 test('selling', async ({ app }) => {
   await app.openSampleShop();
   await fillCart(app);
+  await app.getLabelled(/^Chakki Atta/).scrollIntoViewIfNeeded();
   await app.captureScreen('pos/1-grid');
   await app.fillFields({ 'Name or barcode': 'Sabudana' });
   await app.captureScreen('pos/2-no-results');

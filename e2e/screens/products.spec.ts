@@ -114,6 +114,7 @@ test('stock', async ({ app }) => {
   await app.pressControl('Back');
   await app.pressControl(/^Besan 500.g ₹/);
   await app.pressControl(/^Adjust/);
+  await app.getText(/Torn packs/).waitFor();
   await app.captureScreen('stock/4-history');
   await app.pressControl('Back');
   await app.pressControl('Close');

@@ -77,6 +77,7 @@ test('costs and returns', async ({ app }) => {
   await app.pressControl('Repairs');
   await app.pressControl('Save expense');
   await openReports(app);
+  await app.getText(/saved$/).waitFor({ state: 'hidden' });
   await captureReport(app, 'Profit', 'report-costs/1-profit');
   await captureReport(app, 'Best sellers', 'report-costs/2-best-sellers');
   await captureReport(app, 'Purchase tax', 'report-costs/3-purchase-tax');

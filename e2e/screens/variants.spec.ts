@@ -31,6 +31,7 @@ test('a sale of a crore in dark Hindi on a small phone', async ({ app, page }) =
   await app.openTab('More');
   await app.pressControl(/^Language/);
   await app.pressControl('हिन्दी');
+  await app.getText('थीम').waitFor();
   await app.captureScreen('variants/dark-hindi-more');
 
   await app.openTab('बिक्री');
