@@ -175,7 +175,9 @@ export function TotalRow({ totals, ...table }: TableProps & { totals: ReportCell
         columns={columns}
         renderCell={([column], index) =>
           index === 0 ? (
-            <Text variant="label">{label}</Text>
+            <Text variant="label" maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}>
+              {label}
+            </Text>
           ) : (
             <CellText align="right" column={column} text={formatCell(totals, column, locale)} weight="700" />
           )
