@@ -29,6 +29,27 @@ test('a transaction that throws is rolled back', async () => {
   assert.equal(await countItems(connection.executor), 0);
 });
 
+test('a ROLLBACK that fails is repeated before the next transaction', async () => {
+  const driver = createNodeSqlDriver(':memory:');
+  let isFailing = false;
+  const connection = await openTestConnection({
+    ...driver,
+    async executeQuery(statement, parameters) {
+      if (isFailing) throw new Error('disk I/O error');
+      return driver.executeQuery(statement, parameters);
+    },
+  });
+  const transaction = connection.runTransaction(async (executor) => {
+    await insertItem(executor);
+    isFailing = true;
+  });
+  await assert.rejects(transaction, /disk I\/O error/);
+
+  isFailing = false;
+
+  assert.equal(await connection.runTransaction(countItems), 0);
+});
+
 test('a query outside a running transaction waits for its commit', async () => {
   const connection = await openTestConnection();
   const transaction = connection.runTransaction(async (executor) => {

@@ -17,7 +17,7 @@ function throwClassifiedError(error: unknown): never {
 }
 
 export function createConnection(driver: SqlDriver): Connection {
-  const runExclusively = createTaskQueue();
+  const enqueueTask = createTaskQueue();
   // A transaction can start several statements at once, and two runs of one prepared statement must not overlap.
   const enqueueStatement = createTaskQueue();
 
@@ -26,6 +26,21 @@ export function createConnection(driver: SqlDriver): Connection {
   );
   const { executeSql } = transactionExecutor;
   let closePromise: Promise<void> | undefined;
+  let isRollbackPending = false;
+
+  async function rollBackTransaction() {
+    isRollbackPending = true;
+    await executeSql('ROLLBACK').catch((error: unknown) => {
+      // SQLite has rolled back by itself, as it does on SQLITE_FULL.
+      if (!String(error).includes('no transaction is active')) throw error;
+    });
+    isRollbackPending = false;
+  }
+
+  /** Repeats a failed ROLLBACK first, so that `runTask` never runs inside an abandoned transaction. */
+  function runExclusively<Result>(runTask: () => Promise<Result>): Promise<Result> {
+    return enqueueTask(() => (isRollbackPending ? rollBackTransaction().then(runTask) : runTask()));
+  }
 
   return {
     executor: createExecutor((statement, parameters) => runExclusively(() => executeSql(statement, parameters))),
@@ -37,12 +52,12 @@ export function createConnection(driver: SqlDriver): Connection {
           await executeSql('COMMIT');
           return result;
         } catch (error) {
-          // SQLite rolls back by itself on SQLITE_FULL; the failed ROLLBACK must not mask that error.
-          await Promise.allSettled([executeSql('ROLLBACK')]);
+          // A failed ROLLBACK must not mask `error`.
+          await Promise.allSettled([rollBackTransaction()]);
           throw error;
         }
       }),
-    waitUntilIdle: () => runExclusively(async () => {}),
-    close: () => (closePromise ??= runExclusively(() => driver.close())),
+    waitUntilIdle: () => enqueueTask(async () => {}),
+    close: () => (closePromise ??= enqueueTask(() => driver.close())),
   };
 }
