@@ -26,22 +26,32 @@ function createLineCondition({ hsn, gstRateBasisPoints, productId }: SalesLineFi
   return sql.join(conditions, sql` AND `);
 }
 
-/** The summaries give the only days worth reading, so a rare rate, HSN or product does not read the whole range. */
+/**
+ * The summaries give the newest days that have a match, so a page does not read the whole range. It needs at most one
+ * for each row, and the cursor's own day, whose matches may all be on earlier pages.
+ */
 function createDateCondition(range: DateRange, { hsn, gstRateBasisPoints, productId }: SalesLineFilter) {
-  const conditions = [sql`period BETWEEN ${range.startDate} AND ${range.endDate}`];
-  if (gstRateBasisPoints !== undefined) conditions.push(sql`gstRateBasisPoints = ${gstRateBasisPoints}`);
+  const hasRate = gstRateBasisPoints === undefined ? sql`true` : sql`gstRateBasisPoints = ${gstRateBasisPoints}`;
+  const conditions = [sql`true`];
   if (hsn !== undefined) {
     conditions.push(sql`EXISTS (
-      SELECT 1 FROM salesByHsn WHERE period = day.period AND savedHsn IN (${hsn}, '')
+      SELECT 1 FROM salesByHsn WHERE period = day.period AND savedHsn IN (${hsn}, '') AND ${hasRate}
         AND (savedHsn != '' OR coalesce(${selectProductField('hsn', 'lookupProductId')}, '') = ${hsn}))`);
   }
   if (productId !== undefined) {
+    // Lines that moved no stock are summed only by month, so each day of such a month is checked.
     conditions.push(sql`EXISTS (
-      SELECT 1 FROM salesByProduct WHERE period = substr(day.period, 1, 7) AND productId = ${productId} AND (
-        unstockedLineCount > 0 OR EXISTS (SELECT 1 FROM stockLines WHERE productId = ${productId} AND date = day.period)
-      ))`);
+      SELECT 1 FROM stockLines CROSS JOIN documentLines AS line USING (documentId, lineIndex)
+      WHERE stockLines.productId = ${productId} AND stockLines.date = day.period AND ${sql.raw(SALES_LINE_CONDITION)}
+      UNION ALL
+      SELECT 1 FROM salesByProduct AS month CROSS JOIN documents ON documents.date = day.period
+      CROSS JOIN documentLines AS line ON line.documentId = documents.id
+      WHERE month.period = substr(day.period, 1, 7) AND month.productId = ${productId} AND unstockedLineCount > 0
+        AND ${createLineCondition({ productId })})`);
   }
-  return sql`date IN (SELECT period FROM salesByRate AS day WHERE ${sql.join(conditions, sql` AND `)})`;
+  return sql`date IN (
+    SELECT period FROM salesByRate AS day WHERE period BETWEEN ${range.startDate} AND ${range.endDate} AND ${hasRate}
+    GROUP BY period HAVING ${sql.join(conditions, sql` AND `)} ORDER BY period DESC LIMIT ${sql.lit(PAGE_SIZE + 1)})`;
 }
 
 /** Lists the invoices and notes in `range` that have a line matching `filter`, from the newest. */
