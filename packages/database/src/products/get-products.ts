@@ -1,4 +1,5 @@
 import { DomainError, getBarcodeKey, type StockedProduct } from '@pos/domain';
+import { sql } from 'kysely';
 import { parseRecord } from '../records/read-records.ts';
 import type { Executor } from '../sql/index.ts';
 import { getLatestCostSql } from './unit-cost.ts';
@@ -46,11 +47,11 @@ export async function getProduct(executor: Executor, id: string): Promise<Stocke
 /** Matches a whole barcode or SKU. Two phones can each give the same code to a product, so several may match. */
 export async function findProductsByCode(executor: Executor, code: string): Promise<StockedProduct[]> {
   const key = getBarcodeKey(code);
-  const rows = await executor
-    .selectFrom('products')
-    .select('id')
-    .where((expression) => expression.or({ barcodeKey: key, skuKey: key }))
-    .execute();
+  // A UNION reads only the two indexes, where an OR would also read the table.
+  const { rows } = await sql<{ id: string }>`
+    SELECT id FROM products WHERE barcodeKey = ${key} UNION SELECT id FROM products WHERE skuKey = ${key}`.execute(
+    executor,
+  );
   return findProducts(
     executor,
     rows.map((row) => row.id),
