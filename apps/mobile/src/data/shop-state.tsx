@@ -22,6 +22,8 @@ interface ShopState {
   today: BusinessDate;
 }
 
+export const STORED_SETTINGS_QUERY_KEY = ['settings', 'all'] as const;
+
 const ShopStateContext = createContext<ShopState | null>(null);
 const useShopState = () => useRequiredContext(ShopStateContext, 'ShopStateProvider');
 
@@ -35,7 +37,10 @@ export function ShopStateProvider({
 }) {
   const { data: shop, error: shopError } = useDatabaseQuery(['shop', 'current'], findShop);
   const { data: staffList, error: staffError } = useDatabaseQuery(['staff', 'list'], listStaff);
-  const { data: storedSettings, error: settingsError } = useDatabaseQuery(['settings', 'all'], readStoredSettings);
+  const { data: storedSettings, error: settingsError } = useDatabaseQuery(
+    STORED_SETTINGS_QUERY_KEY,
+    readStoredSettings,
+  );
   const today = useCurrentDate();
   const state = useMemo(
     () => (shop !== undefined && staffList && storedSettings ? { shop, staffList, storedSettings, today } : null),

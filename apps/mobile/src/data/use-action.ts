@@ -1,8 +1,6 @@
-import { saveSetting, type Setting } from '@pos/database';
 import { useMutation } from '@tanstack/react-query';
 import { useRef } from 'react';
 import { useSnackbar } from '../ui';
-import { useDeviceContext } from './connection';
 
 export interface ActionOptions<Input, Result> {
   onSuccess?: (result: Result, input: Input) => void;
@@ -37,10 +35,4 @@ export function useAction<Result, Input = void>(
   }
 
   return { run, isPending, isSuccess, error, clearError: reset };
-}
-
-export function useSaveSetting<Value>(setting: Setting<Value>): (value: Value) => void {
-  const { database } = useDeviceContext();
-  const { showError } = useSnackbar();
-  return (value) => void saveSetting(database, setting, value).catch(showError);
 }
