@@ -44,3 +44,16 @@ test('a saved copy restores the shop after a reinstall', async ({ app, page }) =
   await finishRestore(app);
   await expect(page.getByRole('button', { name: /^Chakki Atta/ })).toBeVisible();
 });
+
+test('a tap meant for Back up now does not press the button that has just replaced it', async ({ app, page }) => {
+  await page.getByRole('button', { name: 'Back up now' }).evaluate((button) => {
+    const { x, y, width, height } = button.getBoundingClientRect();
+    new MutationObserver((_, observer) => {
+      if (!document.querySelector('[aria-label="Continue billing"]')) return;
+      observer.disconnect();
+      (document.elementFromPoint(x + width / 2, y + height / 2) as HTMLElement).click();
+    }).observe(document.body, { childList: true, subtree: true });
+  });
+  await app.pressControl('Connect Google Drive');
+  await expect(app.getText(/^Google Drive · /)).toBeVisible();
+});

@@ -19,7 +19,7 @@ function BackupActionBar({ isRunning }: { isRunning: boolean }) {
   const stopAction = useAction(useConnection().backupRunner.stopJobs);
   if (!isRunning) {
     return (
-      <ActionBar>
+      <ActionBar key="idle">
         <Button
           flex={1}
           label={t('backUpNow')}
@@ -30,7 +30,7 @@ function BackupActionBar({ isRunning }: { isRunning: boolean }) {
     );
   }
   return (
-    <ActionBar>
+    <ActionBar key="running">
       <Button variant="tonal" label={t('stop')} isLoading={stopAction.isPending} onPress={() => stopAction.run()} />
       <Button flex={1} label={t('continueBilling')} onPress={() => router.dismissTo('/')} />
     </ActionBar>

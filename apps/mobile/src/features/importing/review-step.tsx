@@ -59,7 +59,7 @@ export function ReviewStep<Types extends ImportTypes>({ kind, file, onImported, 
 
   if (!preview || saving.isPending) {
     const footer = (
-      <ActionBar error={reading.error}>
+      <ActionBar key="progress" error={reading.error}>
         <Button flex={1} variant="tonal" label={t('common:cancel')} onPress={goBack} />
       </ActionBar>
     );
@@ -72,7 +72,7 @@ export function ReviewStep<Types extends ImportTypes>({ kind, file, onImported, 
 
   const { rows, plan, problems } = preview;
   const footer = (
-    <ActionBar error={reading.error ?? saving.error}>
+    <ActionBar key="review" error={reading.error ?? saving.error}>
       <Button
         flex={1}
         label={t(`${kind.name}.action`, { count: plan.changes.length })}

@@ -1,6 +1,7 @@
 import { use, type ReactNode } from 'react';
 import { ErrorBanner } from '../feedback/banner';
 import { Column, Row } from '../primitives/layout';
+import { TouchBlocker } from '../primitives/touch-blocker';
 import { createStyles } from '../theme/theme';
 import { MAX_CONTENT_WIDTH, SPACING } from '../theme/tokens';
 import { IsAboveTabBarContext } from './screen';
@@ -12,6 +13,7 @@ interface ActionBarProps {
   error?: Error | null;
 }
 
+/** Ignores taps briefly after mounting. Where one bar replaces another with different actions, give each a `key`. */
 export function ActionBar({ children, isStacked, error }: ActionBarProps) {
   const styles = useStyles();
   const Layout = isStacked ? Column : Row;
@@ -23,6 +25,7 @@ export function ActionBar({ children, isStacked, error }: ActionBarProps) {
           {children}
         </Layout>
       </Column>
+      <TouchBlocker />
     </Column>
   );
 }

@@ -5,20 +5,9 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { useAndroidBack } from '../../lib/use-android-back';
 import { useRequiredContext } from '../../lib/use-required-context';
 import { useSuccessDismissal } from '../feedback/snackbar';
-
-const DOUBLE_TAP_INTERVAL_MS = 350;
+import { TouchBlocker } from '../primitives/touch-blocker';
 
 const OverlayStackContext = createContext<{ ids: string[]; setIds: Dispatch<SetStateAction<string[]>> } | null>(null);
-
-/** Takes the second half of a double tap, which would otherwise press whatever has just come under the finger. */
-function TouchBlocker() {
-  const [isBlocking, setIsBlocking] = useState(true);
-  useEffect(() => {
-    const timeout = setTimeout(() => setIsBlocking(false), DOUBLE_TAP_INTERVAL_MS);
-    return () => clearTimeout(timeout);
-  }, []);
-  return isBlocking && <View collapsable={false} style={StyleSheet.absoluteFill} />;
-}
 
 /** Draws the overlays of `children` above them. */
 export function OverlayHost({ children }: { children: ReactNode }) {
