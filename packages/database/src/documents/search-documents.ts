@@ -12,7 +12,7 @@ import type { Tables } from '../schema/tables.ts';
 import { containsSearchWords, createValueList, type Executor } from '../sql/index.ts';
 
 // With more matching parties than this, their documents are dense enough that reading in date order fills a page.
-const MAX_PARTY_COUNT = 400;
+export const MAX_PARTY_COUNT = 400;
 
 async function listFinancialYears(executor: Executor): Promise<string[]> {
   const { rows } = await sql<{ firstDate: string | null; lastDate: string }>`SELECT
@@ -48,6 +48,21 @@ async function findIdsByNumber(executor: Executor, searchText: string): Promise<
     .map((row) => row.id);
 }
 
+/** Returns the ids of the parties that match `searchText`, or null when there are over `MAX_PARTY_COUNT`. */
+async function findPartyIds(executor: Executor, searchText: string): Promise<string[] | null> {
+  const indexedIds = await findMatchingPartyIds(executor, searchText, MAX_PARTY_COUNT);
+  if (indexedIds) return indexedIds;
+
+  // Many candidates can hold few matches: every phone number with "900" and "000" is one for 9000000000.
+  const rows = await executor
+    .selectFrom('parties')
+    .select('id')
+    .where(containsSearchWords(searchText))
+    .limit(MAX_PARTY_COUNT + 1)
+    .execute();
+  return rows.length > MAX_PARTY_COUNT ? null : rows.map((row) => row.id);
+}
+
 /**
  * Returns the ids of the documents that match by number, and of the first page of those that match by their party's
  * current name or phone. `pageQuery` has the other filters, the order and the limit.
@@ -58,7 +73,7 @@ export async function searchDocumentIds(
   searchText: string,
 ): Promise<string[]> {
   const numberIds = await findIdsByNumber(executor, searchText);
-  const partyIds = await findMatchingPartyIds(executor, searchText, MAX_PARTY_COUNT);
+  const partyIds = await findPartyIds(executor, searchText);
   const hasMatchingParty = partyIds
     ? sql<boolean>`partyId IN ${createValueList(partyIds)}`
     : sql<boolean>`EXISTS (SELECT 1 FROM parties WHERE parties.id = +partyId AND ${containsSearchWords(searchText)})`;
