@@ -192,6 +192,14 @@ describe('a period', () => {
     assert.deepEqual(await listOpenTotals(getFirstPeriodStart(shop.clock.getTimestamp())), ['sales cash 100']);
   });
 
+  test('that is the first includes a backdated bill that was saved on the current day', async () => {
+    await sellTea();
+    shop.clock.advanceTime({ days: 1 });
+    const payment = { mode: 'upi', amountPaise: 100_00 };
+    await addDocument(shop, 'invoice', { items: [{ product }], date: '2026-12-20', payment });
+    assert.deepEqual(await listOpenTotals(getFirstPeriodStart(shop.clock.getTimestamp())), ['sales upi 100']);
+  });
+
   test("that is the first does not read another phone's history", async () => {
     await runOnOtherPhone(sellTea);
     shop.clock.advanceTime({ days: 1 });

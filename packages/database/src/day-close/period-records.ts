@@ -2,10 +2,17 @@
 import type { DayClose } from '@pos/domain';
 import { sql } from 'kysely';
 import { parseRecord } from '../records/read-records.ts';
-import { getRecordTableName } from '../records/tables.ts';
+import { CREATED_AT_EXPRESSION, getRecordTableName } from '../records/tables.ts';
 import type { Executor } from '../sql/index.ts';
 
 const RECORD_BATCH_SIZE = 500;
+
+// A document can be backdated, so every date needs a seek of its own in `documents_date`.
+const DOCUMENT_DATES = sql`(WITH RECURSIVE dates (date) AS (
+  SELECT min(date) FROM documents
+  UNION ALL
+  SELECT (SELECT min(date) FROM documents WHERE date > dates.date) FROM dates WHERE date IS NOT NULL
+) SELECT date FROM dates)`;
 
 type LastRecordIds = DayClose['lastRecordIds'];
 type PeriodRecordType = keyof LastRecordIds;
@@ -24,11 +31,10 @@ function selectRecords(executor: Executor, recordType: PeriodRecordType) {
 /** Returns the sequence before the phone's first record since `startedAt`, or the last one when it has none. */
 async function findSequenceByTime(executor: Executor, recordType: PeriodRecordType, { deviceId, startedAt }: Period) {
   const table = sql.table(getRecordTableName(recordType));
-  // Documents are too many to parse, so the date index of their projection selects them.
   const isRecent =
     recordType === 'document'
-      ? sql`id IN (SELECT id FROM documents WHERE createdAt >= ${startedAt})`
-      : sql`data ->> 'createdAt' >= ${startedAt}`;
+      ? sql`id IN (SELECT id FROM documents WHERE date IN ${DOCUMENT_DATES} AND createdAt >= ${startedAt})`
+      : sql`${CREATED_AT_EXPRESSION} >= ${startedAt}`;
   const isRelevant = recordType === 'cancellation' ? sql`true` : sql`data ->> 'deviceId' = ${deviceId}`;
   const { rows } = await sql<{ sequence: number | null }>`SELECT coalesce(
     (SELECT min(+sequence) - 1 FROM ${table} WHERE ${isRecent} AND ${isRelevant}),

@@ -54,12 +54,13 @@ export async function listDocuments(
   const needsBill = BILL_STATUS_FILTERS.some((name) => name === status?.name);
   if (needsBill && type && !isBillType(type)) return { items: [], nextCursor: null };
 
-  let query = executor
+  const newestDocuments = executor
     .selectFrom('documents')
     .orderBy('date', 'desc')
     .orderBy('createdAt', 'desc')
     .orderBy('id', 'desc')
     .limit(PAGE_SIZE);
+  let query = newestDocuments;
   if (type) query = query.where(getTypeCondition(type));
   if (status) query = query.where(getStatusCondition(status.name, status.today));
   if (omitsCancelled) query = query.where('isCancelled', '=', 0);
@@ -70,6 +71,8 @@ export async function listDocuments(
   else if (range) query = query.where('date', '<=', range.endDate);
   if (searchText.trim() !== '')
     query = query.where('id', 'in', createValueList(await searchDocumentIds(executor, query, searchText)));
+  // `documents_open` covers a query of ids, so SQLite skips the bills that are not yet due without reading their rows.
+  else if (status?.name === 'overdue') query = newestDocuments.where('id', 'in', query.select('id'));
 
   const rows = await query.selectAll().execute();
   return createPage(rows, ({ date, createdAt, id }) => ({ date, createdAt, id }));

@@ -89,7 +89,7 @@ export const DOCUMENT_TABLES: TableDefinition[] = [
       'CREATE INDEX documents_replaced ON documents (replacesDocumentId) WHERE replacesDocumentId IS NOT NULL',
       'CREATE INDEX documents_supplierBill ON documents (supplierBillKey, partyId) WHERE supplierBillKey IS NOT NULL',
       "CREATE INDEX documents_type ON documents (type, date, createdAt, id) WHERE type != 'invoice'",
-      'CREATE INDEX documents_open ON documents (date, createdAt, id, dueDate, type) WHERE outstandingPaise > 0',
+      'CREATE INDEX documents_open ON documents (date, createdAt, id, dueDate, type, outstandingPaise) WHERE outstandingPaise > 0',
       "CREATE INDEX documents_partPaid ON documents (date, createdAt, id) WHERE status = 'partPaid'",
       'CREATE INDEX documents_due ON documents (dueDate, date, createdAt, id) WHERE outstandingPaise > 0',
       'CREATE INDEX documents_cancelled ON documents (date, createdAt, id, partyId) WHERE isCancelled',

@@ -15,7 +15,7 @@ import {
   type RxStorageWriteError,
 } from 'rxdb/plugins/core';
 import { Subject } from 'rxjs';
-import { getRecordTableName } from '../records/tables.ts';
+import { CREATED_AT_EXPRESSION, getRecordTableName, TIME_INDEXED_RECORD_TYPES } from '../records/tables.ts';
 import { createRowSource, createValueList, type Connection, type Executor } from '../sql/index.ts';
 
 /** The commit order. RxDB's default wall-clock checkpoint skips writes after the clock is set back. */
@@ -64,6 +64,13 @@ export class SqliteStorageInstance<Data> implements RxStorageInstance<Data, obje
     await sql`CREATE TABLE IF NOT EXISTS ${this.table} (
       sequence INTEGER PRIMARY KEY, id TEXT NOT NULL UNIQUE, metadata TEXT NOT NULL, data TEXT NOT NULL
     ) STRICT`.execute(this.connection.executor);
+
+    if (TIME_INDEXED_RECORD_TYPES.some((type) => type === this.collectionName)) {
+      const index = sql.id(`${getRecordTableName(this.collectionName)}_createdAt`);
+      await sql`CREATE INDEX IF NOT EXISTS ${index} ON ${this.table} (${CREATED_AT_EXPRESSION})`.execute(
+        this.connection.executor,
+      );
+    }
   }
 
   async bulkWrite(rows: BulkWriteRow<Data>[], context: string) {
