@@ -12,8 +12,8 @@ import { Text } from '../primitives/text';
 import { MAX_CONTENT_WIDTH, RADII, SPACING } from '../theme/tokens';
 
 const DISPLAY_DURATION_MS = { success: 4000, error: 7000 };
-// Clears the bottom button of a sheet, and an action bar that has moved up with the keyboard.
-const MIN_BOTTOM_OFFSET = 77;
+/** The bottom button of a sheet, or an action bar that has moved up with the keyboard. */
+export const BUTTON_BAR_HEIGHT = 77;
 
 interface SnackbarMessage {
   kind: 'success' | 'error';
@@ -22,7 +22,7 @@ interface SnackbarMessage {
 
 const ShowMessageContext = createContext<Dispatch<SetStateAction<SnackbarMessage | null>> | null>(null);
 
-/** The last footer applies. The lock screen and overlays cover a screen that stays focused. */
+/** The tallest footer applies. The lock screen and overlays cover a screen that stays focused. */
 const SetFootersContext = createContext<Dispatch<SetStateAction<{ height: number }[]>>>(() => {});
 
 /** Keeps the snackbar above the bottom `footerHeight` dp of the window. Null has no effect. */
@@ -54,8 +54,8 @@ export function useSnackbar() {
 
 function Snackbar({ kind, text, footerHeight }: SnackbarMessage & { footerHeight: number }) {
   const insets = useSafeAreaInsets();
-  const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
-  const bottom = Math.max(footerHeight, Math.max(insets.bottom, keyboardHeight) + MIN_BOTTOM_OFFSET) + SPACING.sm;
+  const keyboardOffset = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height + BUTTON_BAR_HEIGHT : 0));
+  const bottom = Math.max(footerHeight, keyboardOffset, insets.bottom) + SPACING.sm;
   const isError = kind === 'error';
   const foreground = isError ? 'onError' : 'onInverseSurface';
   return (
@@ -90,7 +90,7 @@ export function SnackbarProvider({ children }: { children: ReactNode }) {
   return (
     <ShowMessageContext value={setMessage}>
       <SetFootersContext value={setFooters}>{children}</SetFootersContext>
-      {message && <Snackbar footerHeight={footers.at(-1)?.height ?? 0} {...message} />}
+      {message && <Snackbar footerHeight={Math.max(0, ...footers.map((footer) => footer.height))} {...message} />}
     </ShowMessageContext>
   );
 }

@@ -2,9 +2,10 @@ import { Portal, PortalProvider } from '@gorhom/portal';
 import { useIsFocused } from 'expo-router';
 import { createContext, useEffect, useId, useState, type Dispatch, type ReactNode, type SetStateAction } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAndroidBack } from '../../lib/use-android-back';
 import { useRequiredContext } from '../../lib/use-required-context';
-import { useSuccessDismissal } from '../feedback/snackbar';
+import { BUTTON_BAR_HEIGHT, useSnackbarOffset, useSuccessDismissal } from '../feedback/snackbar';
 import { TouchBlocker } from '../primitives/touch-blocker';
 
 const OverlayStackContext = createContext<{ ids: string[]; setIds: Dispatch<SetStateAction<string[]>> } | null>(null);
@@ -41,6 +42,7 @@ function OpenOverlay({ label, onClose, children }: OverlayProps) {
   const { ids, setIds } = useRequiredContext(OverlayStackContext, 'OverlayHost');
   useAndroidBack(onClose);
   useSuccessDismissal();
+  useSnackbarOffset(useSafeAreaInsets().bottom + BUTTON_BAR_HEIGHT);
   useEffect(() => {
     Keyboard.dismiss();
     setIds((openIds) => [...openIds, id]);
