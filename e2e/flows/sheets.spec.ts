@@ -19,3 +19,10 @@ test('a sheet that replaces another works after a tap outside it', async ({ app,
   await app.pressControl(/^Meena Joshi/);
   await expect(app.getText(/^Owes now/)).toBeVisible();
 });
+
+test('the close button closes a sheet that has finished opening', async ({ app, page }) => {
+  await app.pressControl(/^Pay/);
+  await app.waitUntilStable();
+  await app.pressControl('Close');
+  await expect(page.getByRole('dialog')).toBeHidden();
+});

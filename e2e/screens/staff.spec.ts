@@ -50,6 +50,8 @@ test('app lock', async ({ app, page }) => {
   await expect(app.getText(/^Wrong PIN/)).toBeVisible();
   await app.captureScreen('lock/2-change-pin');
   await app.pressControl('Close');
+  await app.captureScreen('lock/11-discard');
+  await app.pressControl('Leave without saving');
   await app.pressControl(/^New recovery code/);
   await app.captureScreen('lock/3-recovery-code');
   await app.pressControl('Close');

@@ -5,20 +5,23 @@ import { expectText, openShop, pressControl, pressKeys } from '../../../test';
 
 const pressBackButton = () => act(() => DeviceEventEmitter.emit('hardwareBackPress'));
 
-describe('the back button', () => {
-  beforeEach(async () => {
-    await openShop((shop) => addParty(shop, { id: 'meena' }), { url: '/party/meena' });
-    await pressControl('You gave');
-  });
+beforeEach(async () => {
+  await openShop((shop) => addParty(shop, { id: 'meena' }), { url: '/party/meena' });
+  await pressControl('You gave');
+});
 
+describe.each([
+  ['the back button', pressBackButton],
+  ['the close button', () => pressControl('Close')],
+])('%s', (_, pressButton) => {
   test('closes an untouched sheet', async () => {
-    await pressBackButton();
+    await pressButton();
     expect(screen.queryByText('Given on credit')).toBeNull();
   });
 
   test('asks before it drops a typed amount', async () => {
     await pressKeys('40');
-    await pressBackButton();
+    await pressButton();
     await pressControl('Keep editing');
     await expectText('Save ₹40');
   });

@@ -2,12 +2,16 @@ import { useDisclosure } from '../../lib/use-disclosure';
 import { DiscardSheet } from './discard-sheet';
 import { SheetFrame, type SheetFrameProps } from './sheet-frame';
 
-/** Opens when it mounts. Android back closes it, after a question when it has unsaved changes. */
-export function BottomSheet(props: Omit<SheetFrameProps, 'onAndroidBack'>) {
+interface BottomSheetProps extends Omit<SheetFrameProps, 'confirmClose'> {
+  hasUnsavedChanges?: boolean;
+}
+
+/** Opens when it mounts. With `hasUnsavedChanges`, it asks before it closes. */
+export function BottomSheet({ hasUnsavedChanges, ...props }: BottomSheetProps) {
   const discardSheet = useDisclosure();
   return (
     <>
-      <SheetFrame onAndroidBack={props.hasUnsavedChanges ? discardSheet.open : props.onClose} {...props} />
+      <SheetFrame confirmClose={hasUnsavedChanges ? discardSheet.open : undefined} {...props} />
       {discardSheet.isOpen && <DiscardSheet onConfirm={props.onClose} onClose={discardSheet.close} />}
     </>
   );

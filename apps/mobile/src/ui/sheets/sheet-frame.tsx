@@ -4,7 +4,7 @@ import GorhomBottomSheet, {
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
-import type { ComponentProps, ReactNode } from 'react';
+import { useRef, useState, type ComponentProps, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
@@ -20,7 +20,8 @@ import { useIsShortScreen } from '../theme/use-is-short-screen';
 import { Overlay } from './overlay';
 
 const HANDLE_HEIGHT = 20;
-const ANIMATION = { duration: DURATION_MS.sheetEnter, easing: Easing.bezier(0.2, 0, 0, 1) };
+const ENTER_ANIMATION = { duration: DURATION_MS.sheetEnter, easing: Easing.bezier(0.2, 0, 0, 1) };
+const EXIT_ANIMATION = { ...ENTER_ANIMATION, duration: DURATION_MS.sheetExit };
 
 export interface SheetFrameProps {
   title: string;
@@ -30,15 +31,13 @@ export interface SheetFrameProps {
   heading?: ReactNode;
   /** Must unmount the sheet. */
   onClose: () => void;
-  /** Defaults to `onClose`. */
-  onAndroidBack?: () => void;
+  /** When set, the close button and Android back call it instead, and neither a drag nor a tap outside closes. */
+  confirmClose?: () => void;
   children?: ReactNode;
   /** Stays in view below the scrolling content. */
   footer?: ReactNode;
   /** The failure of the footer's action, shown above it. */
   error?: Error | null;
-  /** While it is set, a tap outside the sheet only closes the keyboard, and a drag does nothing. */
-  hasUnsavedChanges?: boolean;
   /** `rows` has no side padding. `list` is also full height, and its content must scroll by itself. */
   layout?: 'padded' | 'rows' | 'list';
 }
@@ -69,11 +68,10 @@ export function SheetFrame({
   leading,
   heading,
   onClose,
-  onAndroidBack,
+  confirmClose,
   children,
   footer,
   error,
-  hasUnsavedChanges = false,
   layout = 'padded',
 }: SheetFrameProps) {
   const { t } = useTranslation();
@@ -82,8 +80,18 @@ export function SheetFrame({
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
 
+  const sheetRef = useRef<GorhomBottomSheet>(null);
+  const [hasOpened, setHasOpened] = useState(false);
+
+  function requestClose() {
+    if (confirmClose) confirmClose();
+    // The library ignores a close until it has measured the sheet.
+    else if (hasOpened) sheetRef.current?.forceClose(EXIT_ANIMATION);
+    else onClose();
+  }
+
   const gap = useIsShortScreen() ? 'sm' : 'md';
-  const isPersistent = hasUnsavedChanges || keyboardHeight > 0;
+  const isPersistent = confirmClose !== undefined || keyboardHeight > 0;
   const maxHeight = frame.height - insets.top - HANDLE_HEIGHT - SPACING.sm;
   const contentStyle = {
     maxHeight,
@@ -92,19 +100,21 @@ export function SheetFrame({
   };
 
   return (
-    <Overlay label={title} onClose={onAndroidBack ?? onClose}>
+    <Overlay label={title} onClose={requestClose}>
       <GorhomBottomSheet
+        ref={sheetRef}
         accessible={false}
         accessibilityRole="none"
         enablePanDownToClose={!isPersistent}
         overDragResistanceFactor={0}
         enableContentPanningGesture={false}
-        animationConfigs={ANIMATION}
+        animationConfigs={ENTER_ANIMATION}
         backdropComponent={isPersistent ? PersistentBackdrop : Backdrop}
         backgroundStyle={styles.background}
         handleStyle={styles.handle}
         handleIndicatorStyle={styles.handleIndicator}
         style={{ marginHorizontal: Math.max(0, (frame.width - MAX_CONTENT_WIDTH) / 2) }}
+        onChange={() => setHasOpened(true)}
         onClose={onClose}
       >
         <BottomSheetView>
@@ -123,7 +133,7 @@ export function SheetFrame({
                   </Text>
                 )}
               </Column>
-              <IconButton icon={X} label={t('close')} onPress={onClose} />
+              <IconButton icon={X} label={t('close')} onPress={requestClose} />
             </Row>
             {layout === 'list' ? (
               <Column flex={1}>{children}</Column>

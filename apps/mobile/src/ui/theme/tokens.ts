@@ -107,7 +107,7 @@ export const SPACING = { none: 0, xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, 
 export type SpacingName = keyof typeof SPACING;
 
 export const RADII = { badge: 6, control: 12, card: 16, sheet: 24, full: 999 };
-export const DURATION_MS = { sheetEnter: 240, success: 300 };
+export const DURATION_MS = { sheetEnter: 240, sheetExit: 180, success: 300 };
 export const MIN_TOUCH_SIZE = 48;
 /** Forms and sheets do not grow past this width on a tablet. */
 export const MAX_CONTENT_WIDTH = 600;
