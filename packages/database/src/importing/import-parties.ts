@@ -11,6 +11,9 @@ import { runCommand, type Command, type CommandContext } from '../commands/index
 import { appendAuditEntries } from './append-audit-entries.ts';
 import { readActiveParties } from './read-existing.ts';
 
+// Saving a party also settles its ledger, which costs several times what saving a product does.
+const CHUNK_SIZE = 250;
+
 function raisesCreditLimit({ previous, fields }: PartyChange): boolean {
   return (fields.creditLimitPaise ?? Infinity) > (previous?.creditLimitPaise ?? Infinity);
 }
@@ -34,9 +37,11 @@ export function importParties(
   { rows, options, ...progress }: { rows: PartyImportRow[]; options: PartyImportOptions } & ProgressOptions,
 ): Promise<PartyImportPlan> {
   return runCommand(context, 'manageParties', async (command) => {
-    const plan = planPartyImport(rows, await readActiveParties(command.executor), options);
+    const plan = await planPartyImport(rows, await readActiveParties(command.executor), options);
     if (plan.changes.some(raisesCreditLimit)) command.assertPermission('exceedCreditLimit');
-    await processInChunks(plan.changes, progress, (changes) => saveChanges(command, changes));
+    await processInChunks(plan.changes, { ...progress, chunkSize: CHUNK_SIZE }, (changes) =>
+      saveChanges(command, changes),
+    );
     return plan;
   });
 }

@@ -3,6 +3,7 @@ import type { Product } from '../records/index.ts';
 import { getSortKey } from '../search/index.ts';
 import { formatItemName, formatPackSize } from '../units.ts';
 import { MAX_NAME_LENGTH } from '../validation/index.ts';
+import { mapInChunks } from './chunks.ts';
 import type { ProductImportRow } from './import-rows.ts';
 import { areCompatible, matchRecords, type MatchRule } from './match-records.ts';
 
@@ -33,9 +34,9 @@ export function getImportedProductName({ name, variant }: ProductImportRow): str
 }
 
 /** Matches by id, barcode, SKU, name with size, and last by a name that only one product has. */
-export function matchProducts(rows: readonly ProductImportRow[], products: readonly StockedProduct[]) {
+export async function matchProducts(rows: readonly ProductImportRow[], products: readonly StockedProduct[]) {
   const productCountsByName = new Map<string, number>();
-  for (const name of products.map((product) => getSortKey(product.name))) {
+  for (const name of await mapInChunks(products, (product) => getSortKey(product.name))) {
     productCountsByName.set(name, (productCountsByName.get(name) ?? 0) + 1);
   }
   const uniqueNameRule: MatchRule<Identity> = {

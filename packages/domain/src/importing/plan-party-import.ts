@@ -1,6 +1,7 @@
 import { DEFAULT_PARTY_FIELDS, type PartyWithBalance } from '../parties/index.ts';
 import type { Party, PartyFields, PartyType } from '../records/index.ts';
 import { getSortKey } from '../search/index.ts';
+import { forEachInChunks } from './chunks.ts';
 import { hasChangedFields, mergeDefined, type ImportPlan } from './import-plan.ts';
 import type { PartyImportRow } from './import-rows.ts';
 import { areCompatible, matchRecords, type MatchRule } from './match-records.ts';
@@ -37,11 +38,11 @@ function getRowBalance({ balancePaise, receivablePaise }: PartyImportRow, type: 
   return type === 'customer' ? receivablePaise : 0 - receivablePaise;
 }
 
-export function planPartyImport(
+export async function planPartyImport(
   rows: readonly PartyImportRow[],
   parties: readonly PartyWithBalance[],
   options: PartyImportOptions,
-): PartyImportPlan {
+): Promise<PartyImportPlan> {
   const plan: PartyImportPlan = { changes: [], unchangedCount: 0, problems: [] };
   const chosenType = options.partyType === 'byBalance' ? undefined : options.partyType;
   const identities = rows.map(({ id, name, fields }): Identity => ({
@@ -50,11 +51,11 @@ export function planPartyImport(
     name,
     type: fields.type ?? chosenType,
   }));
-  const matches = matchRecords(identities, parties, MATCH_RULES);
+  const matches = await matchRecords(identities, parties, MATCH_RULES);
   const getPhoneKey = ({ type, phone }: PartyFields) => `${type} ${phone}`;
   const usedPhoneKeys = new Set(parties.map(getPhoneKey));
 
-  for (const [rowIndex, row] of rows.entries()) {
+  await forEachInChunks(rows, (row, rowIndex) => {
     const { rowNumber, name } = row;
     const previous = matches[rowIndex] ?? null;
     const type = chosenType ?? ((row.receivablePaise ?? 0) < 0 ? 'supplier' : 'customer');
@@ -63,7 +64,7 @@ export function planPartyImport(
 
     if (previous && fields.type !== previous.type) {
       plan.problems.push({ rowNumber, field: 'type', code: 'partyTypeLocked' });
-      continue;
+      return;
     }
     if (fields.phone && fields.phone !== previous?.phone && usedPhoneKeys.has(getPhoneKey(fields))) {
       plan.problems.push({ rowNumber, field: 'phone', code: 'duplicatePhone' });
@@ -88,6 +89,6 @@ export function planPartyImport(
 
     if (!previous || hasChangedFields(previous, fields)) plan.changes.push({ previous, fields });
     else plan.unchangedCount++;
-  }
+  });
   return plan;
 }

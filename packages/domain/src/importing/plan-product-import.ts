@@ -40,7 +40,7 @@ export async function planProductImport(
   options: ProductImportOptions,
 ): Promise<ProductImportPlan> {
   const plan: ProductImportPlan = { changes: [], unchangedCount: 0, problems: [] };
-  const matches = matchProducts(rows, products);
+  const matches = await matchProducts(rows, products);
   const categoryIds = new Map(categories.map(({ id, name }) => [getSortKey(name), id]));
   const barcodeOwners = new Map(
     products.map((product) => [product.barcode && getBarcodeKey(product.barcode), product]),
