@@ -123,6 +123,7 @@ describe('a workbook is refused', () => {
     ['for text in a numeric cell', '<c r="A1"><v>ten</v></c>'],
     ['for a repeated cell', NUMBER_CELL + NUMBER_CELL],
     ['for rows out of order', `<c r="A2"><v>2</v></c></row><row>${NUMBER_CELL}`],
+    ['for megabytes of text between two tags', ' '.repeat(2_000_000)],
     ['for mismatched tags', '<c r="A1"><v>1</c>'],
   ]) {
     test(title, () => assert.rejects(readCells(cellsXml), UNREADABLE));

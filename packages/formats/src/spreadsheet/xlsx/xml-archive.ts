@@ -9,6 +9,8 @@ const UNCOMPRESSED_METHOD = 0;
 const INFLATE_CHUNK_BYTE_COUNT = 4 * 1024;
 const PARSE_CHUNK_BYTE_COUNT = 32 * 1024;
 const CHUNKS_PER_YIELD = 6;
+// saxen scans an unfinished text again for each chunk. A cell holds at most 32,767 characters.
+const MAX_TEXT_LENGTH = 1024 * 1024;
 
 /** Empty `bytes` give one empty chunk, so that input which inflates to nothing still counts toward a yield. */
 function* splitBytes(bytes: Uint8Array, chunkByteCount: number) {
@@ -40,7 +42,12 @@ export function openXmlArchive(bytes: Uint8Array, progress: ProgressOptions) {
     const entry = entries.get(path);
     if (!entry) throw new Error(`The archive has no entry "${path}"`);
     const parser = createXmlParser(listener);
-    const decoder = new DecodeUTF8((xml) => parser.write(xml));
+    let textLength = 0;
+    const decoder = new DecodeUTF8((xml) => {
+      textLength = xml.includes('<') ? 0 : textLength + xml.length;
+      if (textLength > MAX_TEXT_LENGTH) throw new Error(`"${path}" has a text longer than ${MAX_TEXT_LENGTH}`);
+      parser.write(xml);
+    });
     for (const chunk of inflateEntry(entry)) {
       parsedByteCount += chunk.length;
       if (parsedByteCount > declaredByteCount) throw new Error(`"${path}" exceeds the archive's declared size`);
