@@ -2,8 +2,6 @@ import { DomainError } from '@pos/domain';
 
 const BYTES_PER_MEGABYTE = 1024 * 1024;
 const MAX_SPREADSHEET_MEGABYTE_COUNT = 20;
-// A small file can unpack to more than a phone has memory for.
-const MAX_UNPACKED_MEGABYTE_COUNT = 100;
 const MAX_SPREADSHEET_ROW_COUNT = 50_000;
 /** The rows that a title, the headings and totals can add to a sheet's data. */
 export const MAX_SURROUNDING_ROW_COUNT = 50;
@@ -13,11 +11,6 @@ export function assertSpreadsheetSize(byteCount: number, maxMegabyteCount = MAX_
   if (byteCount > maxMegabyteCount * BYTES_PER_MEGABYTE) {
     throw new DomainError({ code: 'importFileTooLarge', maxMegabyteCount });
   }
-}
-
-/** Throws `importFileTooLarge`. */
-export function assertUnpackedSize(byteCount: number): void {
-  assertSpreadsheetSize(byteCount, MAX_UNPACKED_MEGABYTE_COUNT);
 }
 
 /** Throws `importTooManyRows`. */

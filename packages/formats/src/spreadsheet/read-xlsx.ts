@@ -1,0 +1,47 @@
+import { strFromU8, unzipSync, zipSync } from 'fflate';
+import readXlsxFile, { type CellValue } from 'read-excel-file/universal';
+import { convertDecimalCommas } from './decimal-commas.ts';
+import { assertRowCount, assertSpreadsheetSize, MAX_SURROUNDING_ROW_COUNT } from './limits.ts';
+import type { Sheet } from './sheet.ts';
+
+// A small file can unpack to more XML than a phone has memory for.
+const MAX_UNPACKED_MEGABYTE_COUNT = 100;
+const EXCEL_DIGIT_COUNT = 15;
+
+function unpackXmlFiles(bytes: Uint8Array) {
+  let byteCount = 0;
+  return unzipSync(bytes, {
+    filter({ name, originalSize }) {
+      const isXml = /\.(xml|rels)$/i.test(name);
+      if (isXml) byteCount += originalSize;
+      assertSpreadsheetSize(byteCount, MAX_UNPACKED_MEGABYTE_COUNT);
+      return isXml;
+    },
+  });
+}
+
+/** Takes a fraction of the time that parsing the sheet does. */
+function countFilledRows(sheetXml: Uint8Array): number {
+  return strFromU8(sheetXml)
+    .split('</row>')
+    .filter((rowXml) => rowXml.includes('</v>') || rowXml.includes('</is>')).length;
+}
+
+function formatCell(value: CellValue | null): string {
+  if (value instanceof Date) return value.toISOString().slice(0, 10);
+  // Rounding as Excel does removes floating-point noise, such as 0.30000000000000004.
+  return typeof value === 'number' ? String(Number(value.toPrecision(EXCEL_DIGIT_COUNT))) : String(value ?? '');
+}
+
+export async function readXlsx(bytes: Uint8Array): Promise<Sheet<string>[]> {
+  const files = unpackXmlFiles(bytes);
+  for (const [path, xml] of Object.entries(files)) {
+    if (path.includes('worksheets/')) assertRowCount(countFilledRows(xml) - MAX_SURROUNDING_ROW_COUNT);
+  }
+  // read-excel-file inflates a large entry in a Worker, which Hermes lacks, so it receives uncompressed entries.
+  const sheets = await readXlsxFile(zipSync(files, { level: 0 }));
+  return sheets.map(({ sheet, data }) => ({
+    name: sheet,
+    rows: convertDecimalCommas(data).map((row) => row.map(formatCell)),
+  }));
+}
