@@ -1,7 +1,8 @@
 import { strFromU8, unzipSync, zipSync } from 'fflate';
 import readXlsxFile, { type CellValue } from 'read-excel-file/universal';
+import { assertSheetSize } from './assert-sheet-size.ts';
 import { convertDecimalCommas } from './decimal-commas.ts';
-import { assertRowCount, assertSpreadsheetSize, MAX_SURROUNDING_ROW_COUNT } from './limits.ts';
+import { assertSpreadsheetSize } from './limits.ts';
 import type { Sheet } from './sheet.ts';
 
 // A small file can unpack to more XML than a phone has memory for.
@@ -20,13 +21,6 @@ function unpackXmlFiles(bytes: Uint8Array) {
   });
 }
 
-/** Takes a fraction of the time that parsing the sheet does. */
-function countFilledRows(sheetXml: Uint8Array): number {
-  return strFromU8(sheetXml)
-    .split('</row>')
-    .filter((rowXml) => rowXml.includes('</v>') || rowXml.includes('</is>')).length;
-}
-
 function formatCell(value: CellValue | null): string {
   if (value instanceof Date) return value.toISOString().slice(0, 10);
   // Rounding as Excel does removes floating-point noise, such as 0.30000000000000004.
@@ -36,11 +30,12 @@ function formatCell(value: CellValue | null): string {
 export async function readXlsx(bytes: Uint8Array): Promise<Sheet<string>[]> {
   const files = unpackXmlFiles(bytes);
   for (const [path, xml] of Object.entries(files)) {
-    if (path.includes('worksheets/')) assertRowCount(countFilledRows(xml) - MAX_SURROUNDING_ROW_COUNT);
+    if (path.includes('worksheets/')) assertSheetSize(strFromU8(xml));
   }
   // read-excel-file inflates a large entry in a Worker, which Hermes lacks, so it receives uncompressed entries.
   const sheets = await readXlsxFile(zipSync(files, { level: 0 }));
-  return sheets.map(({ sheet, data }) => ({
+  // A sheet that holds only a chart has no `data`, despite its type.
+  return sheets.map(({ sheet, data = [] }) => ({
     name: sheet,
     rows: convertDecimalCommas(data).map((row) => row.map(formatCell)),
   }));
