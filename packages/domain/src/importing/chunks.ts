@@ -10,17 +10,22 @@ export interface ProgressOptions {
   onProgress?: (fraction: number) => void;
 }
 
-/** Yields to the event loop after each chunk, so that the screen can draw. Throws `importCancelled` once aborted. */
+/** Reports `fraction` and yields to the event loop, so that the screen can draw. Throws `importCancelled` once aborted. */
+export async function yieldProgress({ signal, onProgress }: ProgressOptions, fraction: number): Promise<void> {
+  onProgress?.(fraction);
+  await new Promise((resolve) => setTimeout(resolve, 0));
+  if (signal?.aborted) throw new DomainError({ code: 'importCancelled' });
+}
+
+/** Calls `yieldProgress` after each chunk. */
 export async function processInChunks<Item>(
   items: readonly Item[],
-  { chunkSize = DEFAULT_CHUNK_SIZE, signal, onProgress }: ProgressOptions & { chunkSize?: number },
+  { chunkSize = DEFAULT_CHUNK_SIZE, ...progress }: ProgressOptions & { chunkSize?: number },
   processChunk: (chunk: Item[], startIndex: number) => void | Promise<void>,
 ): Promise<void> {
   for (let startIndex = 0; startIndex < items.length; startIndex += chunkSize) {
     await processChunk(items.slice(startIndex, startIndex + chunkSize), startIndex);
-    onProgress?.(Math.min(1, (startIndex + chunkSize) / items.length));
-    await new Promise((resolve) => setTimeout(resolve, 0));
-    if (signal?.aborted) throw new DomainError({ code: 'importCancelled' });
+    await yieldProgress(progress, Math.min(1, (startIndex + chunkSize) / items.length));
   }
 }
 

@@ -17,7 +17,6 @@ export type ProductErrorDetails =
   | { code: 'duplicateCategory'; categoryName: string }
   | { code: 'importFileTooLarge'; maxMegabyteCount: number }
   | { code: 'importTooManyRows'; maxRowCount: number }
-  | { code: 'importSheetTooLarge'; lastRowNumber: number; lastColumnLetters: string }
   | { code: 'importFileUnreadable' }
   | { code: 'importUnclosedQuote'; rowNumber: number }
   | { code: 'importFileEmpty' }

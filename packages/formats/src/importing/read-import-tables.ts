@@ -1,4 +1,4 @@
-import { DomainError, parseDecimal, type ImportRow } from '@pos/domain';
+import { DomainError, parseDecimal, yieldProgress, type ImportRow, type ProgressOptions } from '@pos/domain';
 import { assertRowCount, MAX_SURROUNDING_ROW_COUNT } from '../spreadsheet/limits.ts';
 import { readSpreadsheet } from '../spreadsheet/read-spreadsheet.ts';
 import { countSheetColumns, type Sheet } from '../spreadsheet/sheet.ts';
@@ -54,8 +54,11 @@ function findTable<Field extends string>(
 export async function readImportTables<Field extends string>(
   bytes: Uint8Array,
   format: ImportFormat<Field, ImportRow>,
+  progress: ProgressOptions = {},
 ): Promise<[ImportTable<Field>, ...ImportTable<Field>[]]> {
-  const [bestTable, ...otherTables] = (await readSpreadsheet(bytes))
+  const sheets = await readSpreadsheet(bytes, progress);
+  await yieldProgress(progress, 1);
+  const [bestTable, ...otherTables] = sheets
     .map((sheet) => findTable(sheet, format))
     .filter((table) => table.rows.length > 0)
     .sort((a, b) => countFields(b.columns) - countFields(a.columns));

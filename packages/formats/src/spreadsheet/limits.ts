@@ -1,10 +1,10 @@
 import { DomainError } from '@pos/domain';
-import { getColumnLetters } from './sheet.ts';
 
 const BYTES_PER_MEGABYTE = 1024 * 1024;
 const MAX_SPREADSHEET_MEGABYTE_COUNT = 20;
+// A small file can unpack to more than a phone has memory for.
+const MAX_UNPACKED_MEGABYTE_COUNT = 100;
 const MAX_SPREADSHEET_ROW_COUNT = 50_000;
-const MAX_CELL_COUNT = 5_000_000;
 /** The rows that a title, the headings and totals can add to a sheet's data. */
 export const MAX_SURROUNDING_ROW_COUNT = 50;
 
@@ -15,18 +15,13 @@ export function assertSpreadsheetSize(byteCount: number, maxMegabyteCount = MAX_
   }
 }
 
+/** Throws `importFileTooLarge`. */
+export function assertUnpackedSize(byteCount: number): void {
+  assertSpreadsheetSize(byteCount, MAX_UNPACKED_MEGABYTE_COUNT);
+}
+
 /** Throws `importTooManyRows`. */
 export function assertRowCount(dataRowCount: number): void {
   if (dataRowCount <= MAX_SPREADSHEET_ROW_COUNT) return;
   throw new DomainError({ code: 'importTooManyRows', maxRowCount: MAX_SPREADSHEET_ROW_COUNT });
-}
-
-/** Throws `importSheetTooLarge`. Empty cells count, so one stray value far from the data can exceed the limit. */
-export function assertCellCount(rowCount: number, columnCount: number): void {
-  if (rowCount * columnCount <= MAX_CELL_COUNT) return;
-  throw new DomainError({
-    code: 'importSheetTooLarge',
-    lastRowNumber: rowCount,
-    lastColumnLetters: getColumnLetters(columnCount - 1),
-  });
 }

@@ -19,8 +19,3 @@ export function getColumnLetters(columnIndex: number): string {
   const prefix = columnIndex < 26 ? '' : getColumnLetters(Math.floor(columnIndex / 26) - 1);
   return prefix + String.fromCharCode(65 + (columnIndex % 26));
 }
-
-/** "A" → 0, "AA" → 26. */
-export function getColumnIndex(columnLetters: string): number {
-  return [...columnLetters].reduce((number, letter) => number * 26 + letter.charCodeAt(0) - 64, 0) - 1;
-}

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import { strFromU8, unzipSync } from 'fflate';
+import readXlsxFile from 'read-excel-file/universal';
 import { createCsvFile, createWorkbook, CSV_BYTE_ORDER_MARK, formatCsvRows, readSpreadsheet } from './index.ts';
 
 const readRows = async (content) => (await readSpreadsheet(Buffer.from(content)))[0].rows;
@@ -29,6 +30,25 @@ describe('CSV', () => {
   test('a file of several chunks reads back in order', async () => {
     const rows = Array.from({ length: 2500 }, (_, index) => [`Item ${index}`]);
     assert.deepEqual((await readRows(await createCsvFile(rows))).slice(0, -1), rows);
+  });
+
+  test('quoted line breaks survive the pauses of a long file', async () => {
+    const rows = Array.from({ length: 6000 }, (_, index) => [`Item\n${index}`, 'a,"b"']);
+    assert.deepEqual((await readRows(await createCsvFile(rows))).slice(0, -1), rows);
+  });
+
+  test('a long file reports the fraction that was read', async () => {
+    const fractions = [];
+    await readSpreadsheet(Buffer.from('Tea,10\n'.repeat(10_000)), {
+      onProgress: (fraction) => fractions.push(fraction),
+    });
+    assert.deepEqual(fractions, [0.25, 0.5, 0.75]);
+  });
+
+  test('a stray quote after a pause is refused with its row number', async () => {
+    await assert.rejects(readRows('Tea,10\n'.repeat(6000) + '"Salt,20'), {
+      details: { code: 'importUnclosedQuote', rowNumber: 6001 },
+    });
   });
 
   test('appended chunks read back as their rows', async () => {
@@ -63,6 +83,13 @@ describe('XLSX', () => {
     assert.deepEqual(await readSpreadsheet(bytes), [
       { name: 'Codes', rows: [['0713', '8901058851335']] },
       { name: 'Amounts', rows: [['0.3', '', 'चीनी']] },
+    ]);
+  });
+
+  test('an independent library reads a written workbook', async () => {
+    const rows = [['Tea & चीनी', null, 26.5]];
+    assert.deepEqual(await readXlsxFile(await createWorkbook([{ name: 'Items', rows }])), [
+      { sheet: 'Items', data: rows },
     ]);
   });
 

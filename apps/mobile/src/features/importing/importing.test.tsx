@@ -78,6 +78,26 @@ describe('in an empty shop', () => {
     await expectText('1 product imported');
   });
 
+  describe('while a file is being opened', () => {
+    let finishRead;
+    beforeEach(async () => {
+      const bytes = Uint8Array.from(Buffer.from('Name,Price\nPoha,42'));
+      const read = new Promise((resolve) => (finishRead = () => resolve(bytes)));
+      jest.spyOn(phone.services.fileStore, 'readBytes').mockReturnValueOnce(read);
+      await chooseFile(bytes);
+    });
+
+    test('the screen shows progress', async () => {
+      await expectText('Opening the file');
+    });
+
+    test('the user can cancel', async () => {
+      await pressControl('Cancel');
+      finishRead();
+      await expectText('The import was cancelled. Nothing was saved.');
+    });
+  });
+
   test('a file that is not a spreadsheet says what to do', async () => {
     await chooseFile([0xd0, 0xcf, 0x11, 0xe0]);
     await expectText(/Save it as an Excel workbook/);

@@ -1,5 +1,4 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import FileUp from 'lucide-react-native/icons/file-up';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAndroidBack } from '../../lib/use-android-back';
@@ -9,34 +8,21 @@ import {
   Button,
   Column,
   EmptyState,
-  ProgressBar,
   RowList,
   Screen,
   SectionHeader,
   SegmentedControl,
-  Text,
 } from '../../ui';
 import { ColumnFields } from './column-fields';
 import { ImportCounts } from './import-counts';
 import type { ImportKind, ImportTypes, KindPlan } from './import-kind';
 import { ProblemList } from './problem-list';
+import { ProgressStep } from './progress-step';
 import type { ImportFile } from './start-step';
 import { useImportCommand } from './use-import-command';
 import { useImportPreview } from './use-import-preview';
 
 const TABS = ['preview', 'problems', 'columns'] as const;
-
-function ImportProgress({ phase, fraction }: { phase: 'reading' | 'saving'; fraction: number }) {
-  const { t } = useTranslation('importing');
-  return (
-    <EmptyState icon={FileUp} title={t(`progress.${phase}`)} message={t('progress.note')}>
-      <Column gap="sm" style={{ alignSelf: 'stretch' }}>
-        <Text variant="headline" color="primary" align="center" isNumeric>{`${Math.round(fraction * 100)}%`}</Text>
-        <ProgressBar fraction={fraction} label={t(`progress.${phase}`)} />
-      </Column>
-    </EmptyState>
-  );
-}
 
 interface ReviewStepProps<Types extends ImportTypes> {
   kind: ImportKind<Types>;
@@ -46,7 +32,7 @@ interface ReviewStepProps<Types extends ImportTypes> {
 }
 
 export function ReviewStep<Types extends ImportTypes>({ kind, file, onImported, onBack }: ReviewStepProps<Types>) {
-  const { t } = useTranslation(['importing', 'common']);
+  const { t } = useTranslation('importing');
   const [table, setTable] = useState(file.tables[0]);
   const [options, setOptions] = useState(kind.defaultOptions);
   const [tab, setTab] = useState<(typeof TABS)[number]>(table.columns.name === undefined ? 'columns' : 'preview');
@@ -55,18 +41,18 @@ export function ReviewStep<Types extends ImportTypes>({ kind, file, onImported, 
   const saving = useImportCommand(kind, (plan) => onImported({ plan, rowCount }));
   const goBack = saving.isPending ? saving.cancel : onBack;
   useAndroidBack(goBack);
-  const header = <AppBar title={t(`${kind.name}.title`)} subtitle={file.name} onNavigate={goBack} />;
+  const title = t(`${kind.name}.title`);
 
   if (!preview || saving.isPending) {
-    const footer = (
-      <ActionBar key="progress" error={reading.error}>
-        <Button flex={1} variant="tonal" label={t('common:cancel')} onPress={goBack} />
-      </ActionBar>
-    );
     return (
-      <Screen header={header} footer={footer}>
-        <ImportProgress phase={preview ? 'saving' : 'reading'} fraction={(preview ? saving : reading).fraction} />
-      </Screen>
+      <ProgressStep
+        title={title}
+        fileName={file.name}
+        phase={preview ? 'saving' : 'reading'}
+        fraction={(preview ? saving : reading).fraction}
+        error={reading.error}
+        onCancel={goBack}
+      />
     );
   }
 
@@ -83,7 +69,7 @@ export function ReviewStep<Types extends ImportTypes>({ kind, file, onImported, 
     </ActionBar>
   );
   return (
-    <Screen header={header} footer={footer}>
+    <Screen header={<AppBar title={title} subtitle={file.name} onNavigate={goBack} />} footer={footer}>
       <Column gap="sm" paddingX="lg" paddingY="sm">
         <ImportCounts plan={plan} rowCount={rowCount} />
         <SegmentedControl

@@ -1,12 +1,15 @@
 import { assertSpreadsheetSize, readImportTables, type ImportTable } from '@pos/formats';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import FileUp from 'lucide-react-native/icons/file-up';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '../../data';
 import { useServices } from '../../services';
 import { ActionBar, AppBar, Button, Card, IconTile, Screen, ScrollContent, Text } from '../../ui';
 import { ExportButton } from './export-button';
 import type { ImportKind, ImportTypes } from './import-kind';
+import { ProgressStep } from './progress-step';
+import { useProgress } from './use-progress';
 
 const IMPORT_PATH = 'cache/import';
 
@@ -24,18 +27,26 @@ export function StartStep<Types extends ImportTypes>({
 }) {
   const { t } = useTranslation('importing');
   const { fileStore, fileExchange } = useServices();
+  const { fraction, startTask, cancel } = useProgress();
+  const [fileName, setFileName] = useState<string | null>(null);
   const chooseFile = useAction(
     async () => {
       const file = await fileExchange.pickFile();
       if (!file) return;
       assertSpreadsheetSize(file.byteCount);
+      const progress = startTask();
+      setFileName(file.name);
       await file.saveTo(IMPORT_PATH);
       const bytes = await fileStore.readBytes(IMPORT_PATH);
       await fileStore.deletePath(IMPORT_PATH);
-      onFileRead({ name: file.name, tables: await readImportTables(bytes, kind.format) });
+      onFileRead({ name: file.name, tables: await readImportTables(bytes, kind.format, progress) });
     },
-    { isErrorInline: true },
+    { isErrorInline: true, onError: () => setFileName(null) },
   );
+  const title = t(`${kind.name}.title`);
+  if (fileName !== null) {
+    return <ProgressStep title={title} fileName={fileName} phase="opening" fraction={fraction} onCancel={cancel} />;
+  }
 
   const footer = (
     <ActionBar error={chooseFile.error}>
@@ -49,7 +60,7 @@ export function StartStep<Types extends ImportTypes>({
     </ActionBar>
   );
   return (
-    <Screen header={<AppBar title={t(`${kind.name}.title`)} />} background="background" footer={footer}>
+    <Screen header={<AppBar title={title} />} background="background" footer={footer}>
       <ScrollContent>
         <Card padding="lg" gap="sm">
           <IconTile icon={FileSpreadsheet} size={56} />

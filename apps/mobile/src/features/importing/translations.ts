@@ -15,6 +15,7 @@ export const en = {
     export: { xlsx: 'Export Excel', csv: 'Export CSV' },
   },
   progress: {
+    opening: 'Opening the file',
     reading: 'Reading the file',
     saving: 'Importing',
     note: 'If you cancel, nothing is saved.',
@@ -84,6 +85,7 @@ export const hi: typeof en = {
     export: { xlsx: 'Excel बनाएँ', csv: 'CSV बनाएँ' },
   },
   progress: {
+    opening: 'फ़ाइल खोली जा रही है',
     reading: 'फ़ाइल पढ़ी जा रही है',
     saving: 'इंपोर्ट हो रहा है',
     note: 'रद्द करने पर कुछ सेव नहीं होगा।',

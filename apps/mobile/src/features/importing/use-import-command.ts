@@ -1,8 +1,8 @@
 import type { CommandContext } from '@pos/database';
-import { useEffect, useRef, useState } from 'react';
 import { useCommand } from '../../data';
 import { useServices } from '../../services';
 import type { ImportKind, ImportTypes, KindPlan } from './import-kind';
+import { useProgress } from './use-progress';
 
 /** Saves an import with progress. Leaving the screen cancels it. */
 export function useImportCommand<Types extends ImportTypes>(
@@ -10,14 +10,10 @@ export function useImportCommand<Types extends ImportTypes>(
   onImported: (plan: KindPlan<Types>) => void,
 ) {
   const { haptics } = useServices();
-  const [fraction, setFraction] = useState(0);
-  const controllerRef = useRef<AbortController>(null);
-  useEffect(() => () => controllerRef.current?.abort(), []);
+  const { fraction, startTask, cancel } = useProgress();
 
   function importRows(context: CommandContext, input: { rows: Types['row'][]; options: Types['options'] }) {
-    controllerRef.current = new AbortController();
-    setFraction(0);
-    return kind.importRows(context, { ...input, signal: controllerRef.current.signal, onProgress: setFraction });
+    return kind.importRows(context, { ...input, ...startTask() });
   }
 
   const command = useCommand(importRows, {
@@ -27,5 +23,5 @@ export function useImportCommand<Types extends ImportTypes>(
       onImported(plan);
     },
   });
-  return { ...command, fraction, cancel: () => controllerRef.current?.abort() };
+  return { ...command, fraction, cancel };
 }
