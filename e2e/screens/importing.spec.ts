@@ -56,6 +56,9 @@ test('large files', async ({ app }) => {
   await chooseFile(app, createLines(50_001));
   await expect(app.getText(/more than 50,000 rows/)).toBeVisible();
   await app.captureScreen('importing-states/1-refused');
+  await chooseFile(app, ['Name,Price', `Poha,42${','.repeat(300)}x`]);
+  await expect(app.getText(/^Cell KP2 is too far/)).toBeVisible();
+  await app.captureScreen('importing-states/6-distant-cell');
   await chooseFile(app, createLines(40_000));
   await app.pressControl('Import 40,000 products');
   await app.captureScreen('importing-states/2-progress');

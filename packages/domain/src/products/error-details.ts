@@ -17,6 +17,7 @@ export type ProductErrorDetails =
   | { code: 'duplicateCategory'; categoryName: string }
   | { code: 'importFileTooLarge'; maxMegabyteCount: number }
   | { code: 'importTooManyRows'; maxRowCount: number }
+  | { code: 'importDistantCell'; cellReference: string }
   | { code: 'importFileUnreadable' }
   | { code: 'importUnclosedQuote'; rowNumber: number }
   | { code: 'importFileEmpty' }

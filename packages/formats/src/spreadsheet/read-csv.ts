@@ -1,7 +1,13 @@
 import { DomainError, mapInChunks, sumBy, yieldProgress, type ProgressOptions } from '@pos/domain';
 import Papa from 'papaparse';
 import { convertDecimalCommas, POSSIBLE_DECIMAL_COMMA_PATTERN } from './decimal-commas.ts';
-import { assertRowCount, MAX_SURROUNDING_ROW_COUNT } from './limits.ts';
+import {
+  assertRowCount,
+  assertValuePosition,
+  MAX_COLUMN_NUMBER,
+  MAX_ROW_NUMBER,
+  MAX_SURROUNDING_ROW_COUNT,
+} from './limits.ts';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const SAMPLE_LENGTH = 20_000;
@@ -25,6 +31,7 @@ function chooseDelimiter(text: string): string {
 async function parseRows(text: string, delimiter: string, progress: ProgressOptions): Promise<string[][]> {
   const rows: string[][] = [];
   let pausedParser: Papa.Parser | undefined;
+  let rowNumber = 0;
   let filledRowCount = 0;
   let parsedLength = 0;
 
@@ -33,11 +40,16 @@ async function parseRows(text: string, delimiter: string, progress: ProgressOpti
     // The fast mode splits the rest of `text` again after each pause.
     fastMode: false,
     step({ data, errors, meta }, parser) {
+      rowNumber++;
       // Papa would read the rows after a stray quote as one cell.
-      if (errors.length > 0) throw new DomainError({ code: 'importUnclosedQuote', rowNumber: rows.length + 1 });
-      rows.push(data);
-      if (data.some((cell) => cell.trim() !== '')) assertRowCount(++filledRowCount - MAX_SURROUNDING_ROW_COUNT);
-      if (rows.length % ROWS_PER_YIELD !== 0) return;
+      if (errors.length > 0) throw new DomainError({ code: 'importUnclosedQuote', rowNumber });
+      const lastValueIndex = data.findLastIndex((cell) => cell.trim() !== '');
+      if (lastValueIndex !== -1) {
+        assertValuePosition(rowNumber, lastValueIndex + 1);
+        assertRowCount(++filledRowCount - MAX_SURROUNDING_ROW_COUNT);
+      }
+      if (rowNumber <= MAX_ROW_NUMBER) rows.push(data.slice(0, MAX_COLUMN_NUMBER));
+      if (rowNumber % ROWS_PER_YIELD !== 0) return;
       // `cursor` counts from the previous pause.
       parsedLength += meta.cursor;
       if (parsedLength >= text.length) return;

@@ -51,6 +51,16 @@ describe('CSV', () => {
     });
   });
 
+  test('a stray value in a distant column is refused with its cell', async () => {
+    await assert.rejects(readRows(`Tea,10\nSalt${','.repeat(16_383)}x`), {
+      details: { code: 'importDistantCell', cellReference: 'XFD2' },
+    });
+  });
+
+  test('blank rows past the last allowed row are dropped', async () => {
+    assert.equal((await readRows('Tea,10\n' + ',\n'.repeat(150_000))).length, 100_000);
+  });
+
   test('appended chunks read back as their rows', async () => {
     const text = CSV_BYTE_ORDER_MARK + formatCsvRows([['चीनी', 'a,"b"']]) + formatCsvRows([['=SUM(A1)', 2.5]]);
     assert.deepEqual((await readRows(text)).slice(0, 2), [

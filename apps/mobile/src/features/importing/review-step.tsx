@@ -58,7 +58,7 @@ export function ReviewStep<Types extends ImportTypes>({ kind, file, onImported, 
 
   const { rows, plan, problems } = preview;
   const footer = (
-    <ActionBar key="review" error={reading.error ?? saving.error}>
+    <ActionBar error={reading.error ?? saving.error}>
       <Button
         flex={1}
         label={t(`${kind.name}.action`, { count: plan.changes.length })}

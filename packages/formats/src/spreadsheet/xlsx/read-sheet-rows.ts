@@ -1,12 +1,11 @@
 import { mapInChunks } from '@pos/domain';
-import { assertRowCount, assertUnpackedSize, MAX_SURROUNDING_ROW_COUNT } from '../limits.ts';
+import { assertRowCount, assertValuePosition, MAX_SURROUNDING_ROW_COUNT } from '../limits.ts';
 import { createTextListener } from './cell-text.ts';
 import { parseCell, type CellValue } from './parse-cell.ts';
 import type { Workbook } from './read-workbook.ts';
 import type { XmlArchive } from './xml-archive.ts';
 
 const CELL_REFERENCE_PATTERN = /^([A-Z]+)([1-9]\d*)$/;
-const BYTES_PER_CELL = 4;
 
 /** "AA3" → row 3, column 27. */
 function parseCellReference(reference = '') {
@@ -17,7 +16,7 @@ function parseCellReference(reference = '') {
   return { rowNumber: Number(match[2]), columnNumber };
 }
 
-/** Returns rows of equal length, from the first row and column to the last ones that hold a value. */
+/** Returns the rows up to the last one that holds a value. A blank row has no cells, and the others are equally long. */
 export async function readSheetRows(archive: XmlArchive, path: string, workbook: Workbook): Promise<CellValue[][]> {
   const rows: (CellValue[] | undefined)[] = [];
   let filledRowCount = 0;
@@ -29,11 +28,8 @@ export async function readSheetRows(archive: XmlArchive, path: string, workbook:
     if (value === '') return;
     const row = rows[rowNumber - 1] ?? [];
     if (rowNumber < rows.length || columnNumber <= row.length) throw new Error(`Cell ${attributes.r} is out of order`);
-    if (rowNumber > rows.length || columnNumber > columnCount) {
-      columnCount = Math.max(columnCount, columnNumber);
-      // One distant cell makes a grid of empty cells.
-      assertUnpackedSize(rowNumber * columnCount * BYTES_PER_CELL);
-    }
+    assertValuePosition(rowNumber, columnNumber);
+    columnCount = Math.max(columnCount, columnNumber);
     if (row.length === 0) {
       assertRowCount(++filledRowCount - MAX_SURROUNDING_ROW_COUNT);
       rows[rowNumber - 1] = row;
@@ -42,5 +38,5 @@ export async function readSheetRows(archive: XmlArchive, path: string, workbook:
     row.push(value);
   });
   await archive.parsePart(path, listener);
-  return mapInChunks([...rows], (row = []) => row.concat(new Array<string>(columnCount - row.length).fill('')));
+  return mapInChunks([...rows], (row) => row?.concat(new Array<string>(columnCount - row.length).fill('')) ?? []);
 }

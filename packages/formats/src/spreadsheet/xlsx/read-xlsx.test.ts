@@ -87,16 +87,16 @@ describe('a number format', () => {
 
 describe('the layout', () => {
   test('keeps the position of sparse cells', async () => {
-    const rows = [
-      ['', '', '1'],
-      ['', '', ''],
-      ['2', '', ''],
-    ];
+    const rows = [['', '', '1'], [], ['2', '', '']];
     assert.deepEqual(await readCells('<c r="C1"><v>1</v></c></row><row><c r="A3"><v>2</v></c>'), rows);
   });
 
   test('ends at the last value', async () => {
     assert.deepEqual(await readCells(`${NUMBER_CELL}<c r="Z1" s="1"/></row><row><c r="A9" s="1"/>`), [['1']]);
+  });
+
+  test('ignores a formula that is filled down and gives no text', async () => {
+    assert.deepEqual(await readCells(`${NUMBER_CELL}</row><row><c r="A200000" t="str"><f>""</f><v></v></c>`), [['1']]);
   });
 
   test('finds a sheet by an absolute path', async () => {
@@ -146,9 +146,13 @@ describe('a workbook is refused', () => {
     await assert.rejects(readRows(setDeclaredSize(bytes, 100)), UNREADABLE);
   });
 
-  test('for a distant cell whose grid would not fit in memory', async () => {
-    await assert.rejects(readCells('<c r="XFD1048576"><v>1</v></c>'), TOO_LARGE);
-  });
+  for (const cellReference of ['A1048576', 'XFD2']) {
+    test(`for a stray value in ${cellReference}, which the error names`, async () => {
+      await assert.rejects(readCells(`<c r="${cellReference}"><v>1</v></c>`), {
+        details: { code: 'importDistantCell', cellReference },
+      });
+    });
+  }
 });
 
 describe('a long workbook', async () => {

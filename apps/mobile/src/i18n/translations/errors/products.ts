@@ -8,6 +8,8 @@ export const en = {
   duplicateCategory: 'There is already a category called {{categoryName}}.',
   importFileTooLarge: 'This file holds more than {{maxMegabyteCount}} MB. Split it into smaller files.',
   importTooManyRows: 'This file has more than {{maxRowCount}} rows. Split it into smaller files.',
+  importDistantCell:
+    'Cell {{cellReference}} is too far from the start of the sheet. Empty it or move it, then save the file again.',
   importFileUnreadable:
     'This file cannot be read. Save it as an Excel workbook (.xlsx) without a password, or as “CSV UTF-8”.',
   importUnclosedQuote: 'Row {{rowNumber}} has a stray quotation mark ("). Correct it and choose the file again.',
@@ -24,6 +26,7 @@ export const hi: typeof en = {
   duplicateCategory: '{{categoryName}} नाम की श्रेणी पहले से है।',
   importFileTooLarge: 'इस फ़ाइल में {{maxMegabyteCount}} MB से ज़्यादा डेटा है। इसे छोटी फ़ाइलों में बाँटें।',
   importTooManyRows: 'इस फ़ाइल में {{maxRowCount}} से ज़्यादा पंक्तियाँ हैं। इसे छोटी फ़ाइलों में बाँटें।',
+  importDistantCell: 'सेल {{cellReference}} शीट की शुरुआत से बहुत दूर है। उसे खाली करें या पास लाएँ, फिर फ़ाइल दोबारा सेव करें।',
   importFileUnreadable: 'यह फ़ाइल पढ़ी नहीं जा सकती। इसे बिना पासवर्ड की Excel फ़ाइल (.xlsx) या “CSV UTF-8” में सेव करें।',
   importUnclosedQuote: 'पंक्ति {{rowNumber}} में एक फ़ालतू उद्धरण चिह्न (") है। उसे ठीक करके फ़ाइल फिर चुनें।',
   importFileEmpty: 'इस फ़ाइल में इंपोर्ट करने को कोई पंक्ति नहीं है।',
