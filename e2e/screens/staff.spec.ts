@@ -55,6 +55,7 @@ test('app lock', async ({ app, page }) => {
   await app.pressControl(/^New recovery code/);
   await app.captureScreen('lock/3-recovery-code');
   await app.pressControl('Close');
+  await app.pressControl('Leave without saving');
   await app.pressControl('Fingerprint or face', 'switch');
   await app.fillFields({ 'Current PIN': '1234' });
   await app.captureScreen('lock/4-biometrics');

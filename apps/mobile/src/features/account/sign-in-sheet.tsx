@@ -15,7 +15,7 @@ export function SignInSheet({ onSignedIn, onClose }: { onSignedIn: () => void; o
     },
   });
   return (
-    <BottomSheet title={t('title')} subtitle={t('purpose')} hasUnsavedChanges onClose={onClose}>
+    <BottomSheet title={t('title')} subtitle={t('purpose')} isPersistent onClose={onClose}>
       <SignInForm initialEmail={account?.email} signIn={signIn} />
     </BottomSheet>
   );

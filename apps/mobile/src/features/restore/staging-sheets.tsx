@@ -19,7 +19,7 @@ export function StagingSheet({ download, onClose }: { download: DownloadProgress
       title={t('opening')}
       subtitle={download ? formatTransfer(download.receivedByteCount, download.byteCount) : undefined}
       footer={<Button variant="tonal" label={t('common:cancel')} onPress={onClose} />}
-      hasUnsavedChanges
+      isPersistent
       onClose={onClose}
     >
       {download && <ProgressBar fraction={download.receivedByteCount / download.byteCount} label={t('downloading')} />}

@@ -11,7 +11,11 @@ export function BottomSheet({ hasUnsavedChanges, ...props }: BottomSheetProps) {
   const discardSheet = useDisclosure();
   return (
     <>
-      <SheetFrame confirmClose={hasUnsavedChanges ? discardSheet.open : undefined} {...props} />
+      <SheetFrame
+        isPersistent={hasUnsavedChanges}
+        confirmClose={hasUnsavedChanges ? discardSheet.open : undefined}
+        {...props}
+      />
       {discardSheet.isOpen && <DiscardSheet onConfirm={props.onClose} onClose={discardSheet.close} />}
     </>
   );

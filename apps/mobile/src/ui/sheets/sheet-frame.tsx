@@ -31,8 +31,10 @@ export interface SheetFrameProps {
   heading?: ReactNode;
   /** Must unmount the sheet. */
   onClose: () => void;
-  /** When set, the close button and Android back call it instead, and neither a drag nor a tap outside closes. */
+  /** When set, the close button and Android back call it instead of closing. */
   confirmClose?: () => void;
+  /** While it is set, a tap outside the sheet only closes the keyboard, and a drag does nothing. */
+  isPersistent?: boolean;
   children?: ReactNode;
   /** Stays in view below the scrolling content. */
   footer?: ReactNode;
@@ -69,6 +71,7 @@ export function SheetFrame({
   heading,
   onClose,
   confirmClose,
+  isPersistent = false,
   children,
   footer,
   error,
@@ -91,7 +94,7 @@ export function SheetFrame({
   }
 
   const gap = useIsShortScreen() ? 'sm' : 'md';
-  const isPersistent = confirmClose !== undefined || keyboardHeight > 0;
+  const closesByGesture = !isPersistent && keyboardHeight === 0;
   const maxHeight = frame.height - insets.top - HANDLE_HEIGHT - SPACING.sm;
   const contentStyle = {
     maxHeight,
@@ -105,11 +108,11 @@ export function SheetFrame({
         ref={sheetRef}
         accessible={false}
         accessibilityRole="none"
-        enablePanDownToClose={!isPersistent}
+        enablePanDownToClose={closesByGesture}
         overDragResistanceFactor={0}
         enableContentPanningGesture={false}
         animationConfigs={ENTER_ANIMATION}
-        backdropComponent={isPersistent ? PersistentBackdrop : Backdrop}
+        backdropComponent={closesByGesture ? Backdrop : PersistentBackdrop}
         backgroundStyle={styles.background}
         handleStyle={styles.handle}
         handleIndicatorStyle={styles.handleIndicator}

@@ -77,7 +77,7 @@ export function ForgotPinSheet({ staff, onClose }: { staff: Staff; onClose: () =
       title={t('forgotPin.ownerTitle')}
       subtitle={t('forgotPin.ownerMessage')}
       leading={<IconTile icon={KeyRound} size={48} />}
-      hasUnsavedChanges
+      isPersistent
       onClose={onClose}
     >
       <OwnerRecovery />
