@@ -51,6 +51,7 @@ export * from './primitives/layout';
 export * from './primitives/money-text';
 export * from './primitives/text-input';
 export * from './primitives/text';
+export * from './primitives/touch-blocker';
 export * from './primitives/touchable';
 export * from './screens/action-bar';
 export * from './screens/app-bar';

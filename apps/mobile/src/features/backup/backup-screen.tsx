@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import RotateCcwClock from 'lucide-react-native/icons/rotate-ccw-clock';
 import { useTranslation } from 'react-i18next';
 import { useAction, useConnection, usePermission } from '../../data';
-import { ActionBar, AppBar, Button, Card, ListRow, Screen, ScrollContent } from '../../ui';
+import { ActionBar, AppBar, Button, Card, ListRow, Screen, ScrollContent, TouchBlocker } from '../../ui';
 import { PermissionGate } from '../lock';
 import { useCurrentShop, useRestoreFlow } from '../restore';
 import { BackupLog } from './backup-log';
@@ -64,6 +64,8 @@ function BackupSettings() {
         {/* The restore screen tells anyone else that only the owner can restore. */}
         <BackupLog onRestore={isOwner ? restoreFlow.openLocalBackup : openRestoreScreen} />
       </ScrollContent>
+      {/* A backup can start or end by itself, which moves every control. */}
+      <TouchBlocker key={String(progress === null)} />
       {restoreFlow.sheet}
     </Screen>
   );

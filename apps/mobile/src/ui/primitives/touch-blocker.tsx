@@ -10,5 +10,10 @@ export function TouchBlocker() {
     const timeout = setTimeout(() => setIsBlocking(false), DOUBLE_TAP_INTERVAL_MS);
     return () => clearTimeout(timeout);
   }, []);
-  return isBlocking && <View collapsable={false} style={StyleSheet.absoluteFill} />;
+  return isBlocking && <View collapsable={false} style={[StyleSheet.absoluteFill, styles.blocker]} />;
 }
+
+const styles = StyleSheet.create({
+  // On Android, gesture-handler passes touches through a view without a background, and 'transparent' sets none.
+  blocker: { backgroundColor: '#00000001' },
+});
