@@ -35,7 +35,9 @@ test('a Drive backup restores the shop after a reinstall, and it survives a relo
 });
 
 test('a saved copy restores the shop after a reinstall', async ({ app, page }) => {
+  await app.pressControl('Off', 'radio');
   await app.pressControl('Back up now');
+  await expect(app.getText('Backup finished')).toBeVisible();
   const [download] = await Promise.all([page.waitForEvent('download'), app.pressControl('Save a copy')]);
 
   await reinstallAndOpenRestore(app);
@@ -52,8 +54,10 @@ test('a tap meant for Back up now does not press the button that has just replac
       if (!document.querySelector('[aria-label="Continue billing"]')) return;
       observer.disconnect();
       (document.elementFromPoint(x + width / 2, y + height / 2) as HTMLElement).click();
+      document.body.dataset.hasTapped = 'true';
     }).observe(document.body, { childList: true, subtree: true });
   });
   await app.pressControl('Connect Google Drive');
+  await expect(page.locator('body')).toHaveAttribute('data-has-tapped');
   await expect(app.getText(/^Google Drive · /)).toBeVisible();
 });

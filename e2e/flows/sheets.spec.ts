@@ -7,7 +7,14 @@ test.beforeEach(async ({ app }) => {
 });
 
 test('a double tap on Pay does not complete the sale', async ({ app, page }) => {
-  await page.getByRole('button', { name: /^Pay/ }).last().dblclick({ delay: 100 });
+  const payButton = page.getByRole('button', { name: /^Pay/ }).last();
+  // The page times the second tap, because a busy machine can delay one that the test sends.
+  await payButton.evaluate(async (button: HTMLElement) => {
+    const { x, y, width, height } = button.getBoundingClientRect();
+    button.click();
+    await new Promise((resolve) => setTimeout(resolve, 300));
+    (document.elementFromPoint(x + width / 2, y + height / 2) as HTMLElement).click();
+  });
   await app.pressControl('Card', 'radio');
   await expect(app.getText('Charge ₹265 on your card machine')).toBeVisible();
 });
@@ -15,6 +22,7 @@ test('a double tap on Pay does not complete the sale', async ({ app, page }) => 
 test('a sheet that replaces another works after a tap outside it', async ({ app, page }) => {
   await app.pressControl(/^Walk-in customer/);
   await app.pressControl('New customer');
+  await app.waitUntilStable();
   await page.getByRole('dialog', { name: 'New customer' }).click({ position: { x: 180, y: 60 } });
   await app.pressControl(/^Meena Joshi/);
   await expect(app.getText(/^Owes now/)).toBeVisible();
