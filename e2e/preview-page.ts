@@ -1,4 +1,4 @@
-import { test as baseTest, expect, type Page } from '@playwright/test';
+import { test as baseTest, expect, type Locator, type Page } from '@playwright/test';
 import { emulateFontScale } from './font-scale';
 
 const WIDE_VIEWPORT = { width: 1200, height: 900 };
@@ -29,8 +29,13 @@ export class PreviewPage {
     return this.page.getByLabel(label, { exact: true }).filter({ visible: true }).last();
   }
 
+  /** A hidden tab or covered screen stays in the page as inert, and Playwright would wait on its element for ever. */
+  private getInteractive(locator: Locator) {
+    return locator.and(this.page.locator(':not([inert] *)')).filter({ visible: true }).last();
+  }
+
   async pressControl(name: string | RegExp, role: Role = 'button') {
-    await this.page.getByRole(role, { name, exact: true }).last().click();
+    await this.getInteractive(this.page.getByRole(role, { name, exact: true })).click();
   }
 
   async pressKeys(keys: string) {
@@ -42,7 +47,8 @@ export class PreviewPage {
   }
 
   async fillFields(textsByLabel: Record<string, string>) {
-    for (const [label, text] of Object.entries(textsByLabel)) await this.getLabelled(label).fill(text);
+    for (const [label, text] of Object.entries(textsByLabel))
+      await this.getInteractive(this.page.getByLabel(label, { exact: true })).fill(text);
   }
 
   /** Widens the window while `action` runs, because the dev panel is hidden at a phone's width. */
